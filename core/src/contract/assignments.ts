@@ -1,0 +1,143 @@
+import * as z from 'zod';
+import { PHASES } from '../fee';
+import { LIMITS } from '../limits';
+import {
+  amountInput,
+  decimal,
+  id,
+  idInput,
+  instant,
+  instantInput,
+  listOf,
+  noteInput,
+  optional,
+  pageQuery,
+  reasonInput,
+  textInput,
+} from './fields';
+import { entrySchema } from './ledger';
+import { lotSchema, spaceSchema, termsSchema } from './lots';
+import { spaceRequestSchema } from './requests';
+import { vehicleSchema } from './vehicles';
+
+export const feeSchema = z.object({
+  asOf: instant,
+  phase: z.enum(PHASES),
+  elapsedMs: z.number(),
+  includedEndsAt: instant,
+  graceEndsAt: instant,
+  chargedDays: z.number(),
+  amount: decimal,
+  next: z.object({ after: instant, amount: decimal }).nullable(),
+});
+export type Fee = z.infer<typeof feeSchema>;
+
+export const assignmentSchema = z.object({
+  id,
+  lotId: id,
+  spaceId: id,
+  spaceLabel: z.string(),
+  dealerId: id,
+  dealerName: z.string(),
+  vehicle: vehicleSchema.nullable(),
+  startedAt: instant,
+  endedAt: instant.nullable(),
+  terms: termsSchema,
+  fee: feeSchema,
+  paid: decimal,
+  waived: decimal,
+  due: decimal,
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+/**
+ * What `from` and `to` hold:
+ * - assigned, approved: `to` is the arrival
+ * - arrival_corrected: the old and the new arrival
+ * - moved: the two space labels
+ * - vehicle_linked: the VIN that was replaced, if any, and the new one
+ * - released, sold: `to` is the departure
+ */
+export const EVENT_KINDS = [
+  'assigned',
+  'approved',
+  'arrival_corrected',
+  'moved',
+  'vehicle_linked',
+  'released',
+  'sold',
+] as const;
+export type EventKind = (typeof EVENT_KINDS)[number];
+
+export const assignmentEventSchema = z.object({
+  kind: z.enum(EVENT_KINDS),
+  at: instant,
+  /** The display name of who did it. */
+  by: z.string(),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+  reason: z.string().nullable(),
+});
+export type AssignmentEvent = z.infer<typeof assignmentEventSchema>;
+
+/** Events and entries are oldest first. */
+export const assignmentDetailSchema = assignmentSchema.extend({
+  events: z.array(assignmentEventSchema),
+  entries: z.array(entrySchema),
+});
+export type AssignmentDetail = z.infer<typeof assignmentDetailSchema>;
+
+export const summarySchema = z.object({
+  asOf: instant,
+  included: z.number(),
+  grace: z.number(),
+  overtime: z.number(),
+  accruing: decimal,
+  accruingIn24h: decimal,
+  accruingIn7d: decimal,
+  nextStepAt: instant.nullable(),
+});
+export type Summary = z.infer<typeof summarySchema>;
+
+export const spaceDetailSchema = z.object({
+  space: spaceSchema,
+  lot: lotSchema,
+  assignment: assignmentDetailSchema.nullable(),
+  request: spaceRequestSchema.nullable(),
+  /** The latest moves out of this space, newest first. Their money went with the car. */
+  moves: z.array(z.object({ assignmentId: id, dealerName: z.string(), at: instant, to: z.string() })),
+});
+export type SpaceDetail = z.infer<typeof spaceDetailSchema>;
+
+export const ledgerPageSchema = listOf(entrySchema).extend({ accruing: z.array(assignmentSchema).optional() });
+export type LedgerPage = z.infer<typeof ledgerPageSchema>;
+
+export const assignmentInput = z.object({
+  spaceId: idInput('Choose a space'),
+  dealerId: idInput('Choose a dealer'),
+  startedAt: instantInput.optional(),
+});
+export const arrivalInput = z.object({ startedAt: instantInput, reason: reasonInput });
+export const moveInput = z.object({ spaceId: idInput('Choose a space') });
+export const rechargingInput = z.object({ recharging: z.boolean('Send true or false') });
+export const releaseInput = z
+  .object({ expectedFee: amountInput(0).optional(), endedAt: instantInput.optional(), reason: noteInput })
+  .refine((release) => release.endedAt === undefined || release.reason !== undefined, {
+    path: ['reason'],
+    error: 'Give a reason for the earlier departure',
+  });
+
+export const ASSIGNMENT_SORTS = ['next', 'fee', 'longest'] as const;
+export type AssignmentSort = (typeof ASSIGNMENT_SORTS)[number];
+
+export const summaryQuery = z.object({ lotId: optional(idInput()) });
+export const assignmentQuery = z.object({ at: optional(instantInput) });
+export const assignmentsQuery = pageQuery.extend({
+  status: optional(z.enum(['active', 'ended'])),
+  lotId: optional(idInput()),
+  spaceId: optional(idInput()),
+  dealerId: optional(idInput()),
+  phase: optional(z.enum(PHASES)),
+  q: optional(textInput(LIMITS.nameLength)),
+  sort: optional(z.enum(ASSIGNMENT_SORTS)),
+});

@@ -1,0 +1,16 @@
+export * from './contract/accounts';
+export * from './contract/assignments';
+export * from './contract/errors';
+export { emptySchema, idParams, listOf, pageQuery, type List } from './contract/fields';
+export * from './contract/ledger';
+export * from './contract/lots';
+export * from './contract/requests';
+export * from './contract/stay';
+export * from './contract/vehicles';
+export * from './fee';
+export * from './labels';
+export * from './limits';
+export * from './money';
+export * from './stay-times';
+export * from './time';
+export * from './vin';

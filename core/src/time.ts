@@ -1,0 +1,7 @@
+// A day is 24 real hours, across daylight saving too.
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const toInstant = (epochMs: number): string => new Date(epochMs).toISOString();
