@@ -1,0 +1,91 @@
+import compress from '@fastify/compress';
+import { SECOND_MS } from '@lotkeeper/core';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { PostgresPool } from 'kysely';
+import type { Clock } from './clock';
+import { databaseOn } from './db/database';
+import { RunningCopy } from './db/running-copy';
+import { guardRoutes } from './http/access';
+import { BODY_LIMIT_KB, replyWithError } from './http/errors';
+import { addHeaders, stamp } from './http/headers';
+import { speakJson } from './http/json';
+import { loggerOptions, logReplies, type LogStream } from './http/logging';
+import { describeRoutes } from './http/openapi';
+import type { Mailer } from './mailer';
+import { assignmentRoutes } from './routes/assignments';
+import { authRoutes } from './routes/auth';
+import { ledgerRoutes } from './routes/ledger';
+import { lotRoutes } from './routes/lots';
+import { memberRoutes } from './routes/members';
+import { requestRoutes } from './routes/requests';
+import { systemRoutes } from './routes/system';
+import { vehicleRoutes } from './routes/vehicles';
+import type { Context } from './services/context';
+import { Postbox } from './services/postbox';
+import { notFound } from './services/refusals';
+import type { Settings } from './settings';
+
+export interface AppParts {
+  pool: PostgresPool;
+  clock: Clock;
+  mailer: Mailer;
+  settings: Settings;
+  /** Standard output, unless given. */
+  logStream?: LogStream;
+}
+
+const RESOURCES = [
+  systemRoutes,
+  authRoutes,
+  memberRoutes,
+  lotRoutes,
+  requestRoutes,
+  assignmentRoutes,
+  vehicleRoutes,
+  ledgerRoutes,
+];
+
+/** The API, not yet listening. Pages added to it later need no token, and get its headers, compression and 404. */
+export async function buildApp({ pool, clock, mailer, settings, logStream }: AppParts): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: loggerOptions(settings, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: BODY_LIMIT_KB * 1024,
+    requestTimeout: 30 * SECOND_MS,
+    // A request that arrives while the server stops is served, not answered outside the error shape.
+    return503OnClosing: false,
+    // An address that cannot be decoded is answered before any hook runs.
+    frameworkErrors: (error, request, reply) => {
+      stamp(reply, clock);
+      replyWithError(error, request, reply);
+    },
+  });
+  const postbox = new Postbox(mailer, (error) => app.log.error({ err: error }, 'A mail could not be sent'));
+  const context: Context = {
+    db: databaseOn(pool),
+    clock,
+    settings,
+    postbox,
+    running: new RunningCopy(),
+    mapsByLot: new Map(),
+  };
+
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw notFound('The page');
+  });
+  app.addHook('onClose', () => postbox.drain());
+  logReplies(app);
+  await addHeaders(app, clock);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  await app.register(async (api) => {
+    speakJson(api);
+    guardRoutes(api, context);
+    await describeRoutes(api);
+    for (const addRoutes of RESOURCES) addRoutes(api.withTypeProvider<ZodTypeProvider>());
+  });
+  return app;
+}

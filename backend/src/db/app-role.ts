@@ -1,0 +1,68 @@
+import { sql, type PostgresPool } from 'kysely';
+import { StartError } from '../settings';
+import { databaseOn, SQL_STATES, sqlStateOf, writeAsOwner, type Database } from './database';
+
+/**
+ * The restricted role that members' requests run under. Roles span a whole cluster, so each owner has its own: with
+ * one shared role, the owner of one database could act inside another's.
+ */
+export const APP_ROLE = sql<string>`('lotkeeper_app_' || left(md5(session_user::text), 8))`;
+
+/** What the role may do at all. Policies then choose the rows. Accounts, tokens and links are out of its reach. */
+const PRIVILEGES = {
+  organisations: 'select',
+  members: `select (id, org_id, account_id, email, display_name, role, active, accepted),
+    insert (org_id, account_id, email, display_name, role), update (display_name, role, active, push_token)`,
+  lots: 'select, insert, update (name, rows, cols, included_days, grace_hours, rate_cents)',
+  spaces: 'select, insert, update (state, has_charger, archived)',
+  space_requests: 'select, update (status, reason, decided_by, decided_at, assignment_id)',
+  vehicles: 'select, insert, update (make, model, year, verified, status, sold_at)',
+  assignments: `select, update (space_id, vehicle_id, started_at, ended_at, final_phase),
+    insert (org_id, lot_id, space_id, dealer_id, started_at, earliest_arrival, included_days, grace_hours, rate_cents)`,
+  assignment_events: 'select, insert',
+  ledger_entries: 'select, insert',
+  receipts: 'select, insert',
+  dealer_debts: 'select',
+};
+
+/**
+ * Creates the restricted role where it is missing, and lets the owner take it on.
+ *
+ * Its name follows the owner's, so a dump that is to open under another owner or engine must be made with
+ * `--no-owner --no-privileges`. `migrate` grants the privileges anew each time that it runs.
+ */
+export async function ensureAppRole(pool: PostgresPool): Promise<string> {
+  const db = databaseOn(pool);
+  const { role, owner } = await db
+    .selectNoFrom([APP_ROLE.as('role'), sql<string>`session_user::text`.as('owner')])
+    .executeTakeFirstOrThrow();
+  try {
+    // Another server may be doing the same from another database, where no lock of ours reaches.
+    await sql`do $$ begin
+      begin
+        if to_regrole(${APP_ROLE}) is null then execute format('create role %I nologin', ${APP_ROLE}); end if;
+      exception when duplicate_object or unique_violation then null;
+      end;
+      begin
+        if not pg_has_role(${APP_ROLE}, 'usage') then execute format('grant %I to %I', ${APP_ROLE}, session_user); end if;
+      exception when unique_violation then null;
+      end;
+    end $$`.execute(db);
+  } catch (error) {
+    if (sqlStateOf(error) !== SQL_STATES.insufficientPrivilege) throw error;
+    throw new StartError(
+      `The database user may not create roles. As an administrator, run: CREATE ROLE ${role}; GRANT ${role} TO "${owner}";`,
+    );
+  }
+  return role;
+}
+
+export function grantPrivileges(db: Database, role: string): Promise<void> {
+  return writeAsOwner(db, async (owner) => {
+    await sql`grant usage on schema public to ${sql.id(role)}`.execute(owner);
+    await sql`revoke all on all tables in schema public from ${sql.id(role)}`.execute(owner);
+    for (const [table, privileges] of Object.entries(PRIVILEGES)) {
+      await sql`grant ${sql.raw(privileges)} on ${sql.id(table)} to ${sql.id(role)}`.execute(owner);
+    }
+  });
+}

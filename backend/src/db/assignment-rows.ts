@@ -1,0 +1,43 @@
+import type { Vehicle } from '@lotkeeper/core';
+import { sql, type InferResult } from 'kysely';
+import type { Database } from './database';
+
+const epochMs = <Value>(column: string) => sql<Value>`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
+
+/** Assignments with what their money depends on. A row is a `Stay`, so the fee function takes it as it is. */
+export function selectStays(db: Database) {
+  return db
+    .selectFrom('assignments as a')
+    .select([
+      'a.id',
+      'a.seq',
+      'a.lotId',
+      'a.spaceId',
+      'a.dealerId',
+      'a.includedDays',
+      'a.graceHours',
+      'a.rateCents',
+      'a.paidCents',
+      'a.waivedCents',
+      epochMs<number>('a.startedAt').as('startedAtMs'),
+      epochMs<number | null>('a.endedAt').as('endedAtMs'),
+    ]);
+}
+export type StayRow = InferResult<ReturnType<typeof selectStays>>[number];
+
+/** Assignments with all that their API form needs. */
+export function selectAssignments(db: Database) {
+  return selectStays(db)
+    .innerJoin('spaces as s', 's.id', 'a.spaceId')
+    .innerJoin('members as d', 'd.id', 'a.dealerId')
+    .leftJoin('vehicles as v', 'v.id', 'a.vehicleId')
+    .select(['a.earliestArrival', 'a.vehicleId', 's.label as spaceLabel', 'd.displayName as dealerName'])
+    .select(['v.vin', 'v.make', 'v.model', 'v.year', 'v.verified', 'v.status', 'v.soldAt']);
+}
+export type AssignmentRow = InferResult<ReturnType<typeof selectAssignments>>[number];
+
+export type VehicleColumns = Omit<Vehicle, 'id' | 'soldAt'> & { soldAt: Date | null };
+
+/** The columns of the left join are there together or not at all. */
+export const hasVehicle = (row: AssignmentRow): row is AssignmentRow & VehicleColumns & { vehicleId: string } =>
+  row.vehicleId !== null;

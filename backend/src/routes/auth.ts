@@ -1,0 +1,68 @@
+import {
+  emptySchema,
+  meSchema,
+  organisationInput,
+  organisationSchema,
+  profileInput,
+  resetInput,
+  resetReplySchema,
+  setPasswordInput,
+  setupSchema,
+  signInInput,
+  signUpInput,
+  tokenSchema,
+} from '@lotkeeper/core';
+import { callerOf } from '../http/access';
+import { originOf } from '../http/origin';
+import { requestReset, setPassword } from '../services/accounts/password-links';
+import { changeProfile, showProfile } from '../services/accounts/profile';
+import { createOrganisation, setupState, signUp } from '../services/accounts/setup';
+import { signIn, signOut } from '../services/accounts/sign-ins';
+import { route, type Api } from './route';
+
+export function authRoutes(api: Api): void {
+  const { context } = api;
+
+  api.get('/setup', route('anyone', 'Whether sign-up is open, and needs the setup code', {}, setupSchema), (request) =>
+    setupState(context, originOf(request)),
+  );
+
+  api.post(
+    '/auth/signup',
+    route('anyone', 'Sign up on an empty server', { body: signUpInput }, tokenSchema),
+    (request) => signUp(context, request.body, originOf(request)),
+  );
+
+  api.post('/auth/login', route('anyone', 'Sign in', { body: signInInput }, tokenSchema), (request) =>
+    signIn(context, request.body, request.ip),
+  );
+
+  api.post('/auth/reset', route('anyone', 'Mail a reset link', { body: resetInput }, resetReplySchema), (request) =>
+    requestReset(context, request.body.email),
+  );
+
+  api.post(
+    '/auth/set-password',
+    route('anyone', 'Use an invite or reset link', { body: setPasswordInput }, tokenSchema),
+    (request) => setPassword(context, request.body),
+  );
+
+  api.post('/auth/logout', route('account', 'End this sign-in', {}, emptySchema), async (request) => {
+    await signOut(context, callerOf(request));
+    return {};
+  });
+
+  api.get('/me', route('account', 'The caller and their organisation', {}, meSchema), (request) =>
+    showProfile(context, callerOf(request)),
+  );
+
+  api.patch('/me', route('account', 'Change your name or push token', { body: profileInput }, meSchema), (request) =>
+    changeProfile(context, callerOf(request), request.body),
+  );
+
+  api.post(
+    '/organisation',
+    route('account', 'Create the organisation, and become its Admin', { body: organisationInput }, organisationSchema),
+    (request) => createOrganisation(context, callerOf(request), request.body),
+  );
+}

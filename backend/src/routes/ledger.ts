@@ -1,0 +1,48 @@
+import {
+  balancesQuery,
+  balancesSchema,
+  entrySchema,
+  idParams,
+  ledgerPageSchema,
+  ledgerQuery,
+  paymentSchema,
+  reversalInput,
+  reversalSchema,
+  settlementInput,
+  waiverInput,
+} from '@lotkeeper/core';
+import { callOf } from '../http/access';
+import { listBalances } from '../services/money/balances';
+import { listLedger } from '../services/money/history';
+import { reverse, settle, waive } from '../services/money/payments';
+import { route, type Api } from './route';
+
+export function ledgerRoutes(api: Api): void {
+  api.get(
+    '/balances',
+    route('member', 'What each dealer owes', { querystring: balancesQuery }, balancesSchema),
+    (request) => listBalances(callOf(request), request.query),
+  );
+
+  api.get(
+    '/ledger',
+    route('member', 'Entries, newest first, and running fees', { querystring: ledgerQuery }, ledgerPageSchema),
+    (request) => listLedger(callOf(request), request.query),
+  );
+
+  api.post('/settlements', route('staff', 'Record a payment', { body: settlementInput }, paymentSchema), (request) =>
+    settle(callOf(request), request.body),
+  );
+
+  api.post(
+    '/assignments/:id/waivers',
+    route('staff', 'Forgive part of a fee', { params: idParams, body: waiverInput }, entrySchema),
+    (request) => waive(callOf(request), request.params.id, request.body),
+  );
+
+  api.post(
+    '/ledger/:id/reverse',
+    route('staff', 'Take back a payment or a waiver', { params: idParams, body: reversalInput }, reversalSchema),
+    (request) => reverse(callOf(request), request.params.id, request.body.reason),
+  );
+}

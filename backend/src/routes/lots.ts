@@ -1,0 +1,77 @@
+import {
+  cellInput,
+  cellParams,
+  emptySchema,
+  idParams,
+  listOf,
+  lotChangeInput,
+  lotInput,
+  lotMapSchema,
+  lotSchema,
+  pageQuery,
+  spaceDetailSchema,
+} from '@lotkeeper/core';
+import * as z from 'zod';
+import { callerOf, callOf } from '../http/access';
+import { changeCell, changeLot, createLot, listLots, showMap } from '../services/lots';
+import { showSpace } from '../services/space-detail';
+import { route, type Api } from './route';
+
+// Weak, since compression changes the bytes but not the map.
+const etagOf = (revision: string) => `W/"${revision}"`;
+
+export function lotRoutes(api: Api): void {
+  api.get('/lots', route('member', 'Lots, oldest first', { querystring: pageQuery }, listOf(lotSchema)), (request) =>
+    listLots(callOf(request), request.query),
+  );
+
+  api.post('/lots', route('admin', 'Create a lot and its spaces', { body: lotInput }, lotSchema), (request) =>
+    createLot(callOf(request), request.body),
+  );
+
+  api.patch(
+    '/lots/:id',
+    route('admin', 'Rename or resize a lot, or set its terms', { params: idParams, body: lotChangeInput }, lotSchema),
+    (request) => changeLot(callOf(request), request.params.id, request.body),
+  );
+
+  api.put(
+    '/lots/:id/cells/:row/:col',
+    route(
+      'admin',
+      'Say whether a cell is a space, and has a charger',
+      { params: cellParams, body: cellInput },
+      emptySchema,
+    ),
+    async (request) => {
+      await changeCell(callOf(request), request.params, request.body);
+      return {};
+    },
+  );
+
+  api.get(
+    '/lots/:id/map',
+    {
+      config: { who: 'member', withLotRevision: true },
+      schema: {
+        summary: 'The state of every space, or 304 for the ETag in If-None-Match',
+        params: idParams,
+        response: { 200: lotMapSchema, 304: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      const { lotRevision } = callerOf(request);
+      if (lotRevision && request.headers['if-none-match']?.includes(lotRevision)) {
+        return reply.code(304).header('etag', etagOf(lotRevision)).send(undefined);
+      }
+      const { revision, map } = await showMap(callOf(request), request.params.id, lotRevision);
+      return reply.header('etag', etagOf(revision)).send(map);
+    },
+  );
+
+  api.get(
+    '/spaces/:id',
+    route('member', 'A space with its assignment or request', { params: idParams }, spaceDetailSchema),
+    (request) => showSpace(callOf(request), request.params.id),
+  );
+}

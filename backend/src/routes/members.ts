@@ -1,0 +1,36 @@
+import {
+  idParams,
+  invitationSchema,
+  inviteInput,
+  listOf,
+  memberChangeInput,
+  memberSchema,
+  pageQuery,
+} from '@lotkeeper/core';
+import { callOf } from '../http/access';
+import { inviteMember } from '../services/accounts/invitations';
+import { changeMember, listMembers } from '../services/accounts/members';
+import { route, type Api } from './route';
+
+export function memberRoutes(api: Api): void {
+  api.get('/members', route('staff', 'Members, by name', { querystring: pageQuery }, listOf(memberSchema)), (request) =>
+    listMembers(callOf(request), request.query),
+  );
+
+  api.post(
+    '/members',
+    route('admin', 'Invite someone, or send a new link', { body: inviteInput }, invitationSchema),
+    (request) => inviteMember(callOf(request), request.body),
+  );
+
+  api.patch(
+    '/members/:id',
+    route(
+      'admin',
+      'Change a role, deactivate or reactivate',
+      { params: idParams, body: memberChangeInput },
+      memberSchema,
+    ),
+    (request) => changeMember(callOf(request), request.params.id, request.body),
+  );
+}

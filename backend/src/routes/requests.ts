@@ -1,0 +1,36 @@
+import { decisionInput, idParams, listOf, requestsQuery, spaceRequestInput, spaceRequestSchema } from '@lotkeeper/core';
+import { callOf } from '../http/access';
+import { decideRequest, listRequests, requestSpace } from '../services/requests';
+import { route, type Api } from './route';
+
+const decision = { params: idParams, body: decisionInput };
+
+export function requestRoutes(api: Api): void {
+  api.post(
+    '/requests',
+    route('dealer', 'Request a space', { body: spaceRequestInput }, spaceRequestSchema),
+    (request) => requestSpace(callOf(request), request.body),
+  );
+
+  api.get(
+    '/requests',
+    route('member', 'Requests, oldest first', { querystring: requestsQuery }, listOf(spaceRequestSchema)),
+    (request) => listRequests(callOf(request), request.query),
+  );
+
+  api.post(
+    '/requests/:id/approve',
+    route('staff', 'Approve a request, which starts the clock', decision, spaceRequestSchema),
+    (request) => decideRequest(callOf(request), request.params.id, 'approved', request.body.reason),
+  );
+
+  api.post('/requests/:id/reject', route('staff', 'Reject a request', decision, spaceRequestSchema), (request) =>
+    decideRequest(callOf(request), request.params.id, 'rejected', request.body.reason),
+  );
+
+  api.post(
+    '/requests/:id/cancel',
+    route('dealer', 'Cancel your own request', { params: idParams }, spaceRequestSchema),
+    (request) => decideRequest(callOf(request), request.params.id, 'cancelled'),
+  );
+}

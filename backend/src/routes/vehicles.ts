@@ -1,0 +1,47 @@
+import {
+  decodedVinSchema,
+  idParams,
+  listOf,
+  saleInput,
+  vehicleInput,
+  vehicleRecordSchema,
+  vehiclesQuery,
+  vinParams,
+} from '@lotkeeper/core';
+import { callOf } from '../http/access';
+import { checkIn, lookUpVin } from '../services/check-in';
+import { listVehicles, sellVehicle, showVehicle } from '../services/vehicles';
+import { route, type Api } from './route';
+
+export function vehicleRoutes(api: Api): void {
+  api.get('/vin/:vin', route('member', 'Decode a VIN', { params: vinParams }, decodedVinSchema), async (request) =>
+    lookUpVin(callOf(request), request.params.vin),
+  );
+
+  api.post(
+    '/vehicles',
+    route('member', 'Save a vehicle, and link it', { body: vehicleInput }, vehicleRecordSchema),
+    (request) => checkIn(callOf(request), request.body),
+  );
+
+  api.get(
+    '/vehicles',
+    route('member', 'Vehicles, newest first', { querystring: vehiclesQuery }, listOf(vehicleRecordSchema)),
+    (request) => listVehicles(callOf(request), request.query),
+  );
+
+  api.get('/vehicles/:id', route('member', 'A vehicle', { params: idParams }, vehicleRecordSchema), (request) =>
+    showVehicle(callOf(request), request.params.id),
+  );
+
+  api.post(
+    '/vehicles/:id/sell',
+    route(
+      'member',
+      'Mark sold, which frees its space and posts the fee',
+      { params: idParams, body: saleInput },
+      vehicleRecordSchema,
+    ),
+    (request) => sellVehicle(callOf(request), request.params.id, request.body),
+  );
+}

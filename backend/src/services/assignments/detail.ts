@@ -1,0 +1,33 @@
+import type { AssignmentDetail } from '@lotkeeper/core';
+import { selectAssignments, type AssignmentRow } from '../../db/assignment-rows';
+import { reading, type Call, type Work } from '../context';
+import { entriesWhere } from '../money/entries';
+import { found, stateChanged } from '../refusals';
+import { eventsOf } from './events';
+import { toAssignment } from './present';
+
+export async function findAssignment({ db }: Work, id: string): Promise<AssignmentRow> {
+  return found(await selectAssignments(db).where('a.id', '=', id).executeTakeFirst(), 'The assignment');
+}
+
+export async function findRunning(work: Work, id: string): Promise<AssignmentRow> {
+  const assignment = await findAssignment(work, id);
+  if (assignment.endedAtMs !== null) throw stateChanged();
+  return assignment;
+}
+
+export async function detailOf(work: Work, row: AssignmentRow, atMs = work.nowMs): Promise<AssignmentDetail> {
+  return {
+    ...toAssignment(row, atMs),
+    events: await eventsOf(work, row.id),
+    entries: await entriesWhere(work, 'assignmentId', row.id),
+  };
+}
+
+export async function findDetail(work: Work, id: string, atMs?: number): Promise<AssignmentDetail> {
+  return detailOf(work, await findAssignment(work, id), atMs);
+}
+
+export function showAssignment(call: Call, id: string, at?: string): Promise<AssignmentDetail> {
+  return reading(call, (work) => findDetail(work, id, at === undefined ? undefined : Date.parse(at)));
+}

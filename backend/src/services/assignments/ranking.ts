@@ -1,0 +1,52 @@
+import { feeAt, type AssignmentSort } from '@lotkeeper/core';
+import type { AssignmentRow, StayRow } from '../../db/assignment-rows';
+
+/** A place in a sort: the value sorted by, and then the order of writing. */
+export interface Rank {
+  value: number;
+  seq: number;
+}
+
+export interface Ranked extends Rank {
+  row: AssignmentRow;
+}
+
+export interface Order {
+  direction: 'asc' | 'desc';
+  valueOf(row: StayRow, atMs: number): number;
+}
+
+/** Later than any step, and short enough for a cursor. */
+export const NO_STEP_MS = 1e14;
+
+export const ORDERS: Record<AssignmentSort | 'newest', Order> = {
+  newest: { direction: 'desc', valueOf: (row) => row.startedAtMs },
+  longest: { direction: 'asc', valueOf: (row) => row.startedAtMs },
+  fee: { direction: 'desc', valueOf: (row, atMs) => feeAt(row, atMs).amountCents },
+  next: { direction: 'asc', valueOf: (row, atMs) => feeAt(row, atMs).next?.afterMs ?? NO_STEP_MS },
+};
+
+/** The first `count` rows in an order, beyond `after`. It sorts a few pages' worth, not every row. */
+export function firstRanked(
+  rows: readonly AssignmentRow[],
+  { direction, valueOf }: Order,
+  atMs: number,
+  count: number,
+  after?: Rank,
+): Ranked[] {
+  const sign = direction === 'asc' ? 1 : -1;
+  const compare = (value: number, seq: number, to: Rank) => sign * (value - to.value || seq - to.seq);
+  const best = (ranked: Ranked[]) => ranked.sort((a, b) => compare(a.value, a.seq, b)).slice(0, count);
+
+  let candidates: Ranked[] = [];
+  let worstKept: Rank | undefined;
+  for (const row of rows) {
+    const value = valueOf(row, atMs);
+    if (after && compare(value, row.seq, after) <= 0) continue;
+    if (worstKept && compare(value, row.seq, worstKept) > 0) continue;
+    if (candidates.push({ value, seq: row.seq, row }) < 2 * count) continue;
+    candidates = best(candidates);
+    worstKept = candidates.at(-1);
+  }
+  return best(candidates);
+}

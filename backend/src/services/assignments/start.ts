@@ -1,0 +1,54 @@
+import { toInstant, type AssignmentDetail, type assignmentInput } from '@lotkeeper/core';
+import type * as z from 'zod';
+import { writing, type Call, type Work } from '../context';
+import { requireActiveDealer } from '../dealers';
+import { findLot } from '../lots';
+import { stateChanged } from '../refusals';
+import { findSpace, isFree, setSpaceState, type SpaceRow } from '../spaces';
+import { findDetail } from './detail';
+import { lastLeftByOthers, recordEvent } from './events';
+import { checkArrival } from './time-rules';
+
+/** Starts the clock under the lot's present terms, which the assignment keeps for good. Returns its id. */
+export async function startAssignment(
+  work: Work,
+  space: SpaceRow,
+  dealerId: string,
+  arrivalMs: number,
+  kind: 'assigned' | 'approved',
+): Promise<string> {
+  const earliestArrival = await lastLeftByOthers(work, space.id, dealerId);
+  checkArrival(arrivalMs, earliestArrival, work.nowMs);
+  const { id: lotId, orgId, includedDays, graceHours, rateCents } = await findLot(work, space.lotId);
+  const { id } = await work.db
+    .insertInto('assignments')
+    .values({
+      orgId,
+      lotId,
+      spaceId: space.id,
+      dealerId,
+      startedAt: new Date(arrivalMs),
+      earliestArrival,
+      includedDays,
+      graceHours,
+      rateCents,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await setSpaceState(work, space.id, 'occupied');
+  await recordEvent(work, { id, dealerId }, { kind, to: toInstant(arrivalMs) });
+  return id;
+}
+
+export function assignSpace(
+  call: Call,
+  { spaceId, dealerId, startedAt }: z.output<typeof assignmentInput>,
+): Promise<AssignmentDetail> {
+  return writing(call, async (work) => {
+    const space = await findSpace(work, spaceId);
+    await requireActiveDealer(work, dealerId);
+    if (!isFree(space)) throw stateChanged();
+    const arrivalMs = startedAt === undefined ? work.nowMs : Date.parse(startedAt);
+    return findDetail(work, await startAssignment(work, space, dealerId, arrivalMs, 'assigned'));
+  });
+}

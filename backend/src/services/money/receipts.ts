@@ -1,0 +1,22 @@
+import { digest } from '../accounts/secrets';
+import type { Work } from '../context';
+import { ruleRefuses } from '../refusals';
+
+/** Claims a client's id for one body. False means that this very body was recorded before, and must not be again. */
+export async function claimId({ db, actor }: Work, id: string, body: (string | undefined)[]): Promise<boolean> {
+  const bodyHash = digest(JSON.stringify(body));
+  const receipt = await db.selectFrom('receipts').select('bodyHash').where('id', '=', id).executeTakeFirst();
+  if (receipt?.bodyHash === bodyHash) return false;
+
+  const anEntryHasIt = await db.selectFrom('ledgerEntries').select('id').where('id', '=', id).executeTakeFirst();
+  const claimed =
+    !anEntryHasIt &&
+    (await db
+      .insertInto('receipts')
+      .values({ id, orgId: actor.orgId, bodyHash })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst());
+  if (claimed) return true;
+  throw ruleRefuses('id_reused', 'This was already recorded with other details. Check the history, then start again');
+}

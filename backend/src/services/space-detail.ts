@@ -1,0 +1,48 @@
+import type { SpaceDetail } from '@lotkeeper/core';
+import { selectAssignments } from '../db/assignment-rows';
+import { detailOf } from './assignments/detail';
+import { reading, type Call, type Work } from './context';
+import { findLot, toLot } from './lots';
+import { notFound } from './refusals';
+import { pendingRequestFor } from './requests';
+import { findSpace } from './spaces';
+
+const MOVES_SHOWN = 20;
+
+async function runningIn(work: Work, spaceId: string) {
+  const row = await selectAssignments(work.db)
+    .where('a.spaceId', '=', spaceId)
+    .where('a.endedAt', 'is', null)
+    .executeTakeFirst();
+  return row ? detailOf(work, row) : null;
+}
+
+async function movesOutOf({ db }: Work, spaceId: string): Promise<SpaceDetail['moves']> {
+  const moves = await db
+    .selectFrom('assignmentEvents as e')
+    .innerJoin('members as d', 'd.id', 'e.dealerId')
+    .select(['e.assignmentId', 'd.displayName as dealerName', 'e.createdAt', 'e.toValue'])
+    .where('e.leftSpaceId', '=', spaceId)
+    .where('e.kind', '=', 'moved')
+    .orderBy('e.seq', 'desc')
+    .limit(MOVES_SHOWN)
+    .$narrowType<{ toValue: string }>()
+    .execute();
+  return moves.map(({ createdAt, toValue, ...move }) => ({ ...move, at: createdAt.toISOString(), to: toValue }));
+}
+
+/** Policies hide another dealer's assignment, request and moves, so a Dealer gets the bare space. */
+export function showSpace(call: Call, id: string): Promise<SpaceDetail> {
+  return reading(call, async (work) => {
+    const { lotId, archived, ...space } = await findSpace(work, id);
+    if (archived) throw notFound('The space');
+    const assigned = space.state === 'occupied' || space.state === 'recharging';
+    return {
+      space,
+      lot: toLot(await findLot(work, lotId)),
+      assignment: assigned ? await runningIn(work, id) : null,
+      request: space.state === 'requested' ? await pendingRequestFor(work, id) : null,
+      moves: await movesOutOf(work, id),
+    };
+  });
+}
