@@ -1,5 +1,11 @@
-export { openEmbedded } from './embedded';
+import type { Settings } from '../../settings';
+import { openEmbedded } from './embedded';
+import { openPostgres } from './postgres';
+
 export { openInMemory } from './in-memory';
 export type { Engine } from './pool';
-export { openPostgres } from './postgres';
 export { isDatabaseUnavailable } from './unavailable';
+export { openEmbedded, openPostgres };
+
+export const openEngine = ({ databaseUrl, dataDir }: Settings) =>
+  databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir);

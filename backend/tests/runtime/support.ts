@@ -1,0 +1,74 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, vi } from 'vitest';
+import { apiClient } from '../../../scripts/lib/api-client';
+import { startServer } from '../../src/server';
+import { readSettings } from '../../src/settings';
+
+const CLI = path.join(import.meta.dirname, '../../src/cli.ts');
+
+/** What a test file starts or creates here is gone when the file ends, also after a failure. */
+const cleanUps = [];
+afterAll(async () => {
+  for (const cleanUp of cleanUps.reverse()) await cleanUp();
+});
+
+export const atEnd = (cleanUp) => cleanUps.push(cleanUp);
+
+export const eventually = (check) => vi.waitFor(check, { timeout: 90_000, interval: 25 });
+
+export function scratchFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'lotkeeper-test-'));
+  atEnd(() => rmSync(folder, { recursive: true, force: true, maxRetries: 10 }));
+  return folder;
+}
+
+/** Starts the server in this process, on a free port. */
+export async function serve(env, options = {}) {
+  const settings = readSettings({ PORT: '0', LOG_LEVEL: 'silent', ...env, DATA_DIR: env.DATA_DIR ?? scratchFolder() });
+  const server = await startServer(settings, options);
+  atEnd(() => server.close());
+  return { ...server, settings };
+}
+
+/** Runs the `lotkeeper` command in a process of its own, with no settings but those given. */
+export function lotkeeper(env, ...words: string[]) {
+  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...words], {
+    env: { PORT: '0', LOG_LEVEL: 'error', ...env, DATA_DIR: env.DATA_DIR ?? scratchFolder() },
+  });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (text) => (output.stdout += text));
+  child.stderr.on('data', (text) => (output.stderr += text));
+  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
+
+  function stop(signal) {
+    child.kill(signal);
+    return ended;
+  }
+  atEnd(() => stop('SIGKILL'));
+
+  /** Resolves once it serves, and rejects if it ends before that. */
+  async function serving() {
+    const printed = new Promise((resolve) => {
+      const look = () => /running at (\S+)\/app\/\n/.test(output.stdout) && resolve(true);
+      child.stdout.on('data', look);
+      look();
+    });
+    if ((await Promise.race([printed, ended])) !== true) throw new Error(`It did not start: ${output.stderr}`);
+    return /running at (\S+)\/app\//.exec(output.stdout)[1];
+  }
+
+  return { output, ended, stop, serving };
+}
+
+export async function signIn(url, { email, password }) {
+  return (await apiClient(url)('POST', '/auth/login', { email, password })).token;
+}
+
+export function fixedClock(instant) {
+  const clock = { nowMs: Date.parse(instant), now: () => clock.nowMs };
+  return clock;
+}
