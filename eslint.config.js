@@ -59,7 +59,7 @@ const coloursFromTheme = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/{dist,.cache,.demo,.expo,coverage,test-results,playwright-report}/', 'frontend/{android,ios}/']),
+  globalIgnores(['**/{dist,.cache,.expo,coverage,test-results,playwright-report}/', 'frontend/{android,ios}/']),
   js.configs.recommended,
   { files: ['frontend/**/*.{js,ts,tsx}'], extends: [expo] },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
