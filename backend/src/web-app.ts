@@ -23,6 +23,7 @@ export async function serveWebApp(app: FastifyInstance, webRoot: string): Promis
   app.get('/app', toApp);
 
   app.get<{ Params: { '*': string } }>(`${BASE}*`, ({ params: { '*': place } }, reply) => {
+    reply.header('vary', 'accept-encoding');
     if (HASHED_ASSET.test(place)) {
       return reply.header('cache-control', 'public, max-age=31536000, immutable').sendFile(place);
     }

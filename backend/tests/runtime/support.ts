@@ -1,14 +1,18 @@
 import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, vi } from 'vitest';
 import { apiClient } from '../../../scripts/lib/api-client';
+import { bundleServer } from '../../../scripts/lib/bundle-server';
+import { inProject } from '../../../scripts/lib/project';
+import { openEngine } from '../../src/db/engine';
+import { runSql } from '../../src/db/engine/pool';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
-
-const CLI = path.join(import.meta.dirname, '../../src/cli.ts');
+import { onPostgres, runOnCluster } from '../support/database';
 
 /** What a test file starts or creates here is gone when the file ends, also after a failure. */
 const cleanUps = [];
@@ -34,9 +38,21 @@ export async function serve(env, options = {}) {
   return { ...server, settings };
 }
 
+let bundled;
+
+/** The command as it is shipped, which also starts much faster than its sources do. */
+function command() {
+  if (!bundled) {
+    bundled = inProject('.cache', `server-${randomBytes(6).toString('hex')}`);
+    atEnd(() => rmSync(bundled, { recursive: true }));
+    bundleServer(bundled);
+  }
+  return path.join(bundled, 'cli.js');
+}
+
 /** Runs the `lotkeeper` command in a process of its own, with no settings but those given. */
 export function lotkeeper(env, ...words: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...words], {
+  const child = spawn(process.execPath, [command(), ...words], {
     env: { PORT: '0', LOG_LEVEL: 'error', ...env, DATA_DIR: env.DATA_DIR ?? scratchFolder() },
   });
   const output = { stdout: '', stderr: '' };
@@ -71,4 +87,24 @@ export async function signIn(url, { email, password }) {
 export function fixedClock(instant) {
   const clock = { nowMs: Date.parse(instant), now: () => clock.nowMs };
   return clock;
+}
+
+/** A new database on the test cluster, or else a new data folder, as the settings that lead to it. */
+export async function emptyDatabase(kind = onPostgres ? 'PostgreSQL' : 'embedded') {
+  const DATA_DIR = scratchFolder();
+  if (kind === 'embedded') return { DATA_DIR };
+  const name = `test_${randomBytes(6).toString('hex')}`;
+  await runOnCluster(`create database ${name}`);
+  atEnd(() => runOnCluster(`drop database ${name}`));
+  return { DATA_DIR, DATABASE_URL: Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href };
+}
+
+/** Lends the database behind the settings. An embedded one must not be in use. */
+export async function withDatabase(env, work) {
+  const { pool, close } = await openEngine(readSettings(env));
+  try {
+    return await work((text, parameters?) => runSql(pool, text, parameters), pool);
+  } finally {
+    await close();
+  }
 }

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import { StartError, type Settings } from '../../settings';
 import { openEngine } from '../engine';
@@ -53,7 +55,7 @@ export async function restoreInto(pool: PostgresPool, file: string): Promise<voi
 
 export async function restoreBackup(settings: Settings, file: string): Promise<void> {
   // No line of the file is run before all of it is known to be whole.
-  for await (const _ of readBatches(file));
+  await finished(Readable.from(readBatches(file)).resume());
   const engine = await openEngine(settings);
   try {
     await restoreInto(engine.pool, file);

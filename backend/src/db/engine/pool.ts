@@ -38,19 +38,20 @@ export function createPool(config: pg.PoolConfig): PostgresPool {
   const pool = new pg.Pool({ ...config, types });
   const nameOf = statementNamer();
   const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  const broken = new WeakSet<pg.PoolClient>();
   let ended: Promise<void> | undefined;
 
   // The pool drops an idle connection that breaks, and the next caller gets a new one.
   pool.on('error', () => {});
+  // At once, since a server that is stopping can send its welcome and its farewell in one packet.
+  pool.on('connect', (client) => client.on('error', () => broken.add(client)));
 
   function adapt(client: pg.PoolClient): PostgresPoolClient {
-    let broken = false;
-    client.on('error', () => (broken = true));
     async function query(text: string, values: unknown[] = []) {
       try {
         return await client.query({ name: nameOf(text, values.length), text, values });
       } catch (error) {
-        throw broken ? new DatabaseUnavailableError(error) : error;
+        throw broken.has(client) ? new DatabaseUnavailableError(error) : error;
       }
     }
     // Kysely's type also has a form of query for cursors, which nothing here uses.
