@@ -1,23 +1,19 @@
 // Builds dist/server and dist/web, each only when what it is made from has changed.
 import { createHash } from 'node:crypto';
-import {
-  copyFileSync,
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
-import { build } from 'esbuild';
-import { VIN_TABLE_FILE } from '../backend/src/services/vin-table';
-import { dependencies } from '../package.json';
+import { bundleServer } from './lib/bundle-server';
 import { inProject, runExpo } from './lib/project';
 
-const SHARED_SOURCES = ['core/src', 'package.json', 'package-lock.json', 'tsconfig.base.json', 'scripts/build.ts'];
+const SHARED_SOURCES = [
+  'core/src',
+  'package.json',
+  'package-lock.json',
+  'tsconfig.base.json',
+  'scripts/build.ts',
+  'scripts/lib',
+];
 const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|coverage|tests|__tests__)$/;
 const COMPRESSIBLE = /\.(js|css|wasm|ttf|svg|ico)$/;
 
@@ -35,7 +31,7 @@ function fingerprint(sources: string[]): string {
   return hash.digest('hex');
 }
 
-async function refresh(part: string, source: string, make: (folder: string) => Promise<void>): Promise<void> {
+async function refresh(part: string, source: string, make: (folder: string) => void | Promise<void>): Promise<void> {
   const folder = inProject('dist', part);
   const stamp = path.join(folder, '.sources');
   const current = fingerprint([source, ...SHARED_SOURCES]);
@@ -48,18 +44,7 @@ async function refresh(part: string, source: string, make: (folder: string) => P
   writeFileSync(stamp, current);
 }
 
-await refresh('server', 'backend/src', async (outdir) => {
-  await build({
-    entryPoints: [inProject('backend/src/cli.ts')],
-    outdir,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    external: Object.keys(dependencies),
-  });
-  copyFileSync(VIN_TABLE_FILE, path.join(outdir, 'vin-table.json'));
-});
+await refresh('server', 'backend/src', bundleServer);
 
 await refresh('web', 'frontend', async (folder) => {
   await runExpo(['export', '--platform', 'web', '--output-dir', folder], {

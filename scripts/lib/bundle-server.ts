@@ -1,0 +1,20 @@
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
+import { buildSync } from 'esbuild';
+import { VIN_TABLE_FILE } from '../../backend/src/services/vin-table';
+import { dependencies } from '../../package.json';
+import { inProject } from './project';
+
+/** Writes the `lotkeeper` command as cli.js, with the core inlined. It finds its packages from inside the project. */
+export function bundleServer(outdir: string): void {
+  buildSync({
+    entryPoints: [inProject('backend/src/cli.ts')],
+    outdir,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  });
+  copyFileSync(VIN_TABLE_FILE, path.join(outdir, 'vin-table.json'));
+}
