@@ -79,7 +79,8 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
   app.addHook('onClose', () => postbox.drain());
   logReplies(app);
   await addHeaders(app, clock);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // Replies are mostly ids, which a higher level barely shrinks.
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 }, globalDecompression: false });
 
   await app.register(async (api) => {
     speakJson(api);

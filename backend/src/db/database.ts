@@ -1,11 +1,12 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql, type PostgresPool } from 'kysely';
+import { Kysely, sql, type PostgresPool } from 'kysely';
+import { camelCaseRows, SnakeCaseDialect } from './camel-case';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
 /** The pool stays its owner's to close. */
 export function databaseOn(pool: PostgresPool): Database {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<Tables>({ dialect: new SnakeCaseDialect({ pool }), plugins: [camelCaseRows] });
 }
 
 /**

@@ -32,16 +32,24 @@ async function runningMatches(work: Work, query: Query, atMs: number): Promise<r
 }
 
 /** An ended assignment's sort value no longer moves, so it is a column, and the database can page by it. */
-const arrivalColumn = {
+const byArrival = (offsetMs: number) => ({
   column: sql.ref('a.startedAt'),
-  at: (ms: number) => sql`timestamptz 'epoch' + ${`${Math.max(-1e14, ms)} milliseconds`}::interval`,
-};
+  // A made-up cursor must still be a time that the database can hold.
+  at: (ms: number) => sql`timestamptz 'epoch' + ${`${Math.max(-NO_STEP_MS, ms - offsetMs)} milliseconds`}::interval`,
+});
 const ENDED_VALUES = {
-  newest: arrivalColumn,
-  longest: arrivalColumn,
+  newest: byArrival(0),
+  longest: byArrival(0),
+  next: byArrival(NO_STEP_MS),
   fee: { column: sql.ref('a.chargedCents'), at: (cents: number) => sql`${cents}::bigint` },
-  next: { column: sql`${sql.lit(NO_STEP_MS)}::bigint`, at: (ms: number) => sql`${ms}::bigint` },
 };
+
+/** The database's own `lower` knows only ASCII in some locales, so it is told the capitals of what is sought. */
+function containsSql(q: string) {
+  const sought = q.toLowerCase();
+  const letters = [...sought].filter((letter) => letter.toUpperCase().toLowerCase() === letter).join('');
+  return sql<boolean>`strpos(translate(${SEARCHED_SQL}, ${letters.toUpperCase()}, ${letters}), ${sought}) > 0`;
+}
 
 function endedMatches(work: Work, query: Query, after: Rank | undefined): Promise<AssignmentRow[]> {
   const sort = query.sort ?? 'newest';
@@ -54,7 +62,7 @@ function endedMatches(work: Work, query: Query, after: Rank | undefined): Promis
   if (query.lotId) ended = ended.where('a.lotId', '=', query.lotId);
   if (query.spaceId) ended = ended.where('a.spaceId', '=', query.spaceId);
   if (query.phase) ended = ended.where('a.finalPhase', '=', query.phase);
-  if (query.q) ended = ended.where(sql<boolean>`strpos(lower(${SEARCHED_SQL}), lower(${query.q})) > 0`);
+  if (query.q) ended = ended.where(containsSql(query.q));
   if (after) {
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     ended = ended.where(sql<boolean>`(${column}, a.seq) ${beyond} (${at(after.value)}, ${after.seq})`);

@@ -16,14 +16,14 @@ export interface Order {
   valueOf(row: StayRow, atMs: number): number;
 }
 
-/** Later than any step, and short enough for a cursor. */
+/** Later than any step, and short enough for a cursor. Those with no step follow from here, by arrival. */
 export const NO_STEP_MS = 1e14;
 
 export const ORDERS: Record<AssignmentSort | 'newest', Order> = {
   newest: { direction: 'desc', valueOf: (row) => row.startedAtMs },
   longest: { direction: 'asc', valueOf: (row) => row.startedAtMs },
   fee: { direction: 'desc', valueOf: (row, atMs) => feeAt(row, atMs).amountCents },
-  next: { direction: 'asc', valueOf: (row, atMs) => feeAt(row, atMs).next?.afterMs ?? NO_STEP_MS },
+  next: { direction: 'asc', valueOf: (row, atMs) => feeAt(row, atMs).next?.afterMs ?? NO_STEP_MS + row.startedAtMs },
 };
 
 /** The first `count` rows in an order, beyond `after`. It sorts a few pages' worth, not every row. */

@@ -1,6 +1,6 @@
 import { DAY_MS, feeAt, isStaff, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
 import { selectAssignments, selectStays, type AssignmentRow, type StayRow } from '../../db/assignment-rows';
-import { reading, type Call, type Work } from '../context';
+import { dealerScope, reading, type Call, type Work } from '../context';
 
 export interface Place {
   lotId?: string;
@@ -27,14 +27,12 @@ export async function runningAssignments(work: Work, place: Place): Promise<read
   return within(rows, place);
 }
 
-/** The same for totals, which need no names, and so spare a Dealer the joins. */
+/** The same for totals, which need no names. One dealer's few are quicker to fetch than to pick out of the copy. */
 export async function runningStays(work: Work, place: Place): Promise<readonly StayRow[]> {
-  const { db, actor } = work;
-  if (isStaff(actor.role)) return runningAssignments(work, place);
-  return within(
-    await selectStays(db).where('a.dealerId', '=', actor.id).where('a.endedAt', 'is', null).execute(),
-    place,
-  );
+  const dealerId = dealerScope(work, place.dealerId);
+  if (!dealerId) return runningAssignments(work, place);
+  const theirs = selectStays(work.db).where('a.dealerId', '=', dealerId).where('a.endedAt', 'is', null);
+  return within(await theirs.execute(), place);
 }
 
 export const toNextStepAt = (soonestMs: number) => (soonestMs === Infinity ? null : toInstant(soonestMs));
