@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import {
   cellInput,
   cellParams,
@@ -10,6 +11,7 @@ import {
   lotSchema,
   pageQuery,
   spaceDetailSchema,
+  type LotMap,
 } from '@lotkeeper/core';
 import * as z from 'zod';
 import { callerOf, callOf } from '../http/access';
@@ -19,6 +21,15 @@ import { route, type Api } from './route';
 
 // Weak, since compression changes the bytes but not the map.
 const etagOf = (revision: string) => `W/"${revision}"`;
+
+const gzippedMaps = new WeakMap<LotMap, Buffer>();
+
+/** Every phone on a lot fetches the same map after a change, so it is packed once. */
+function gzipped(map: LotMap): Buffer {
+  const bytes = gzippedMaps.get(map) ?? gzipSync(JSON.stringify(map));
+  gzippedMaps.set(map, bytes);
+  return bytes;
+}
 
 export function lotRoutes(api: Api): void {
   api.get('/lots', route('member', 'Lots, oldest first', { querystring: pageQuery }, listOf(lotSchema)), (request) =>
@@ -65,7 +76,11 @@ export function lotRoutes(api: Api): void {
         return reply.code(304).header('etag', etagOf(lotRevision)).send(undefined);
       }
       const { revision, map } = await showMap(callOf(request), request.params.id, lotRevision);
-      return reply.header('etag', etagOf(revision)).send(map);
+      reply.header('etag', etagOf(revision));
+      if (!/\bgzip(,|$)/.test(request.headers['accept-encoding'] ?? '')) return reply.send(map);
+      // Fastify sends bytes as they are, which the reply's type does not know.
+      const bytes = gzipped(map) as unknown as LotMap;
+      return reply.type('application/json; charset=utf-8').header('content-encoding', 'gzip').send(bytes);
     },
   );
 

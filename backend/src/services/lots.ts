@@ -12,6 +12,7 @@ import {
 } from '@lotkeeper/core';
 import { sql, type Selectable } from 'kysely';
 import type * as z from 'zod';
+import { byId } from '../db/by-id';
 import type { Tables } from '../db/tables';
 import { reading, writing, type Call, type Work } from './context';
 import { pageBySeq, type PageQuery } from './paging';
@@ -29,8 +30,10 @@ export const toLot = (row: LotRow): Lot => ({
   terms: toTerms(row),
 });
 
+const lotWithId = byId((db, id) => db.selectFrom('lots').selectAll().where('id', '=', id));
+
 export async function findLot({ db }: Work, id: string): Promise<LotRow> {
-  return found(await db.selectFrom('lots').selectAll().where('id', '=', id).executeTakeFirst(), 'The lot');
+  return found((await lotWithId(db, id))[0], 'The lot');
 }
 
 export function listLots(call: Call, query: PageQuery): Promise<List<Lot>> {

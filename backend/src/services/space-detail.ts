@@ -1,5 +1,7 @@
 import type { SpaceDetail } from '@lotkeeper/core';
+import { sql } from 'kysely';
 import { selectAssignments } from '../db/assignment-rows';
+import { byId } from '../db/by-id';
 import { detailOf } from './assignments/detail';
 import { reading, type Call, type Work } from './context';
 import { findLot, toLot } from './lots';
@@ -9,25 +11,29 @@ import { findSpace } from './spaces';
 
 const MOVES_SHOWN = 20;
 
+const runningInSpace = byId((db, id) =>
+  selectAssignments(db).where('a.spaceId', '=', id).where('a.endedAt', 'is', null),
+);
+
+const movesOutOfSpace = byId((db, id) =>
+  db
+    .selectFrom('assignmentEvents as e')
+    .innerJoin('members as d', 'd.id', 'e.dealerId')
+    .select(['e.assignmentId', 'd.displayName as dealerName', 'e.createdAt', 'e.toValue'])
+    .where('e.leftSpaceId', '=', id)
+    .where('e.kind', '=', 'moved')
+    .orderBy('e.seq', 'desc')
+    .limit(sql.lit(MOVES_SHOWN))
+    .$narrowType<{ toValue: string }>(),
+);
+
 async function runningIn(work: Work, spaceId: string) {
-  const row = await selectAssignments(work.db)
-    .where('a.spaceId', '=', spaceId)
-    .where('a.endedAt', 'is', null)
-    .executeTakeFirst();
+  const [row] = await runningInSpace(work.db, spaceId);
   return row ? detailOf(work, row) : null;
 }
 
 async function movesOutOf({ db }: Work, spaceId: string): Promise<SpaceDetail['moves']> {
-  const moves = await db
-    .selectFrom('assignmentEvents as e')
-    .innerJoin('members as d', 'd.id', 'e.dealerId')
-    .select(['e.assignmentId', 'd.displayName as dealerName', 'e.createdAt', 'e.toValue'])
-    .where('e.leftSpaceId', '=', spaceId)
-    .where('e.kind', '=', 'moved')
-    .orderBy('e.seq', 'desc')
-    .limit(MOVES_SHOWN)
-    .$narrowType<{ toValue: string }>()
-    .execute();
+  const moves = await movesOutOfSpace(db, spaceId);
   return moves.map(({ createdAt, toValue, ...move }) => ({ ...move, at: createdAt.toISOString(), to: toValue }));
 }
 

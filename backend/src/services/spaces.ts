@@ -1,15 +1,19 @@
 import type { SpaceState } from '@lotkeeper/core';
+import { byId } from '../db/by-id';
 import type { Work } from './context';
 import { found } from './refusals';
 
 export const SPACE_COLUMNS = ['id', 'label', 'row', 'col', 'hasCharger', 'state'] as const;
 
-export async function findSpace({ db }: Work, id: string) {
-  const space = db
+const spaceWithId = byId((db, id) =>
+  db
     .selectFrom('spaces')
     .select([...SPACE_COLUMNS, 'lotId', 'archived'])
-    .where('id', '=', id);
-  return found(await space.executeTakeFirst(), 'The space');
+    .where('id', '=', id),
+);
+
+export async function findSpace({ db }: Work, id: string) {
+  return found((await spaceWithId(db, id))[0], 'The space');
 }
 export type SpaceRow = Awaited<ReturnType<typeof findSpace>>;
 

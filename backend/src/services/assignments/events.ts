@@ -1,4 +1,5 @@
 import type { AssignmentEvent, EventKind } from '@lotkeeper/core';
+import { byId } from '../../db/by-id';
 import { authorship, type Work } from '../context';
 
 interface Happening {
@@ -31,13 +32,16 @@ export async function recordEvent(
     .execute();
 }
 
-export async function eventsOf({ db }: Work, assignmentId: string): Promise<AssignmentEvent[]> {
-  const events = await db
+const eventsOfAssignment = byId((db, id) =>
+  db
     .selectFrom('assignmentEvents')
     .select(['kind', 'createdAt', 'createdByName as by', 'fromValue as from', 'toValue as to', 'reason'])
-    .where('assignmentId', '=', assignmentId)
-    .orderBy('seq')
-    .execute();
+    .where('assignmentId', '=', id)
+    .orderBy('seq'),
+);
+
+export async function eventsOf({ db }: Work, assignmentId: string): Promise<AssignmentEvent[]> {
+  const events = await eventsOfAssignment(db, assignmentId);
   return events.map(({ createdAt, ...event }) => ({ ...event, at: createdAt.toISOString() }));
 }
 

@@ -1,5 +1,6 @@
 import { DAY_MS, feeAt, isStaff, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
 import { selectAssignments, selectStays, type AssignmentRow, type StayRow } from '../../db/assignment-rows';
+import { byId } from '../../db/by-id';
 import { dealerScope, reading, type Call, type Work } from '../context';
 
 export interface Place {
@@ -18,21 +19,22 @@ function within<Row extends StayRow>(rows: readonly Row[], { lotId, spaceId, dea
   );
 }
 
+const runningOfDealer = byId((db, id) =>
+  selectAssignments(db).where('a.dealerId', '=', id).where('a.endedAt', 'is', null),
+);
+const staysOfDealer = byId((db, id) => selectStays(db).where('a.dealerId', '=', id).where('a.endedAt', 'is', null));
+
 /** The running assignments that the member may see. Staff get the server's copy; a Dealer's come through policies. */
 export async function runningAssignments(work: Work, place: Place): Promise<readonly AssignmentRow[]> {
   const { db, actor } = work;
-  const rows = isStaff(actor.role)
-    ? await work.running.rowsIn(db, actor.orgId)
-    : await selectAssignments(db).where('a.dealerId', '=', actor.id).where('a.endedAt', 'is', null).execute();
+  const rows = isStaff(actor.role) ? await work.running.rowsIn(db, actor.orgId) : await runningOfDealer(db, actor.id);
   return within(rows, place);
 }
 
 /** The same for totals, which need no names. One dealer's few are quicker to fetch than to pick out of the copy. */
 export async function runningStays(work: Work, place: Place): Promise<readonly StayRow[]> {
   const dealerId = dealerScope(work, place.dealerId);
-  if (!dealerId) return runningAssignments(work, place);
-  const theirs = selectStays(work.db).where('a.dealerId', '=', dealerId).where('a.endedAt', 'is', null);
-  return within(await theirs.execute(), place);
+  return dealerId ? within(await staysOfDealer(work.db, dealerId), place) : runningAssignments(work, place);
 }
 
 export const toNextStepAt = (soonestMs: number) => (soonestMs === Infinity ? null : toInstant(soonestMs));

@@ -1,23 +1,26 @@
 import { dueCents, feeAt, toDecimal, toInstant, type Balances, type balancesQuery } from '@lotkeeper/core';
 import type * as z from 'zod';
+import { byId } from '../../db/by-id';
+import type { Database } from '../../db/database';
 import { runningStays, toNextStepAt } from '../assignments/running';
-import { dealerScope, reading, type Call, type Work } from '../context';
+import { dealerScope, reading, type Call } from '../context';
 import { pageByName } from '../paging';
 
 /** Dealers with what they owe on ended assignments. A reversal can leave a former dealer owing too. */
-function debtorsIn({ db, actor }: Work, dealerId: string | undefined) {
-  const debtors = db
+const selectDebtors = (db: Database) =>
+  db
     .selectFrom('members as m')
     .leftJoin('dealerDebts as debt', 'debt.dealerId', 'm.id')
     .select(['m.id', 'm.displayName', 'debt.dueCents'])
     .where(({ eb, or }) => or([eb('m.role', '=', 'dealer'), eb('debt.dueCents', '>', 0)]));
-  return (dealerId ? debtors.where('m.id', '=', dealerId) : debtors.where('m.orgId', '=', actor.orgId)).execute();
-}
+const oneDebtor = byId((db, id) => selectDebtors(db).where('m.id', '=', id));
+const debtorsIn = byId((db, orgId) => selectDebtors(db).where('m.orgId', '=', orgId));
 
 export function listBalances(call: Call, query: z.output<typeof balancesQuery>): Promise<Balances> {
   return reading(call, async (work) => {
     const dealerId = dealerScope(work, query.dealerId);
-    const tallies = (await debtorsIn(work, dealerId)).map(({ id, displayName, dueCents }) => ({
+    const debtors = await (dealerId ? oneDebtor(work.db, dealerId) : debtorsIn(work.db, work.actor.orgId));
+    const tallies = debtors.map(({ id, displayName, dueCents }) => ({
       id,
       displayName,
       accruingCents: 0,

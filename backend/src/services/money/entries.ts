@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { toDecimal, type Cents, type Entry, type EntryKind } from '@lotkeeper/core';
 import { sql, type InferResult } from 'kysely';
+import { byId } from '../../db/by-id';
+import type { Database } from '../../db/database';
 import { authorship, type Work } from '../context';
 
 /** An entry is shown under the space that its assignment is now or was last in, so the money follows the car. */
-export const selectEntries = ({ db }: Work) =>
+export const selectEntries = (db: Database) =>
   db
     .selectFrom('ledgerEntries as e')
     .innerJoin('assignments as a', 'a.id', 'e.assignmentId')
@@ -17,19 +19,38 @@ export const selectEntries = ({ db }: Work) =>
 
 export type EntryRow = InferResult<ReturnType<typeof selectEntries>>[number];
 
-export const toEntry = ({ seq: _seq, amountCents, paymentCents, createdAt, ...entry }: EntryRow): Entry => ({
-  ...entry,
-  amount: toDecimal(amountCents),
-  paymentAmount: paymentCents === null ? null : toDecimal(paymentCents),
-  createdAt: createdAt.toISOString(),
+// Spelled out, since spreading the rest of a row is slow.
+export const toEntry = (row: EntryRow): Entry => ({
+  id: row.id,
+  kind: row.kind,
+  amount: toDecimal(row.amountCents),
+  dealerId: row.dealerId,
+  dealerName: row.dealerName,
+  spaceId: row.spaceId,
+  spaceLabel: row.spaceLabel,
+  assignmentId: row.assignmentId,
+  paymentId: row.paymentId,
+  paymentAmount: row.paymentCents === null ? null : toDecimal(row.paymentCents),
+  reversesId: row.reversesId,
+  reversed: row.reversed,
+  reference: row.reference,
+  createdBy: row.createdBy,
+  createdByName: row.createdByName,
+  createdAt: row.createdAt.toISOString(),
 });
 
 type EntryKey = 'id' | 'assignmentId' | 'paymentId' | 'reversesId';
 
+const byKey = (key: EntryKey) => byId((db, id) => selectEntries(db).where(`e.${key}`, '=', id).orderBy('e.seq'));
+const ENTRIES_BY = {
+  id: byKey('id'),
+  assignmentId: byKey('assignmentId'),
+  paymentId: byKey('paymentId'),
+  reversesId: byKey('reversesId'),
+};
+
 /** Oldest first. */
-export function entryRowsWhere(work: Work, key: EntryKey, id: string): Promise<EntryRow[]> {
-  return selectEntries(work).where(`e.${key}`, '=', id).orderBy('e.seq').execute();
-}
+export const entryRowsWhere = ({ db }: Work, key: EntryKey, id: string) => ENTRIES_BY[key](db, id);
 
 export async function entriesWhere(work: Work, key: EntryKey, id: string): Promise<Entry[]> {
   return (await entryRowsWhere(work, key, id)).map(toEntry);

@@ -19,7 +19,7 @@ export function listLedger(call: Call, query: z.output<typeof ledgerQuery>): Pro
   return reading(call, async (work) => {
     const { spaceId } = query;
     const dealerId = dealerScope(work, query.dealerId);
-    let entries = selectEntries(work).orderBy('e.seq', 'desc');
+    let entries = selectEntries(work.db).orderBy('e.seq', 'desc');
     if (spaceId) entries = entries.where('a.spaceId', '=', spaceId);
     if (dealerId) entries = entries.where('e.dealerId', '=', dealerId);
     if (!spaceId && !dealerId) entries = entries.where('e.orgId', '=', work.actor.orgId);
