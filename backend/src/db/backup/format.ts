@@ -42,7 +42,7 @@ export async function* readBatches(file: string): AsyncGenerator<string> {
     for await (const read of createInterface({ input, crlfDelay: Infinity })) {
       // Windows editors put a byte order mark first.
       const line: string = place === 'start' ? read.replace(/^\uFEFF/, '') : read;
-      if (place === 'start' && line !== FIRST_LINE) {
+      if (place === 'start' && line.trimEnd() !== FIRST_LINE) {
         throw refuse(ANY_FORMAT.test(line) ? 'is from a newer release of Lotkeeper' : 'is not a Lotkeeper backup');
       }
       if (place === 'end') {
