@@ -79,8 +79,13 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
   app.addHook('onClose', () => postbox.drain());
   logReplies(app);
   await addHeaders(app, clock);
-  // Replies are mostly ids, which a higher level barely shrinks.
-  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 }, globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    // Replies are mostly ids, which a higher level barely shrinks. Up to this size, a stream costs more than the packing.
+    zlibOptions: { level: 1 },
+    syncThreshold: 128 * 1024,
+    globalDecompression: false,
+  });
 
   await app.register(async (api) => {
     speakJson(api);
