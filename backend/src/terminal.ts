@@ -1,7 +1,10 @@
+import { name } from '../../package.json';
 import { isDatabaseUnavailable } from './db/engine';
 import { outboxFolder } from './mailer';
 import type { Server } from './server';
 import { StartError, type Settings } from './settings';
+
+const SHELL_CHECK_MS = 100;
 
 export async function announce({ url, isSignUpOpen }: Server, settings: Settings): Promise<void> {
   const { publicUrl, dataDir, databaseUrl, smtpUrl, setupCode } = settings;
@@ -20,6 +23,10 @@ export async function announce({ url, isSignUpOpen }: Server, settings: Settings
 export function stopRequested(): Promise<void> {
   return new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
+    if (process.env.npm_package_name !== name) return;
+    // npm passes SIGTERM only to the shell that runs our script, and Debian's shell dies without passing it on.
+    const shell = process.ppid;
+    setInterval(() => process.ppid !== shell && resolve(), SHELL_CHECK_MS).unref();
   });
 }
 
