@@ -1,0 +1,27 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { offlineCacheFor } from '../src/api/offlineCache';
+import { queryClient } from '../src/api/queryClient';
+import { MemberContext } from '../src/hooks/useMember';
+import { identityOf, useSession } from '../src/store/session';
+import { MemberNavigator } from './MemberNavigator';
+
+/** Mounted anew for each member and role. */
+export default function MemberShell() {
+  const session = useSession((state) => state.session);
+  const [identity] = useState(identityOf(session));
+  const [offlineCache] = useState(() => offlineCacheFor(identity ?? ''));
+  const { member, organisation } = session?.me ?? {};
+  if (!member || !organisation || identityOf(session) !== identity) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <PersistQueryClientProvider client={queryClient} persistOptions={offlineCache}>
+        <MemberContext value={{ member, organisation }}>
+          <MemberNavigator />
+        </MemberContext>
+      </PersistQueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

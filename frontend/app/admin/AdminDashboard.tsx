@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSummary } from '../../src/api/assignments';
+import { useBalances } from '../../src/api/ledger';
+import { useLots } from '../../src/api/lots';
+import { useMembers } from '../../src/api/members';
+import { Card, Rule } from '../../src/components/Card';
+import { BalanceHero } from '../../src/components/finance/BalanceHero';
+import { Icon, type IconName } from '../../src/components/Icon';
+import { Column, layout, Row } from '../../src/components/Layout';
+import { MenuRow } from '../../src/components/MenuRow';
+import { NoLots } from '../../src/components/NoLots';
+import { Screen } from '../../src/components/Screen';
+import { Text } from '../../src/components/Text';
+import { useMember } from '../../src/hooks/useMember';
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  count: number | undefined;
+  onPress: () => void;
+}
+
+function Tile({ icon, label, count, onPress }: TileProps) {
+  return (
+    <Column grow>
+      <Card onPress={onPress}>
+        <Row style={layout.spread}>
+          <Column gap="none">
+            <Text variant="statistic">{count ?? '–'}</Text>
+            <Text ink="secondary">{label}</Text>
+          </Column>
+          <Icon name={icon} size={28} ink="brand" />
+        </Row>
+      </Card>
+    </Column>
+  );
+}
+
+export function AdminDashboard() {
+  const { navigate } = useNavigation();
+  const { organisation } = useMember();
+  const balances = useBalances();
+  const lots = useLots().data;
+  const users = useMembers().data?.filter(({ active }) => active).length;
+  const summary = useSummary().data;
+
+  return (
+    <Screen title="Dashboard" subtitle={organisation.name} source={balances}>
+      {lots?.length === 0 && (
+        <Card>
+          <NoLots />
+        </Card>
+      )}
+      <BalanceHero
+        label="Total outstanding"
+        balances={balances}
+        link={{ label: 'Finance', onPress: () => navigate('Finance') }}
+      />
+      <Row gap="gap">
+        <Tile icon="grid-outline" label="Lots" count={lots?.length} onPress={() => navigate('Lots')} />
+        <Tile icon="people-outline" label="Users" count={users} onPress={() => navigate('Users')} />
+      </Row>
+      <Card>
+        <MenuRow
+          icon="timer-outline"
+          title="Time on lot"
+          detail={summary && `${summary.overtime} in overtime, ${summary.grace} in grace, ${summary.included} included`}
+          onPress={() => navigate('TimeOnLot')}
+        />
+        <Rule />
+        <MenuRow
+          icon="pricetag-outline"
+          title="Rental terms"
+          detail="Included days, grace and the daily rate"
+          onPress={() => navigate('RentalTerms')}
+        />
+        <Rule />
+        <MenuRow
+          icon="person-add-outline"
+          title="Invite someone"
+          detail="A Dealer, a Manager or an Admin"
+          onPress={() => navigate('Invite')}
+        />
+      </Card>
+    </Screen>
+  );
+}

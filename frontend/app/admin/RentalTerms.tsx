@@ -1,0 +1,52 @@
+import { lotInput, type Lot } from '@lotkeeper/core';
+import { changeLot } from '../../src/api/lots';
+import { askBeforeLosing, FormScreen } from '../../src/components/form/FormScreen';
+import { SaveButton } from '../../src/components/form/SaveButton';
+import { TermsFields } from '../../src/components/form/TermsFields';
+import { LoadedScreen } from '../../src/components/LoadedScreen';
+import { LotPicker } from '../../src/components/LotPicker';
+import { NoLots } from '../../src/components/NoLots';
+import { Screen } from '../../src/components/Screen';
+import { Text } from '../../src/components/Text';
+import { chooseLot, useCurrentLot } from '../../src/hooks/useCurrentLot';
+import { useServerForm } from '../../src/hooks/useServerForm';
+import { showToast } from '../../src/store/overlays';
+
+const TITLE = 'Rental terms';
+const termsChangeInput = lotInput.pick({ terms: true });
+
+function TermsForm({ lot, lots }: { lot: Lot; lots: Lot[] }) {
+  const form = useServerForm({
+    schema: termsChangeInput,
+    defaultValues: { terms: lot.terms },
+    send: (change) => changeLot(lot.id, change),
+    onDone: () => showToast('The terms are saved'),
+  });
+  return (
+    <FormScreen form={form} title={TITLE} subtitle={lot.name}>
+      <LotPicker lots={lots} value={lot.id} onChange={(id) => askBeforeLosing(form, () => chooseLot(id))} />
+      <TermsFields form={form} />
+      <Text ink="secondary">
+        New terms apply to later arrivals. Cars that are parked now keep the terms they came under.
+      </Text>
+      <SaveButton form={form} label="Save terms" />
+    </FormScreen>
+  );
+}
+
+export function RentalTerms() {
+  const { lots, lot } = useCurrentLot();
+  return (
+    <LoadedScreen title={TITLE} source={lots}>
+      {(all) =>
+        lot ? (
+          <TermsForm key={lot.id} lot={lot} lots={all} />
+        ) : (
+          <Screen title={TITLE}>
+            <NoLots />
+          </Screen>
+        )
+      }
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Invitation, Member, Role } from '@lotkeeper/core';
+import { useState } from 'react';
+import { changeMember, inviteMember, useMembers } from '../../src/api/members';
+import { Badge } from '../../src/components/Badge';
+import { Button } from '../../src/components/Button';
+import { EmptyState } from '../../src/components/EmptyState';
+import { Loaded } from '../../src/components/Loaded';
+import { Screen } from '../../src/components/Screen';
+import { useAction } from '../../src/hooks/useAction';
+import { useMember } from '../../src/hooks/useMember';
+import { ask, showToast } from '../../src/store/overlays';
+import { memberStanding } from '../../src/utils/wording';
+import type { ScreenOf } from '../routes';
+import { InviteLink } from './InviteLink';
+import { RoleChips } from './RoleChips';
+
+function UserControls({ user }: { user: Member }) {
+  const { id, email, displayName, active, accepted } = user;
+  const isSelf = useMember().member.id === id;
+  const [role, setRole] = useState<Role>(user.role);
+  const [invitation, setInvitation] = useState<Invitation>();
+  const saveRole = useAction(
+    () => changeMember(id, { role }),
+    () => showToast('The role is changed'),
+  );
+  const setActive = useAction((becomesActive: boolean) => changeMember(id, { active: becomesActive }));
+  const reinvite = useAction(() => inviteMember({ email, role: user.role }), setInvitation);
+
+  const deactivate = () =>
+    ask({
+      title: `Deactivate ${displayName}?`,
+      message: 'They are signed out and their requests are cancelled. Cars that are parked keep running up fees.',
+      confirmLabel: 'Deactivate',
+      onConfirm: () => setActive.run(false),
+    });
+
+  return (
+    <>
+      <RoleChips value={role} onChange={setRole} />
+      <Button
+        writes
+        label="Change role"
+        disabled={role === user.role}
+        busy={saveRole.busy}
+        onPress={() => saveRole.run()}
+      />
+      {active && !accepted && (
+        <Button writes variant="outlined" label="New invite link" busy={reinvite.busy} onPress={() => reinvite.run()} />
+      )}
+      {invitation && active && <InviteLink {...invitation} />}
+      {!isSelf && (
+        <Button
+          writes
+          variant="outlined"
+          danger={active}
+          label={active ? 'Deactivate' : 'Reactivate'}
+          busy={setActive.busy}
+          onPress={active ? deactivate : () => setActive.run(true)}
+        />
+      )}
+    </>
+  );
+}
+
+export function User({ route }: ScreenOf<'User'>) {
+  const members = useMembers();
+  const user = members.data?.find(({ id }) => id === route.params.id);
+  const standing = user && memberStanding(user);
+  return (
+    <Screen
+      title={user?.displayName ?? 'User'}
+      subtitle={user?.email}
+      accessory={standing && <Badge {...standing} />}
+      source={members}
+    >
+      <Loaded source={members}>
+        {() =>
+          user ? <UserControls user={user} /> : <EmptyState icon="person-outline" title="There is no such user" />
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense } from 'react';
+import { useMemberRefresh } from '../../src/api/session';
+import { identityOf, useSession } from '../../src/store/session';
+import { colors } from '../../src/theme';
+import { linking, type EntryRoutes } from '../routes';
+import { CreateOrganisation } from './CreateOrganisation';
+import { ForgotPassword } from './ForgotPassword';
+import { LoadGuard, Opening } from './LoadGuard';
+import { SetPassword } from './SetPassword';
+import { SignIn } from './SignIn';
+import { SignUp } from './SignUp';
+
+// One import for all signed-in screens. With two, Metro would put the code they share in the first download.
+const MemberShell = lazy(() => import('../MemberShell'));
+
+const Stack = createNativeStackNavigator<EntryRoutes>();
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page } };
+
+function Member() {
+  return (
+    <LoadGuard>
+      <Suspense fallback={<Opening />}>
+        <MemberShell />
+      </Suspense>
+    </LoadGuard>
+  );
+}
+
+export function EntryNavigator() {
+  const signedIn = useSession(({ session }) => session !== null);
+  const identity = useSession(({ session }) => identityOf(session));
+  useMemberRefresh();
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ formatter: () => 'Lotkeeper' }}>
+      {/* A link that needed a sign-in first is followed after it. */}
+      <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+        {identity ? (
+          <Stack.Screen name="Member" component={Member} navigationKey={identity} />
+        ) : signedIn ? (
+          <Stack.Screen name="CreateOrganisation" component={CreateOrganisation} />
+        ) : (
+          <>
+            <Stack.Screen name="SignIn" component={SignIn} />
+            <Stack.Screen name="SignUp" component={SignUp} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPassword} />
+          </>
+        )}
+        <Stack.Screen name="SetPassword" component={SetPassword} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

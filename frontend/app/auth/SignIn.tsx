@@ -1,0 +1,34 @@
+import { signInInput } from '@lotkeeper/core';
+import { signIn, useSetup } from '../../src/api/session';
+import { Button } from '../../src/components/Button';
+import { Card } from '../../src/components/Card';
+import { SaveButton } from '../../src/components/form/SaveButton';
+import { TextField } from '../../src/components/form/TextField';
+import { Text } from '../../src/components/Text';
+import { useServerForm } from '../../src/hooks/useServerForm';
+import type { ScreenOf } from '../routes';
+import { EntryPage } from './EntryPage';
+
+export function SignIn({ navigation }: ScreenOf<'SignIn'>) {
+  const setup = useSetup();
+  const form = useServerForm({ schema: signInInput, defaultValues: { email: '', password: '' }, send: signIn });
+  return (
+    <EntryPage title="Sign in" intro="The fee on the screen is the fee that is charged.">
+      {setup.data?.open && (
+        <Card edge="brand" title="This server is new">
+          <Text>The first person to sign up creates the organisation and becomes its Admin.</Text>
+          <Button label="Sign up" onPress={() => navigation.navigate('SignUp')} />
+        </Card>
+      )}
+      <TextField form={form} name="email" kind="email" label="E-mail" testID="sign-in-email" />
+      <TextField form={form} name="password" kind="password" label="Password" testID="sign-in-password" last />
+      <SaveButton
+        form={form}
+        label="Sign in"
+        variant={setup.data?.open ? 'outlined' : 'filled'}
+        testID="sign-in-submit"
+      />
+      <Button variant="text" label="Forgot password" onPress={() => navigation.navigate('ForgotPassword')} />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,36 @@
+import { signUpInput } from '@lotkeeper/core';
+import { signUp, useSetup } from '../../src/api/session';
+import { Button } from '../../src/components/Button';
+import { SaveButton } from '../../src/components/form/SaveButton';
+import { TextField } from '../../src/components/form/TextField';
+import { useServerForm } from '../../src/hooks/useServerForm';
+import type { ScreenOf } from '../routes';
+import { EntryPage } from './EntryPage';
+import { NewPasswordField } from './NewPasswordField';
+
+export function SignUp({ navigation }: ScreenOf<'SignUp'>) {
+  const setup = useSetup();
+  const form = useServerForm({
+    schema: signUpInput,
+    defaultValues: { displayName: '', email: '', password: '', setupCode: '' },
+    send: signUp,
+  });
+  return (
+    <EntryPage title="Sign up" intro="This account becomes the Admin. Everyone else joins by invitation.">
+      {setup.data?.needsCode && (
+        <TextField
+          form={form}
+          name="setupCode"
+          kind="code"
+          label="Setup code"
+          hint="The server printed it when it started"
+        />
+      )}
+      <TextField form={form} name="displayName" kind="name" icon="person-outline" label="Your name" />
+      <TextField form={form} name="email" kind="email" label="E-mail" />
+      <NewPasswordField form={form} name="password" />
+      <SaveButton form={form} label="Create account" />
+      <Button variant="text" label="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
+    </EntryPage>
+  );
+}

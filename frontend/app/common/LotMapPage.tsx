@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useLotMap } from '../../src/api/lots';
+import { Badge } from '../../src/components/Badge';
+import { IconButton } from '../../src/components/Button';
+import { Card } from '../../src/components/Card';
+import { ListScreen } from '../../src/components/ListScreen';
+import { Loaded } from '../../src/components/Loaded';
+import { LotPicker } from '../../src/components/LotPicker';
+import { MapLegend } from '../../src/components/map/MapLegend';
+import { MapScreen } from '../../src/components/map/MapScreen';
+import { MenuRow } from '../../src/components/MenuRow';
+import { NoLots } from '../../src/components/NoLots';
+import { Screen } from '../../src/components/Screen';
+import { chooseLot, useCurrentLot } from '../../src/hooks/useCurrentLot';
+import { SPACE_MARKINGS } from '../../src/utils/wording';
+
+const TITLE = 'Lot map';
+
+export function LotMapPage() {
+  const { navigate } = useNavigation();
+  const { lots, lot } = useCurrentLot();
+  const map = useLotMap(lot?.id);
+  // The grid holds only the cells in view, so the list is how a screen reader goes through them all.
+  const [asList, setAsList] = useState(false);
+
+  if (!lot) {
+    return (
+      <Screen title={TITLE} source={lots}>
+        <Loaded source={lots}>{() => <NoLots />}</Loaded>
+      </Screen>
+    );
+  }
+
+  const screen = {
+    title: TITLE,
+    subtitle: lot.name,
+    source: map,
+    accessory: (
+      <IconButton
+        label={asList ? 'Show as a map' : 'Show as a list'}
+        icon={asList ? 'grid-outline' : 'list-outline'}
+        onPress={() => setAsList(!asList)}
+      />
+    ),
+    children: (
+      <>
+        <LotPicker lots={lots.data} value={lot.id} onChange={chooseLot} />
+        {map.data && <MapLegend spaces={map.data.spaces} />}
+      </>
+    ),
+  };
+
+  if (!asList) return <MapScreen {...screen} onPress={({ space }) => space && navigate('Space', { id: space.id })} />;
+  return (
+    <ListScreen
+      {...screen}
+      items={map.data?.spaces}
+      keyOf={({ id }) => id}
+      renderItem={({ id, label, state, hasCharger }) => (
+        <Card>
+          <MenuRow
+            title={label}
+            detail={hasCharger ? 'Has a charger' : undefined}
+            trailing={<Badge {...SPACE_MARKINGS[state]} />}
+            onPress={() => navigate('Space', { id })}
+          />
+        </Card>
+      )}
+    />
+  );
+}

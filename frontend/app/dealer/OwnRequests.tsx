@@ -1,0 +1,35 @@
+import { DAY_MS } from '@lotkeeper/core';
+import { useNavigation } from '@react-navigation/native';
+import { useRequestHistory } from '../../src/api/requests';
+import { Badge } from '../../src/components/Badge';
+import { Card } from '../../src/components/Card';
+import { MenuRow } from '../../src/components/MenuRow';
+import { serverNow } from '../../src/services/serverClock';
+import { dotted } from '../../src/utils/wording';
+
+const REJECTION_SHOWN_MS = 3 * DAY_MS;
+
+/** What a dealer is waiting for, and what was lately refused and why. */
+export function OwnRequests() {
+  const { navigate } = useNavigation();
+  const { pending, rejected } = useRequestHistory();
+  const recently = serverNow() - REJECTION_SHOWN_MS;
+  const requests = [...pending, ...rejected.filter(({ createdAt }) => Date.parse(createdAt) > recently)];
+  if (requests.length === 0) return null;
+
+  return (
+    <Card title="Your requests" testID="own-requests">
+      {requests.map(({ id, spaceId, spaceLabel, lotName, status, reason }) => (
+        <MenuRow
+          key={id}
+          title={dotted(spaceLabel, lotName)}
+          detail={reason ?? undefined}
+          trailing={
+            status === 'pending' ? <Badge label="Waiting" tone="amber" /> : <Badge label="Rejected" tone="red" />
+          }
+          onPress={() => navigate('Space', { id: spaceId })}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { departureProblem, releaseInput } from '@lotkeeper/core';
+import { useWatch } from 'react-hook-form';
+import { releaseAssignment, useQuote } from '../../src/api/assignments';
+import { Button } from '../../src/components/Button';
+import { Callout } from '../../src/components/Callout';
+import { FinalFee } from '../../src/components/fee/FinalFee';
+import { FormScreen } from '../../src/components/form/FormScreen';
+import { NowOrEarlierField } from '../../src/components/form/NowOrEarlierField';
+import { SaveButton } from '../../src/components/form/SaveButton';
+import { TextField } from '../../src/components/form/TextField';
+import { Loaded } from '../../src/components/Loaded';
+import { Screen } from '../../src/components/Screen';
+import { Text } from '../../src/components/Text';
+import { useMoney } from '../../src/hooks/useMember';
+import { useServerForm } from '../../src/hooks/useServerForm';
+import { serverNow } from '../../src/services/serverClock';
+import { assignmentScreen, type AssignmentFormProps } from './assignmentScreen';
+
+function ReleaseForm({ assignment, header, navigation }: AssignmentFormProps) {
+  const { id, spaceLabel, startedAt } = assignment;
+  const money = useMoney();
+  const showReceipt = () => navigation.replace('Assignment', { id });
+  const form = useServerForm({
+    schema: releaseInput,
+    defaultValues: { endedAt: undefined },
+    send: (departure) => releaseAssignment(id, { ...departure, expectedFee: quote.data?.fee.amount }),
+    onDone: showReceipt,
+  });
+  const endedAt = useWatch({ control: form.control, name: 'endedAt' });
+  const timeProblem = endedAt ? departureProblem(Date.parse(endedAt), Date.parse(startedAt), serverNow()) : null;
+  const quotable = endedAt !== '' && !timeProblem;
+  const quote = useQuote(quotable ? id : null, endedAt);
+
+  // Someone else ended it, or this release went through and its reply was lost.
+  if (assignment.endedAt !== null && !form.result) {
+    return (
+      <Screen {...header}>
+        <Callout text={form.problem} />
+        <Callout tone="green" text={`This assignment has ended, with a charge of ${money(assignment.fee.amount)}.`} />
+        <Button label="See the charge" onPress={showReceipt} />
+      </Screen>
+    );
+  }
+
+  return (
+    <FormScreen form={form} {...header}>
+      <NowOrEarlierField
+        form={form}
+        name="endedAt"
+        label="Departure"
+        earlierLabel="It left earlier"
+        error={timeProblem}
+      />
+      {endedAt !== undefined && (
+        <TextField passing form={form} name="reason" label="Reason" hint="The dealer sees it in the history" />
+      )}
+      {quotable && (
+        <Loaded source={quote} blocks={2}>
+          {(quoted) => (
+            <>
+              <FinalFee key={endedAt} quote={quoted} leavingNow={endedAt === undefined} />
+              <Text ink="secondary">This frees {spaceLabel} and posts the fee. It cannot be undone.</Text>
+              <SaveButton
+                form={form}
+                disabled={quote.isFetching}
+                label={`Release and charge ${money(quoted.fee.amount)}`}
+              />
+            </>
+          )}
+        </Loaded>
+      )}
+    </FormScreen>
+  );
+}
+
+export const Release = assignmentScreen('Release', ReleaseForm);

@@ -1,0 +1,33 @@
+import { waiverInput } from '@lotkeeper/core';
+import { useWatch } from 'react-hook-form';
+import { waive } from '../../src/api/ledger';
+import { CreditPreview } from '../../src/components/finance/CreditPreview';
+import { FormScreen } from '../../src/components/form/FormScreen';
+import { SaveButton } from '../../src/components/form/SaveButton';
+import { TextField } from '../../src/components/form/TextField';
+import { useRetrySafe } from '../../src/hooks/useRetrySafe';
+import { useServerForm } from '../../src/hooks/useServerForm';
+import { assignmentScreen, type AssignmentFormProps } from './assignmentScreen';
+
+const typedWaiverInput = waiverInput.omit({ id: true });
+
+function WaiveForm({ assignment, header, navigation }: AssignmentFormProps) {
+  const retrySafe = useRetrySafe();
+  const form = useServerForm({
+    schema: typedWaiverInput,
+    defaultValues: { amount: '', reason: '' },
+    send: (waiver) => retrySafe((id) => waive(assignment.id, { id, ...waiver })),
+    onDone: navigation.goBack,
+  });
+  const typed = useWatch({ control: form.control, name: 'amount' });
+  return (
+    <FormScreen form={form} {...header}>
+      <TextField form={form} name="amount" kind="amount" label="Amount to waive" />
+      <TextField form={form} name="reason" label="Reason" hint="The dealer sees it beside the fee" last />
+      <CreditPreview owedLabel="Due on this stay" owed={assignment.due} creditLabel="This waiver" typed={typed} />
+      <SaveButton form={form} label="Waive" />
+    </FormScreen>
+  );
+}
+
+export const Waive = assignmentScreen('Waive part of the fee', WaiveForm);

@@ -1,0 +1,5 @@
+import './src/utils/zodSetup';
+import { registerRootComponent } from 'expo';
+import { Lotkeeper } from './app/Lotkeeper';
+
+registerRootComponent(Lotkeeper);

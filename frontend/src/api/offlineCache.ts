@@ -1,0 +1,50 @@
+import { SECOND_MS } from '@lotkeeper/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { identityOf, useSession } from '../store/session';
+import { CACHE_LIFETIME_MS } from './queryClient';
+import { OFFLINE_CACHE_KEY } from './session';
+
+/** Android cannot read back a stored value of over 2 MB. */
+const MOST_CHARACTERS = 900_000;
+
+/** Keeps the most recently loaded answers that fit, each marked as in need of checking. */
+function serialize({ clientState, ...stamp }: PersistedClient): string {
+  const newestFirst = [...clientState.queries].sort(
+    (one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt,
+  );
+  let room = MOST_CHARACTERS;
+  const kept = newestFirst.flatMap(({ state, ...query }) => {
+    const settled = { ...state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+    const json = JSON.stringify({ ...query, state: settled });
+    if (json.length > room) return [];
+    room -= json.length;
+    return [json];
+  });
+  return `${JSON.stringify(stamp).slice(0, -1)},"clientState":{"mutations":[],"queries":[${kept.join(',')}]}}`;
+}
+
+/** The stored copy of what one member has loaded. Nobody else's sign-in can read it. */
+export function offlineCacheFor(identity: string): Omit<PersistQueryClientOptions, 'queryClient'> {
+  const stillSignedIn = () => identityOf(useSession.getState().session) === identity;
+  return {
+    buster: identity,
+    maxAge: CACHE_LIFETIME_MS,
+    dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
+      shouldDehydrateQuery: ({ state, gcTime }) => state.data !== undefined && gcTime > 0,
+    },
+    persister: createAsyncStoragePersister({
+      key: OFFLINE_CACHE_KEY,
+      throttleTime: SECOND_MS,
+      serialize,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+        // A throttled save can come due after the sign-out that cleared the cache.
+        setItem: (key, value) => (stillSignedIn() ? AsyncStorage.setItem(key, value) : undefined),
+      },
+    }),
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  emptySchema,
+  meSchema,
+  organisationSchema,
+  resetReplySchema,
+  SECOND_MS,
+  setupSchema,
+  tokenSchema,
+  type organisationInput,
+  type profileInput,
+  type resetInput,
+  type setPasswordInput,
+  type signInInput,
+  type signUpInput,
+} from '@lotkeeper/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+import type * as z from 'zod';
+import { clearReminders } from '../services/reminders';
+import { identityOf, useSession } from '../store/session';
+import { get, patch, post } from './client';
+import { queryClient } from './queryClient';
+
+export const OFFLINE_CACHE_KEY = 'lotkeeper.cache';
+const ANONYMOUS = { token: null };
+
+async function beginSession(url: string, credentials: object): Promise<void> {
+  const { token } = await post(url, tokenSchema, credentials, ANONYMOUS);
+  useSession.setState({ session: { token, me: await get('/me', meSchema, { token }) } });
+}
+
+export const signIn = (input: z.output<typeof signInInput>) => beginSession('/auth/login', input);
+export const signUp = (input: z.output<typeof signUpInput>) => beginSession('/auth/signup', input);
+export const setPassword = (input: z.output<typeof setPasswordInput>) => beginSession('/auth/set-password', input);
+
+export const requestReset = (input: z.output<typeof resetInput>) =>
+  post('/auth/reset', resetReplySchema, input, ANONYMOUS);
+
+/** This device signs out at once, also when the server cannot be told. */
+export function signOut(): void {
+  post('/auth/logout', emptySchema).catch(() => undefined);
+  useSession.setState({ session: null });
+}
+
+async function refreshMe(): Promise<null> {
+  const token = useSession.getState().session?.token;
+  const me = await get('/me', meSchema);
+  const { session } = useSession.getState();
+  if (session && session.token === token && JSON.stringify(session.me) !== JSON.stringify(me)) {
+    useSession.setState({ session: { token, me } });
+  }
+  return null;
+}
+
+export async function createOrganisation(input: z.output<typeof organisationInput>): Promise<void> {
+  await post('/organisation', organisationSchema, input);
+  await refreshMe();
+}
+
+export const updateProfile = (input: z.output<typeof profileInput>) => patch('/me', meSchema, input);
+
+/** Keeps the stored member current, so that a new role or a deactivation reaches this device. */
+export function useMemberRefresh(): void {
+  const signedIn = useSession(({ session }) => session !== null);
+  useQuery({ queryKey: ['me'], queryFn: refreshMe, enabled: signedIn, refetchInterval: 60 * SECOND_MS, gcTime: 0 });
+}
+
+export const useSetup = () =>
+  useQuery({ queryKey: ['setup'], queryFn: () => get('/setup', setupSchema, ANONYMOUS), gcTime: 0 });
+
+/** Signing out, a 401, and a change of member or role all leave nothing of the old one behind. */
+export function forgetOnIdentityChange(): () => void {
+  return useSession.subscribe(({ session }, before) => {
+    const previous = identityOf(before.session);
+    if (previous === null || previous === identityOf(session)) return;
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
+    void AsyncStorage.removeItem(OFFLINE_CACHE_KEY);
+    void clearReminders();
+  });
+}

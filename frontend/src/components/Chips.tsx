@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '../theme';
+import { layout, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipsProps<Value> {
+  /** What is being chosen, for a screen reader. */
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>) {
+  return (
+    <Row role="radiogroup" aria-label={label} style={[layout.wrap, styles.group]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, chosen && styles.chosen]}
+          >
+            <Text variant="strong" ink={chosen ? 'onBrand' : 'text'} numberOfLines={1} style={styles.label}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 6 },
+  chip: {
+    minHeight: sizes.target,
+    minWidth: 56,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gap,
+    borderRadius: radii.round + 2,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
+  label: { fontSize: 13 },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '../theme';
+
+interface BoxProps extends ViewProps {
+  gap?: keyof typeof spacing | 'none';
+  /** Takes the room that its neighbours leave. */
+  grow?: boolean;
+}
+
+const gapOf = (gap: Required<BoxProps>['gap']) => ({ gap: gap === 'none' ? 0 : spacing[gap] });
+
+export function Column({ gap = 'gap', grow, style, ...props }: BoxProps) {
+  return <View {...props} style={[gapOf(gap), grow && layout.grow, style]} />;
+}
+
+export function Row({ gap = 'small', grow, style, ...props }: BoxProps) {
+  return <View {...props} style={[layout.row, gapOf(gap), grow && layout.grow, style]} />;
+}
+
+export const layout = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  top: { alignItems: 'flex-start' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  centredText: { textAlign: 'center' },
+  rightText: { textAlign: 'right' },
+});

@@ -1,0 +1,57 @@
+import { decisionInput, type SpaceRequest } from '@lotkeeper/core';
+import { useState } from 'react';
+import { approveRequest, cancelRequest, rejectRequest } from '../api/requests';
+import { useAction } from '../hooks/useAction';
+import { useMember } from '../hooks/useMember';
+import { serverNow } from '../services/serverClock';
+import { showToast } from '../store/overlays';
+import { nearDayAndTime } from '../utils/formatTime';
+import { dotted } from '../utils/wording';
+import { Button } from './Button';
+import { Card } from './Card';
+import { ReasonDialog } from './form/ReasonDialog';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+function Decision({ request: { id, spaceLabel, dealerName } }: { request: SpaceRequest }) {
+  const [rejecting, setRejecting] = useState(false);
+  const approve = useAction(approveRequest, () => showToast(`${spaceLabel} is assigned, and its clock has started`));
+  return (
+    <Row>
+      <Button writes grow variant="outlined" label="Reject" onPress={() => setRejecting(true)} />
+      <Button writes grow label="Approve" busy={approve.busy} onPress={() => approve.run(id)} />
+      {rejecting && (
+        <ReasonDialog
+          title={`Reject the request for ${spaceLabel}?`}
+          message={`The space becomes available again. ${dealerName} sees your reason.`}
+          reasonLabel="Reason (optional)"
+          confirmLabel="Reject request"
+          schema={decisionInput}
+          send={({ reason }) => rejectRequest(id, reason)}
+          onClose={() => setRejecting(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** A pending request, with what this member can do about it. */
+export function RequestCard({ request }: { request: SpaceRequest }) {
+  const { staff } = useMember();
+  const { id, spaceLabel, lotName, dealerName, note, createdAt } = request;
+  const cancel = useAction(cancelRequest);
+  return (
+    <Card edge="amber" testID="request-card" title={staff ? dotted(spaceLabel, dealerName) : 'Waiting for a manager'}>
+      <Text variant="caption" ink="secondary">
+        {dotted(lotName, `asked ${nearDayAndTime(Date.parse(createdAt), serverNow())}`)}
+      </Text>
+      {note !== null && <Text>{note}</Text>}
+      {staff ? (
+        // A recycled row must not carry an open dialog over to another request.
+        <Decision key={id} request={request} />
+      ) : (
+        <Button writes variant="outlined" label="Cancel request" busy={cancel.busy} onPress={() => cancel.run(id)} />
+      )}
+    </Card>
+  );
+}

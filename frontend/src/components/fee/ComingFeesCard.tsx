@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useOwnRunning } from '../../api/assignments';
+import { useMoney } from '../../hooks/useMember';
+import { useTick } from '../../hooks/useTick';
+import { notifier } from '../../services/notifier';
+import { useNotificationAccess } from '../../store/notifications';
+import { nearDayAndTime } from '../../utils/formatTime';
+import { comingFees } from '../../utils/reminderPlan';
+import { counted, vehicleName } from '../../utils/wording';
+import { Card } from '../Card';
+import { MenuRow } from '../MenuRow';
+import { Text } from '../Text';
+
+const MOST_ROWS = 3;
+const RECHECK_MS = 5000;
+
+/** A Dealer's reminders, on the dashboard, wherever they cannot come as notifications. */
+export function ComingFeesCard() {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const running = useOwnRunning().data ?? [];
+  const reminded = useNotificationAccess(({ allowed }) => notifier.canSchedule && allowed !== false);
+  const nowMs = useTick((tickMs) => tickMs - (tickMs % RECHECK_MS));
+  const due = comingFees(running, nowMs).filter(({ warnings }) => warnings.some(({ atMs }) => atMs <= nowMs));
+  if (reminded || due.length === 0) return null;
+
+  return (
+    <Card edge="amber" title={`A fee starts soon on ${counted(due.length, 'space')}`} testID="coming-fees">
+      {due.slice(0, MOST_ROWS).map(({ assignment, step }) => (
+        <MenuRow
+          key={assignment.id}
+          title={`${assignment.spaceLabel}: ${money(step.amountCents)} after ${nearDayAndTime(step.afterMs, nowMs)}`}
+          detail={`${vehicleName(assignment.vehicle)}. Leave by then and pay nothing.`}
+          onPress={() => navigation.navigate('Space', { id: assignment.spaceId })}
+        />
+      ))}
+      {due.length > MOST_ROWS && <Text ink="secondary">{due.length - MOST_ROWS} more are in the list below.</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { SECOND_MS } from '@lotkeeper/core';
+import { useEffect } from 'react';
+import type { Remote } from '../../api/queries';
+import { useTick } from '../../hooks/useTick';
+import { useConnection } from '../../store/connection';
+import { checkFee, type ServerAnswer } from '../../utils/feeCheck';
+import { Icon } from '../Icon';
+import { layout, Row } from '../Layout';
+import { Text } from '../Text';
+
+const LOOKS = {
+  confirmed: { icon: 'shield-checkmark', ink: 'green' },
+  estimate: { icon: 'time-outline', ink: 'amber' },
+  server: { icon: 'server-outline', ink: 'red' },
+} as const;
+
+interface FeeCheckLineProps {
+  answer: ServerAnswer;
+  source: Remote;
+  onBrand?: boolean;
+  testID: string;
+}
+
+/** Says how far the figures beside it can be trusted, and asks the server again as soon as one of them steps. */
+export function FeeCheckLine({ answer, source, onBrand, testID }: FeeCheckLineProps) {
+  const { isStale: doubted, error, refetch } = source;
+  const offlineSinceMs = useConnection((connection) => connection.offlineSinceMs);
+  const { verdict, text } = useTick((nowMs) => checkFee(answer, { nowMs, offlineSinceMs, doubted }));
+
+  // It counts on, because this clock can be a moment ahead and get the old amount once more.
+  const secondsPastStep = useTick((nowMs) => Math.max(0, Math.ceil((nowMs - answer.stepAtMs) / SECOND_MS)));
+  const worthAsking = offlineSinceMs === null && !error && answer.stepAtMs >= answer.asOfMs;
+  useEffect(() => {
+    if (secondsPastStep > 0 && worthAsking) void refetch({ cancelRefetch: false });
+  }, [secondsPastStep, worthAsking, refetch]);
+
+  const ink = onBrand ? 'onBrand' : LOOKS[verdict].ink;
+  return (
+    <Row gap="tight" style={layout.shrink}>
+      <Icon name={LOOKS[verdict].icon} size={14} ink={ink} />
+      <Text variant="caption" ink={ink} testID={testID} style={layout.shrink}>
+        {text}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Assignment } from '@lotkeeper/core';
+import type { Remote } from '../../api/queries';
+import { useLiveFee, useReplacedAmount } from '../../hooks/useLiveFee';
+import { useMoney } from '../../hooks/useMember';
+import { answerForAssignments } from '../../utils/feeCheck';
+import { countdown, nearDayAndTime } from '../../utils/formatTime';
+import { ENDED_MARKING, PHASE_MARKINGS } from '../../utils/wording';
+import { Badge } from '../Badge';
+import { Hero } from '../Hero';
+import { LiveText } from '../LiveText';
+import { Text } from '../Text';
+import { FeeCheckLine } from './FeeCheckLine';
+
+// No-break spaces keep "(in 21 h 59 min)" on one line.
+const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
+export function FeeHero({ assignment, source }: { assignment: Assignment; source: Remote }) {
+  const money = useMoney();
+  const { phase, amountCents, nextAfterMs, nextAmountCents } = useLiveFee(assignment);
+  const replacedCents = useReplacedAmount(assignment);
+  const ended = assignment.endedAt !== null;
+
+  return (
+    <Hero
+      label={ended ? 'Overtime fee charged' : 'Overtime fee'}
+      amount={money(amountCents)}
+      amountTestID="fee-amount"
+      badge={<Badge {...(ended ? ENDED_MARKING : PHASE_MARKINGS[phase])} onBrand testID="fee-phase" />}
+    >
+      {replacedCents !== null && (
+        <Text variant="strong" ink="onBrand" role="alert">
+          Updated from {money(replacedCents)}
+        </Text>
+      )}
+      {!ended && (
+        <Text ink="onBrand" testID="fee-next">
+          {nextAfterMs === null ? (
+            'The rate is zero, so this stays as it is'
+          ) : (
+            <>
+              Becomes{' '}
+              <Text variant="strong" ink="onBrand">
+                {money(nextAmountCents)}
+              </Text>{' '}
+              <LiveText
+                ink="onBrand"
+                at={(nowMs) =>
+                  `after ${nearDayAndTime(nextAfterMs, nowMs)} ${unbroken(`(in ${countdown(nextAfterMs - nowMs)})`)}`
+                }
+              />
+            </>
+          )}
+        </Text>
+      )}
+      <FeeCheckLine answer={answerForAssignments([assignment])} source={source} onBrand testID="fee-check" />
+    </Hero>
+  );
+}

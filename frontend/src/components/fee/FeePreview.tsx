@@ -1,0 +1,39 @@
+import { feeAt, stayOf, toInstant, type Cents, type Terms } from '@lotkeeper/core';
+import { useMoney } from '../../hooks/useMember';
+import { useTick } from '../../hooks/useTick';
+import { duration, nearDayAndTime } from '../../utils/formatTime';
+import { PHASE_MARKINGS } from '../../utils/wording';
+import { Card, Line } from '../Card';
+import { Text } from '../Text';
+
+interface FeePreviewProps {
+  title: string;
+  terms: Terms;
+  /** Undefined for a car that arrives now. */
+  startedAt: string | undefined;
+  /** What the fee is without the change. */
+  currentCents?: Cents;
+}
+
+/** The fee that an arrival would lead to, before it is saved. */
+export function FeePreview({ title, terms, startedAt, currentCents }: FeePreviewProps) {
+  const money = useMoney();
+  const { phase, elapsed, amount, next } = useTick((nowMs) => {
+    const fee = feeAt(stayOf({ terms, startedAt: startedAt ?? toInstant(nowMs), endedAt: null }), nowMs);
+    return {
+      phase: fee.phase,
+      elapsed: duration(fee.elapsedMs),
+      amount: money(fee.amountCents),
+      next: fee.next && `Becomes ${money(fee.next.amountCents)} after ${nearDayAndTime(fee.next.afterMs, nowMs)}`,
+    };
+  });
+  const { tone, label } = PHASE_MARKINGS[phase];
+  return (
+    <Card title={title} edge={tone}>
+      <Line label={`Time on lot (${label.toLowerCase()})`} value={elapsed} />
+      {currentCents !== undefined && <Line label="Fee before this change" value={money(currentCents)} />}
+      <Line strong label="Fee now" value={amount} testID="fee-preview" />
+      {next && <Text ink="secondary">{next}</Text>}
+    </Card>
+  );
+}

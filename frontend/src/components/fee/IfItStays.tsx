@@ -1,0 +1,31 @@
+import { DAY_MS, type Assignment } from '@lotkeeper/core';
+import { useMoney } from '../../hooks/useMember';
+import { useTick } from '../../hooks/useTick';
+import { nearDayAndTime } from '../../utils/formatTime';
+import { ownFee } from '../../utils/shownFee';
+import { counted } from '../../utils/wording';
+import { Card, Line } from '../Card';
+
+const DAYS_ON = [1, 3, 7];
+
+function Forecast({ assignment, days }: { assignment: Assignment; days: number }) {
+  const money = useMoney();
+  const line = useTick((nowMs) => {
+    const atMs = ownFee(assignment, nowMs).asOfMs + days * DAY_MS;
+    return {
+      label: `${counted(days, 'more day')}, to ${nearDayAndTime(atMs, nowMs)}`,
+      value: money(ownFee(assignment, atMs).amountCents),
+    };
+  });
+  return <Line {...line} />;
+}
+
+export function IfItStays({ assignment }: { assignment: Assignment }) {
+  return (
+    <Card title="If it stays" testID="if-it-stays">
+      {DAYS_ON.map((days) => (
+        <Forecast key={days} assignment={assignment} days={days} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { toCents, type Assignment } from '@lotkeeper/core';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useLiveFee, useReplacedAmount } from '../../hooks/useLiveFee';
+import { useMember, useMoney } from '../../hooks/useMember';
+import { countdown, duration } from '../../utils/formatTime';
+import { agreesWithServer, ownFee } from '../../utils/shownFee';
+import { dotted, ENDED_MARKING, PHASE_MARKINGS, vehicleName } from '../../utils/wording';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Column, layout, Row } from '../Layout';
+import { LiveText } from '../LiveText';
+import { Text } from '../Text';
+import { StayBar } from './StayBar';
+
+/** An assignment in a list, live. `lotName` is given where the list spans several lots. */
+export const StayCard = memo(function StayCard({ assignment, lotName }: { assignment: Assignment; lotName?: string }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { staff } = useMember();
+  const { phase, amountCents, nextAfterMs, nextAmountCents } = useLiveFee(assignment);
+  const replacedCents = useReplacedAmount(assignment);
+  const { id, spaceId, spaceLabel, dealerName, vehicle, endedAt, paid } = assignment;
+  const marking = endedAt ? ENDED_MARKING : PHASE_MARKINGS[phase];
+  const whose = dotted(staff && dealerName, lotName);
+  const footnote = dotted(
+    !agreesWithServer(assignment) && "Server's figure",
+    replacedCents !== null && `Updated from ${money(replacedCents)}`,
+    toCents(paid) > 0 && `${money(paid)} paid`,
+  );
+  const open = () =>
+    endedAt ? navigation.navigate('Assignment', { id }) : navigation.navigate('Space', { id: spaceId });
+
+  return (
+    <Card edge={marking.tone} onPress={open} testID="stay-card">
+      <Row style={layout.top}>
+        <Column gap="none" grow>
+          <Text variant="cardTitle" numberOfLines={1}>
+            {dotted(spaceLabel, vehicleName(vehicle))}
+          </Text>
+          {!!whose && (
+            <Text variant="caption" ink="secondary" numberOfLines={1}>
+              {whose}
+            </Text>
+          )}
+        </Column>
+        <Badge {...marking} />
+      </Row>
+      <StayBar assignment={assignment} />
+      <Row>
+        <Column gap="none" grow>
+          <LiveText variant="strong" at={(nowMs) => duration(ownFee(assignment, nowMs).elapsedMs)} />
+          {nextAfterMs !== null && (
+            <LiveText
+              variant="caption"
+              ink={marking.tone}
+              at={(nowMs) => `${money(nextAmountCents)} in ${countdown(nextAfterMs - nowMs)}`}
+            />
+          )}
+        </Column>
+        <Column gap="none" style={layout.shrink}>
+          <Text variant="section" style={layout.rightText}>
+            {money(amountCents)}
+          </Text>
+          {!!footnote && (
+            <Text variant="caption" ink="secondary" style={layout.rightText}>
+              {footnote}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+});

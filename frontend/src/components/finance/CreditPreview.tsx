@@ -1,0 +1,29 @@
+import { settlementInput, toCents, type Decimal } from '@lotkeeper/core';
+import { useMoney } from '../../hooks/useMember';
+import { Card, Line, Rule } from '../Card';
+
+interface CreditPreviewProps {
+  owedLabel: string;
+  owed: Decimal;
+  creditLabel: string;
+  typed: string;
+}
+
+/** What a payment or a waiver leaves owing, read from the amount as it is typed. */
+export function CreditPreview({ owedLabel, owed, creditLabel, typed }: CreditPreviewProps) {
+  const money = useMoney();
+  const credit = settlementInput.shape.amount.safeParse(typed).data;
+  const leftCents = toCents(owed) - (credit ? toCents(credit) : 0);
+  return (
+    <Card testID="credit-preview">
+      <Line label={owedLabel} value={money(owed)} />
+      {credit && <Line ink="green" label={creditLabel} value={`−${money(credit)}`} />}
+      <Rule />
+      {leftCents < 0 ? (
+        <Line strong ink="red" label="More than is owed by" value={money(-leftCents)} />
+      ) : (
+        <Line strong label="Left to pay" value={money(leftCents)} />
+      )}
+    </Card>
+  );
+}

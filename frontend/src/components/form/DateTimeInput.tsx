@@ -1,0 +1,47 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { Platform, View } from 'react-native';
+import { serverNow } from '../../services/serverClock';
+import { colors } from '../../theme';
+import { weekdayAndTime } from '../../utils/formatTime';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import type { DateTimeInputProps } from './DateTimeInput.types';
+import { field } from './FieldFrame';
+
+export function DateTimeInput({ label, valueMs, onChange }: DateTimeInputProps) {
+  const value = new Date(valueMs);
+  const maximumDate = new Date(serverNow());
+  const choose = (_event: unknown, chosen: Date) => onChange(startOfMinute(chosen).getTime());
+
+  if (Platform.OS === 'ios') {
+    return (
+      <View style={field.box}>
+        <Icon name="calendar-outline" />
+        <DateTimePicker
+          accessibilityLabel={label}
+          mode="datetime"
+          display="compact"
+          themeVariant="light"
+          accentColor={colors.brand}
+          value={value}
+          maximumDate={maximumDate}
+          onValueChange={choose}
+        />
+      </View>
+    );
+  }
+
+  // Android has no picker for both, so the day comes first and then the time.
+  const pickTime = (_event: unknown, day: Date) =>
+    DateTimePickerAndroid.open({ mode: 'time', is24Hour: true, value: day, onValueChange: choose });
+  const pickDay = () => DateTimePickerAndroid.open({ mode: 'date', value, maximumDate, onValueChange: pickTime });
+  const shown = weekdayAndTime(valueMs, serverNow());
+  return (
+    <Touchable aria-label={`${label}: ${shown}`} onPress={pickDay} style={field.box}>
+      <Icon name="calendar-outline" />
+      <Text variant="input">{shown}</Text>
+    </Touchable>
+  );
+}

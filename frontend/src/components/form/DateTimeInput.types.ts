@@ -1,0 +1,6 @@
+export interface DateTimeInputProps {
+  label: string;
+  /** NaN while a browser's field is only partly filled in. */
+  valueMs: number;
+  onChange: (valueMs: number) => void;
+}

@@ -1,0 +1,30 @@
+import { format } from 'date-fns/format';
+import { View } from 'react-native';
+import { colors, sizes, typography } from '../../theme';
+import type { DateTimeInputProps } from './DateTimeInput.types';
+import { field } from './FieldFrame';
+
+const INPUT_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  height: sizes.target,
+  border: 0,
+  background: colors.clear,
+  color: colors.text,
+  font: `${typography.input.fontSize}px system-ui, Roboto, sans-serif`,
+};
+
+export function DateTimeInput({ label, valueMs, onChange }: DateTimeInputProps) {
+  return (
+    <View style={field.box}>
+      <input
+        type="datetime-local"
+        aria-label={label}
+        // Left to itself, so that a half-typed date is not overwritten.
+        defaultValue={Number.isNaN(valueMs) ? '' : format(valueMs, "yyyy-MM-dd'T'HH:mm")}
+        onChange={({ target }) => onChange(Date.parse(target.value))}
+        style={INPUT_STYLE}
+      />
+    </View>
+  );
+}

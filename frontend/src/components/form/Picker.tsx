@@ -1,0 +1,128 @@
+import { useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { FlatList, StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { Icon, type IconName } from '../Icon';
+import { layout } from '../Layout';
+import { MenuRow } from '../MenuRow';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { field, FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { SearchBox } from './Input';
+import { useBoundField, type BoundProps } from './TextField';
+
+const SEARCH_FROM = 8;
+
+export interface Option {
+  value: string;
+  label: string;
+  detail?: string;
+}
+
+interface OptionsDialogProps {
+  label: string;
+  /** Undefined while they load. */
+  options: Option[] | undefined;
+  /** Says what to do where there are none. */
+  emptyText?: string;
+  /** Given where the server does the searching. */
+  onSearch?: (text: string) => void;
+  onChange: (value: string) => void;
+}
+
+function OptionsDialog(props: OptionsDialogProps & { onClose: () => void }) {
+  const { label, options = [], emptyText, onSearch, onChange, onClose } = props;
+  const [search, setSearch] = useState('');
+  const wanted = search.trim().toLowerCase();
+  const shown = onSearch ? options : options.filter((option) => option.label.toLowerCase().includes(wanted));
+  const nothing = !props.options ? 'Loading…' : wanted ? 'Nothing matches' : emptyText;
+
+  function searchFor(text: string) {
+    setSearch(text);
+    onSearch?.(text);
+  }
+  function choose(value: string) {
+    onChange(value);
+    onClose();
+  }
+  return (
+    <Dialog title={label} onClose={onClose}>
+      {(options.length >= SEARCH_FROM || search !== '') && (
+        <SearchBox label="Search" value={search} onChangeText={searchFor} />
+      )}
+      <FlatList
+        data={shown}
+        keyExtractor={({ value }) => value}
+        renderItem={({ item }) => (
+          <MenuRow title={item.label} detail={item.detail} onPress={() => choose(item.value)} />
+        )}
+        ListEmptyComponent={<Text ink="secondary">{nothing}</Text>}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.options}
+      />
+      <Button variant="outlined" label="Cancel" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+/** Any control that opens a list to choose from. */
+export function Chooser({ children, ...dialog }: OptionsDialogProps & { children: (open: () => void) => ReactNode }) {
+  const [open, setOpen] = useState(false);
+  function close() {
+    setOpen(false);
+    dialog.onSearch?.('');
+  }
+  return (
+    <>
+      {children(() => setOpen(true))}
+      {open && <OptionsDialog {...dialog} onClose={close} />}
+    </>
+  );
+}
+
+export interface PickerProps extends OptionsDialogProps {
+  value: string | undefined;
+  /** For a choice that a search may have left out of `options`. */
+  valueLabel?: string;
+  icon?: IconName;
+  invalid?: boolean;
+}
+
+export function Picker({ value, valueLabel, icon, invalid, ...dialog }: PickerProps) {
+  const chosen = valueLabel ?? dialog.options?.find((option) => option.value === value)?.label;
+  return (
+    <Chooser {...dialog}>
+      {(open) => (
+        <Touchable
+          aria-label={`${dialog.label}: ${chosen ?? 'choose'}`}
+          onPress={open}
+          style={[field.box, invalid && field.invalid]}
+        >
+          {icon && <Icon name={icon} />}
+          <Text variant="input" ink={chosen ? 'text' : 'secondary'} numberOfLines={1} style={layout.grow}>
+            {chosen ?? 'Choose'}
+          </Text>
+          <Icon name="chevron-down" size={16} />
+        </Touchable>
+      )}
+    </Chooser>
+  );
+}
+
+type PickerFieldProps<Typed extends FieldValues, Clean> = BoundProps<Typed, Clean> &
+  FieldFrameProps &
+  Omit<PickerProps, 'value' | 'onChange'>;
+
+export function PickerField<Typed extends FieldValues, Clean>(props: PickerFieldProps<Typed, Clean>) {
+  const { form, name, passing, hint, ...picker } = props;
+  const { field: bound, fieldState } = useBoundField({ form, name, passing });
+  return (
+    <FieldFrame label={picker.label} hint={hint} error={fieldState.error?.message}>
+      <Picker {...picker} value={bound.value} onChange={bound.onChange} invalid={fieldState.invalid} />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: spacing.tight } });

@@ -1,0 +1,18 @@
+import { Button, type ButtonProps } from '../Button';
+import { Callout } from '../Callout';
+
+export interface SavingForm {
+  submit: () => void;
+  busy: boolean;
+  problem: string | undefined;
+}
+
+/** A form's main button, under any refusal that belongs to no one field. */
+export function SaveButton({ form, ...button }: { form: SavingForm } & Omit<ButtonProps, 'onPress'>) {
+  return (
+    <>
+      <Callout text={form.problem} />
+      <Button writes busy={form.busy} onPress={form.submit} {...button} />
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { vinFromScan } from '@lotkeeper/core';
+import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { prepareBarcodeEngine } from '../../services/barcodeEngine';
+import { openSystemSettings } from '../../services/systemSettings';
+import { colors, radii } from '../../theme';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { layout } from '../Layout';
+import { Text } from '../Text';
+
+const BARCODES: BarcodeSettings = { barcodeTypes: ['code39', 'code128', 'qr'] };
+
+type Access = 'asking' | 'granted' | 'denied' | 'broken';
+
+function useCameraAccess() {
+  const [access, setAccess] = useState<Access>('asking');
+  useEffect(() => {
+    const settle = (permission: Promise<{ granted: boolean }>) =>
+      void Promise.all([permission, prepareBarcodeEngine()]).then(
+        ([{ granted }]) => setAccess(granted ? 'granted' : 'denied'),
+        () => setAccess('broken'),
+      );
+    settle(Camera.requestCameraPermissionsAsync());
+    // Coming back from the system's settings.
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') settle(Camera.getCameraPermissionsAsync());
+    });
+    return () => appState.remove();
+  }, []);
+  return [access, setAccess] as const;
+}
+
+/** Reports one VIN and no more. Mount it again to read another. */
+export function VinCamera({ onVin }: { onVin: (vin: string) => void }) {
+  const [access, setAccess] = useCameraAccess();
+  // The scanner repeats itself, and in a browser it keeps the first callback that it was given.
+  const report = useRef<typeof onVin | null>(onVin);
+
+  function read({ data }: { data: string }) {
+    const vin = vinFromScan(data);
+    if (!vin) return;
+    report.current?.(vin);
+    report.current = null;
+  }
+
+  if (access === 'denied' || access === 'broken') {
+    const denied = access === 'denied';
+    const where = openSystemSettings ? 'in the system settings' : "in the browser's site settings (it needs https)";
+    return (
+      <Card>
+        <EmptyState
+          icon="videocam-off-outline"
+          title={denied ? 'The camera is not allowed' : 'The camera could not start'}
+          hint={
+            denied
+              ? `It is used only to read VIN barcodes. Allow it ${where}, or type the VIN below.`
+              : 'Type the VIN below.'
+          }
+          action={
+            denied &&
+            !!openSystemSettings && { label: 'Open settings', variant: 'outlined', onPress: openSystemSettings }
+          }
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <View testID="vin-camera" style={styles.viewfinder}>
+        {access === 'granted' && (
+          <CameraView
+            style={StyleSheet.absoluteFill}
+            facing="back"
+            barcodeScannerSettings={BARCODES}
+            onBarcodeScanned={read}
+            onMountError={() => setAccess('broken')}
+          />
+        )}
+        <View pointerEvents="none" style={styles.aim} />
+      </View>
+      <Text variant="caption" ink="secondary" style={layout.centredText}>
+        Point at the barcode on the door frame or under the windscreen.
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    height: 220,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.hero,
+    backgroundColor: colors.text,
+  },
+  aim: { width: '86%', height: 110, borderRadius: radii.card, borderWidth: 2, borderColor: colors.onBrand },
+});

@@ -1,0 +1,19 @@
+import { useRef } from 'react';
+import { hasCode } from '../api/client';
+import { newId } from '../utils/newId';
+
+/** Gives every try at one payment or waiver the same id, so that a retry after a lost reply writes nothing twice. */
+export function useRetrySafe() {
+  const id = useRef<string>(null);
+  return async <Result>(send: (id: string) => Promise<Result>): Promise<Result> => {
+    try {
+      return await send((id.current ??= newId()));
+    } catch (error) {
+      if (!hasCode(error, 'id_reused')) throw error;
+      id.current = null;
+      throw new Error('Your earlier try did go through, and the figures above include it. Go on only to add another.', {
+        cause: error,
+      });
+    }
+  };
+}

@@ -1,0 +1,2 @@
+/** A phone's camera reads barcodes by itself. */
+export const prepareBarcodeEngine = (): Promise<void> => Promise.resolve();
