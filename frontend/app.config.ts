@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
-import { colors } from './src/theme.ts';
+
+// Expo reads this file without the app's bundler, so it cannot import the theme.
+const BRAND = '#6C2BD9';
 
 const APP_ID = 'app.lotkeeper';
 
@@ -14,7 +16,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, userInterfaceStyle: 'light' },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: colors.brandDeep },
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
     // The offline cache holds dealers' money, so it stays out of cloud backups.
     allowBackup: false,
     // Expo's template asks for these; the app uses none.
@@ -25,7 +27,7 @@ const config: ExpoConfig = {
       'android.permission.RECORD_AUDIO',
     ],
   },
-  web: { output: 'single', favicon: './assets/icon.png', themeColor: colors.brandDeep },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
   plugins: [
     [
       'expo-camera',
@@ -35,7 +37,7 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/mark.png', color: colors.brandDeep }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false }],
   ],
   // The server serves the web build under /app/. Phone bundles must not get that prefix.

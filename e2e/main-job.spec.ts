@@ -1,0 +1,91 @@
+import { expect, test } from '@playwright/test';
+import { runServer } from './server';
+
+const PASSWORD = 'a long password';
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+
+async function fill(page, fields) {
+  for (const [label, value] of Object.entries(fields)) {
+    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+  }
+}
+
+async function join(admin, browser, role, name) {
+  await admin.getByRole('radio', { name: role }).click();
+  await fill(admin, { 'E-mail': `${role}@example.com`, 'Name (optional)': name });
+  await press(admin, 'Send invitation');
+  await expect(admin.getByText(`${name} is invited`)).toBeVisible();
+  const page = await (await browser.newContext()).newPage();
+  await page.goto(await admin.getByTestId('invite-link').innerText());
+  await fill(page, { 'New password': PASSWORD });
+  await press(page, 'Set password');
+  await expect(page.getByRole('heading', { name: 'Time on lot' })).toBeVisible();
+  return page;
+}
+
+test("a parked car's fee ticks, is confirmed, is charged once and survives a restart", async ({
+  page,
+  browser,
+}, info) => {
+  const look = (on, name) => on.screenshot({ path: info.outputPath(`${name}.png`) });
+  let server = await runServer(info.outputPath('data'));
+  try {
+    await page.goto(server.url);
+    await press(page, 'Sign up');
+    await fill(page, { 'Your name': 'Office', 'E-mail': 'admin@example.com', 'New password': PASSWORD });
+    await press(page, 'Create account');
+    await fill(page, { 'Organisation name': 'North Yard', Currency: 'usd' });
+    await press(page, 'Create organisation');
+    await press(page, 'Create lot');
+    await fill(page, { 'Lot name': 'North Lot', Rows: '31', Columns: '4' });
+    await press(page, 'Create lot');
+    await expect(page.getByText('Enter a whole number from 1 to 30')).toBeVisible();
+    await fill(page, { Rows: '3' });
+    await look(page, 'new-lot');
+    await press(page, 'Create lot');
+    await expect(page.getByRole('button', { name: /^[A-C][1-4], available$/ })).toHaveCount(12);
+    await look(page, 'map');
+
+    await page.goto(`${server.url}/app/invite`);
+    const manager = await join(page, browser, 'Manager', 'Front desk');
+    const dealer = await join(page, browser, 'Dealer', 'Eastside Auto');
+
+    await manager.getByRole('tab', { name: 'Map' }).click();
+    await press(manager, 'A2, available');
+    await press(manager, 'Assign');
+    await press(manager, 'Dealer: choose');
+    await manager.getByRole('button', { name: /^Eastside Auto/ }).click();
+    await manager.getByRole('radio', { name: 'Already parked' }).click();
+    await fill(manager, { 'Arrival date and time': new Date(Date.now() - 218 * 3_600_000).toISOString().slice(0, 16) });
+    await expect(manager.getByTestId('fee-preview')).toHaveText('$45.00');
+    await look(manager, 'assign');
+    await press(manager, 'Save');
+
+    await expect(manager.getByTestId('fee-amount')).toHaveText('$45.00');
+    await expect(manager.getByTestId('fee-check')).toHaveText(/^Confirmed/);
+    await expect(manager.getByTestId('grace-end')).toHaveText(/\d\d:\d\d$/);
+    const clock = manager.getByTestId('time-on-lot');
+    await expect(clock).toHaveText(/^9 d 2 h/);
+    await expect(clock).not.toHaveText(await clock.innerText());
+    await look(manager, 'space');
+    await dealer.reload();
+    await expect(dealer.getByTestId('stay-card')).toContainText('$45.00');
+    await look(dealer, 'dashboard');
+
+    await press(manager, 'Release');
+    await press(manager, 'Release and charge $45.00');
+    await expect(visible(manager, 'fee-phase')).toHaveText('Ended');
+
+    await server.stop();
+    server = await runServer(info.outputPath('data'), new URL(server.url).port);
+    await dealer.reload();
+    await dealer.getByRole('tab', { name: 'Finance' }).click();
+    await expect(visible(dealer, 'balance-check')).toHaveText(/^Confirmed/);
+    await expect(visible(dealer, 'outstanding')).toHaveText('$45.00');
+    await expect(dealer.getByTestId('ledger-row')).toHaveText([/^Overtime charge · A2.*\$45\.00$/]);
+    await look(dealer, 'finance');
+  } finally {
+    await server.stop();
+  }
+});
