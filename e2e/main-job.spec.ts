@@ -3,7 +3,7 @@ import { runServer } from './server';
 
 const PASSWORD = 'a long password';
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+const visible = (page, testId) => page.getByRole('main').getByTestId(testId);
 
 async function fill(page, fields) {
   for (const [label, value] of Object.entries(fields)) {

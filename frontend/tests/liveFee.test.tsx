@@ -3,6 +3,7 @@ import { feeAt, HOUR_MS, stayOf, toFee, toInstant } from '@lotkeeper/core';
 import { act, render, screen } from '@testing-library/react-native';
 import { FeeHero } from '../src/components/fee/FeeHero';
 import { MemberContext } from '../src/hooks/useMember';
+import { noticeClockJump } from '../src/services/serverClock';
 import { useConnection } from '../src/store/connection';
 import { useDevice } from '../src/store/device';
 
@@ -30,6 +31,8 @@ function show(assignment) {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
+  // Faking the clock is itself a jump, which must not reach the test.
+  noticeClockJump();
   useConnection.setState({ offlineSinceMs: null });
   useDevice.setState({ clockOffsetMs: 0 });
 });

@@ -35,7 +35,10 @@ useDevice.subscribe((device, before) => {
 export function onTick(listener: () => void): () => void {
   listeners.add(listener);
   if (timer === null) schedule();
-  return () => listeners.delete(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) schedule();
+  };
 }
 
 /** Server time at the latest tick: the same for all that is drawn together. */
