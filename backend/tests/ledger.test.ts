@@ -147,14 +147,20 @@ describe('history and balances', () => {
 
     const first = await dealer.get('/ledger?limit=1');
     expect(first.accruing.map(({ id }) => id)).toEqual([accruing.id]);
+    expect(first.accruingCount).toBe(1);
     expect(await dealer.get(`/ledger?cursor=${first.nextCursor}`)).not.toHaveProperty('accruing');
     expect((await manager.get(`/ledger?spaceId=${spaces.A2}`)).accruing).toEqual([]);
     for (const filter of [`dealerId=${dealer.id}`, `spaceId=${spaces.A1}`]) {
-      expect(await rival.get(`/ledger?${filter}`)).toEqual({ items: [], nextCursor: null, accruing: [] });
+      expect(await rival.get(`/ledger?${filter}`)).toEqual({
+        items: [],
+        nextCursor: null,
+        accruing: [],
+        accruingCount: 0,
+      });
     }
   });
 
-  test("a dealer's accruing rows are all there, and the whole site's stop at the highest 500", async () => {
+  test("a dealer's accruing rows are all there, and the whole site's stop at the highest 500 and are counted", async () => {
     const { manager, dealer, clock, addLot, pay } = await openSite(database);
     const lot = await addLot({ rows: 30, cols: 17 });
     await database.sql(
@@ -162,7 +168,8 @@ describe('history and balances', () => {
        select org_id, lot_id, id, $1, $2, 0, 0, row_number() over () from spaces where lot_id = $3`,
       [dealer.id, clock.ago(1), lot.id],
     );
-    const { accruing } = await manager.get('/ledger');
+    const { accruing, accruingCount } = await manager.get('/ledger');
+    expect(accruingCount).toBe(510);
     expect([accruing.length, accruing[0].due, accruing.at(-1).due]).toEqual([LIMITS.pageMax, '5.10', '0.11']);
     expect((await dealer.get('/ledger')).accruing).toHaveLength(510);
     expect((await pay('1303.05')).entries).toHaveLength(510);

@@ -154,6 +154,27 @@ describe('requests', () => {
     expect(await manager.all('/requests?status=pending')).toMatchObject([{ dealerName: 'Bay Autos' }]);
   });
 
+  test('decidedSince goes by when a request was answered, not by when it was made', async () => {
+    const { manager, dealer, rival, spaces, clock } = await openSite(database);
+    const ask = (who, label: string) => who.post('/requests', { spaceId: spaces[label] });
+    const [late, early, foreign] = [await ask(dealer, 'A1'), await ask(dealer, 'A2'), await ask(rival, 'A3')];
+    await ask(dealer, 'A4');
+    await manager.post(`/requests/${early.id}/reject`);
+    clock.advance(1000);
+    await manager.post(`/requests/${late.id}/reject`);
+    await manager.post(`/requests/${foreign.id}/approve`);
+
+    const since = async (who, msAgo: number, more = '') =>
+      (await who.all(`/requests?limit=1&decidedSince=${clock.ago(msAgo)}${more}`)).map(({ id }) => id);
+    expect(await since(dealer, 1000)).toEqual([late.id, early.id]);
+    expect(await since(dealer, 999)).toEqual([late.id]);
+    expect(await since(manager, 0)).toEqual([late.id, foreign.id]);
+    expect(await since(manager, 0, '&status=rejected')).toEqual([late.id]);
+    expect(await since(manager, -1)).toEqual([]);
+    expect(await dealer.outcome('GET', '/requests?decidedSince=yesterday')).toBe('400 invalid');
+    expect(await dealer.outcome('GET', '/requests?decidedSince=0000-01-01T00:00:00Z')).toBe('200');
+  });
+
   test('a dealer holds at most 10 pending requests, and a note at most 200 characters', async () => {
     const { dealer, rival, spaces } = await openSite(database);
     const ask = (who, spaceId, note?) => who.outcome('POST', '/requests', { spaceId, note });

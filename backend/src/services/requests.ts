@@ -53,6 +53,7 @@ export function listRequests(call: Call, query: z.output<typeof requestsQuery>):
       ? requests.where('r.dealerId', '=', dealerId)
       : requests.where('r.orgId', '=', work.actor.orgId);
     if (query.status) requests = requests.where('r.status', '=', query.status);
+    if (query.decidedSince) requests = requests.where('r.decidedAt', '>=', new Date(query.decidedSince));
     return pageBySeq(
       query,
       (after = 0, count) => requests.where('r.seq', '>', after).limit(count).execute(),

@@ -109,7 +109,12 @@ export const spaceDetailSchema = z.object({
 });
 export type SpaceDetail = z.infer<typeof spaceDetailSchema>;
 
-export const ledgerPageSchema = listOf(entrySchema).extend({ accruing: z.array(assignmentSchema).optional() });
+/** Only the first page has the running fees. */
+export const ledgerPageSchema = listOf(entrySchema).extend({
+  accruing: z.array(assignmentSchema).optional(),
+  /** How many running fees above 0.00 match in all: more than `accruing` holds, where that is cut short. */
+  accruingCount: z.number().optional(),
+});
 export type LedgerPage = z.infer<typeof ledgerPageSchema>;
 
 export const assignmentInput = z.object({

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, idInput, instant, noteInput, optional, pageQuery } from './fields';
+import { id, idInput, instant, instantInput, noteInput, optional, pageQuery } from './fields';
 
 export const REQUEST_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
@@ -21,4 +21,8 @@ export type SpaceRequest = z.infer<typeof spaceRequestSchema>;
 
 export const spaceRequestInput = z.object({ spaceId: idInput('Choose a space'), note: noteInput });
 export const decisionInput = z.object({ reason: noteInput });
-export const requestsQuery = pageQuery.extend({ status: optional(z.enum(REQUEST_STATUSES)) });
+export const requestsQuery = pageQuery.extend({
+  status: optional(z.enum(REQUEST_STATUSES)),
+  /** Only those approved, rejected or cancelled at this instant or later. */
+  decidedSince: optional(instantInput),
+});

@@ -1,4 +1,4 @@
-import { LIMITS, type Assignment, type LedgerPage, type ledgerQuery } from '@lotkeeper/core';
+import { feeAt, LIMITS, type LedgerPage, type ledgerQuery } from '@lotkeeper/core';
 import type * as z from 'zod';
 import { toAssignment } from '../assignments/present';
 import { firstRanked, ORDERS } from '../assignments/ranking';
@@ -8,11 +8,11 @@ import { pageBySeq } from '../paging';
 import { selectEntries, toEntry } from './entries';
 
 /** Highest first. A dealer's are all there; a whole site's can be thousands, so those stop at a page's worth. */
-async function accruingIn(work: Work, place: Place): Promise<Assignment[]> {
-  const rows = await runningAssignments(work, place);
-  return firstRanked(rows, ORDERS.fee, work.nowMs, place.dealerId ? Infinity : LIMITS.pageMax)
-    .filter(({ value }) => value > 0)
-    .map(({ row }) => toAssignment(row, work.nowMs));
+async function accruingIn(work: Work, place: Place): Promise<Pick<LedgerPage, 'accruing' | 'accruingCount'>> {
+  const { nowMs } = work;
+  const rows = (await runningAssignments(work, place)).filter((row) => feeAt(row, nowMs).amountCents > 0);
+  const shown = firstRanked(rows, ORDERS.fee, nowMs, place.dealerId ? Infinity : LIMITS.pageMax);
+  return { accruing: shown.map(({ row }) => toAssignment(row, nowMs)), accruingCount: rows.length };
 }
 
 export function listLedger(call: Call, query: z.output<typeof ledgerQuery>): Promise<LedgerPage> {
@@ -29,6 +29,6 @@ export function listLedger(call: Call, query: z.output<typeof ledgerQuery>): Pro
       (before, count) => (before === undefined ? entries : entries.where('e.seq', '<', before)).limit(count).execute(),
       toEntry,
     );
-    return query.cursor ? page : { ...page, accruing: await accruingIn(work, { spaceId, dealerId }) };
+    return query.cursor ? page : { ...page, ...(await accruingIn(work, { spaceId, dealerId })) };
   });
 }
