@@ -1,18 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { runServer } from './server';
-
-const PASSWORD = 'a long password';
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const visible = (page, testId) => page.getByRole('main').getByTestId(testId);
-
-async function fill(page, fields) {
-  for (const [label, value] of Object.entries(fields)) {
-    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
-  }
-}
+import { runServer } from './support/command';
+import { choose, fill, look, openTab, pick, press, shown, typedTime } from './support/screen';
+import { PASSWORD } from './support/site';
 
 async function join(admin, browser, role, name) {
-  await admin.getByRole('radio', { name: role }).click();
+  await choose(admin, role);
   await fill(admin, { 'E-mail': `${role}@example.com`, 'Name (optional)': name });
   await press(admin, 'Send invitation');
   await expect(admin.getByText(`${name} is invited`)).toBeVisible();
@@ -28,7 +20,6 @@ test("a parked car's fee ticks, is confirmed, is charged once and survives a res
   page,
   browser,
 }, info) => {
-  const look = (on, name) => on.screenshot({ path: info.outputPath(`${name}.png`) });
   let server = await runServer(info.outputPath('data'));
   try {
     await page.goto(server.url);
@@ -51,13 +42,12 @@ test("a parked car's fee ticks, is confirmed, is charged once and survives a res
     const manager = await join(page, browser, 'Manager', 'Front desk');
     const dealer = await join(page, browser, 'Dealer', 'Eastside Auto');
 
-    await manager.getByRole('tab', { name: 'Map' }).click();
+    await openTab(manager, 'Map');
     await press(manager, 'A2, available');
     await press(manager, 'Assign');
-    await press(manager, 'Dealer: choose');
-    await manager.getByRole('button', { name: /^Eastside Auto/ }).click();
-    await manager.getByRole('radio', { name: 'Already parked' }).click();
-    await fill(manager, { 'Arrival date and time': new Date(Date.now() - 218 * 3_600_000).toISOString().slice(0, 16) });
+    await pick(manager, 'Dealer', 'Eastside Auto');
+    await choose(manager, 'Already parked');
+    await fill(manager, { 'Arrival date and time': typedTime(new Date(Date.now() - 218 * 3_600_000).toISOString()) });
     await expect(manager.getByTestId('fee-preview')).toHaveText('$45.00');
     await look(manager, 'assign');
     await press(manager, 'Save');
@@ -75,14 +65,14 @@ test("a parked car's fee ticks, is confirmed, is charged once and survives a res
 
     await press(manager, 'Release');
     await press(manager, 'Release and charge $45.00');
-    await expect(visible(manager, 'fee-phase')).toHaveText('Ended');
+    await expect(shown(manager, 'fee-phase')).toHaveText('Ended');
 
     await server.stop();
     server = await runServer(info.outputPath('data'), new URL(server.url).port);
     await dealer.reload();
-    await dealer.getByRole('tab', { name: 'Finance' }).click();
-    await expect(visible(dealer, 'balance-check')).toHaveText(/^Confirmed/);
-    await expect(visible(dealer, 'outstanding')).toHaveText('$45.00');
+    await openTab(dealer, 'Finance');
+    await expect(shown(dealer, 'balance-check')).toHaveText(/^Confirmed/);
+    await expect(shown(dealer, 'outstanding')).toHaveText('$45.00');
     await expect(dealer.getByTestId('ledger-row')).toHaveText([/^Overtime charge · A2.*\$45\.00$/]);
     await look(dealer, 'finance');
   } finally {

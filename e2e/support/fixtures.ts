@@ -1,0 +1,75 @@
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { serve } from './server';
+import { furnishSite } from './site';
+
+export { expect };
+
+async function withFolder(work) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'lotkeeper-e2e-'));
+  try {
+    await work(folder);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+/** What the app keeps in a browser once `member` has signed in there. */
+export async function signedInState(url, member) {
+  const session = { token: member.token, me: await member.get('/me') };
+  const stored = { name: 'lotkeeper.session', value: JSON.stringify({ state: { session }, version: 0 }) };
+  return { cookies: [], origins: [{ origin: url, localStorage: [stored] }] };
+}
+
+export const test = base.extend({
+  /** Settings for the server, as in `test.use({ serverEnv })`. */
+  serverEnv: [{}, { option: true }],
+
+  // A first start takes seconds, so each test begins with a copy of one.
+  emptyDataDir: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    ({}, provide) =>
+      withFolder(async (folder) => {
+        await (await serve(folder)).stop();
+        await provide(folder);
+      }),
+    { scope: 'worker' },
+  ],
+
+  /** A server of the test's own, with nobody signed up. */
+  server: ({ emptyDataDir, serverEnv }, provide) =>
+    withFolder(async (folder) => {
+      await cp(emptyDataDir, folder, { recursive: true });
+      const server = await serve(folder, serverEnv);
+      await provide(server);
+      await server.stop();
+    }),
+
+  site: async ({ server }, provide) => provide(await furnishSite(server)),
+
+  /**
+   * Opens a page of the app in a browser context of its own, as `member` or as a visitor. `before` gets the page
+   * before it loads. An uncaught error in the app, or a request to any other server, fails the test.
+   */
+  open: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const faults = [];
+    await provide(async (member, address = '', { before, ...options } = {}) => {
+      const storageState = member ? await signedInState(server.url, member) : undefined;
+      const context = await browser.newContext({ baseURL: `${server.url}/app/`, storageState, ...options });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => faults.push(error.stack));
+      page.on('request', (request) => {
+        if (request.url().startsWith('http') && !request.url().startsWith(server.url)) faults.push(request.url());
+      });
+      await before?.(page);
+      await page.goto(address || './');
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+});
