@@ -9,6 +9,7 @@ import { BalanceHero } from '../../src/components/finance/BalanceHero';
 import { AccruingRow, EntryRow } from '../../src/components/finance/LedgerRows';
 import { ReverseDialog } from '../../src/components/finance/ReverseDialog';
 import { ListScreen } from '../../src/components/ListScreen';
+import { Text } from '../../src/components/Text';
 import { useMember } from '../../src/hooks/useMember';
 import { answerForAssignments } from '../../src/utils/feeCheck';
 import { ledgerRows, type LedgerRow } from '../../src/utils/ledgerRows';
@@ -33,10 +34,10 @@ export function FinanceHistory({ dealerId, spaceId, children }: FinanceHistoryPr
   const [unfolded, setUnfolded] = useState(false);
   const [reversing, setReversing] = useState<Entry>();
 
-  const { items: entries, accruing } = ledger.data ?? {};
+  const { items: entries, accruing, accruingCount = 0 } = ledger.data ?? {};
   const answer = useMemo(() => (accruing?.length ? answerForAssignments(accruing) : null), [accruing]);
   const shown = (unfolded ? accruing : accruing?.slice(0, ACCRUING_SHOWN_AT_FIRST)) ?? [];
-  const folded = (accruing?.length ?? 0) - shown.length;
+  const folded = accruingCount - shown.length;
   const rows: HistoryRow[] | undefined = entries && [
     ...shown,
     ...(folded > 0 ? [{ folded }] : []),
@@ -49,6 +50,9 @@ export function FinanceHistory({ dealerId, spaceId, children }: FinanceHistoryPr
   function renderRow(row: HistoryRow) {
     if ('entry' in row) return <EntryRow row={row} onReverse={() => setReversing(row.entry)} />;
     if ('fee' in row) return <AccruingRow assignment={row} />;
+    if (unfolded) {
+      return <Text ink="secondary">{counted(row.folded, 'smaller running fee')} not shown. See them by dealer.</Text>;
+    }
     return (
       <Button
         variant="outlined"

@@ -7,20 +7,17 @@ import { FinalFee } from '../../src/components/fee/FinalFee';
 import { SaveButton } from '../../src/components/form/SaveButton';
 import { Loaded } from '../../src/components/Loaded';
 import { Screen } from '../../src/components/Screen';
-import { Text } from '../../src/components/Text';
-import { useMoney } from '../../src/hooks/useMember';
 import { showToast } from '../../src/store/overlays';
 import { vehicleName } from '../../src/utils/wording';
 import type { ScreenOf } from '../routes';
 
 function Confirmation({ vehicle, onSold }: { vehicle: VehicleRecord; onSold: () => void }) {
-  const money = useMoney();
   const parked = vehicle.status === 'on_lot';
   const quote = useQuote(parked ? vehicle.assignmentId : null);
   // Zero where it is not parked, so that a check-in meanwhile cannot post a fee that nobody saw.
   const fee = quote.data?.fee.amount ?? toDecimal(0);
   const sale = useMutation({ mutationFn: () => sellVehicle(vehicle.id, fee), onSuccess: onSold });
-  const form = { submit: sale.mutate, busy: sale.isPending, problem: sale.error?.message };
+  const form = { submit: sale.mutate, busy: sale.isPending, refusal: sale.error, problem: sale.error?.message };
 
   if (vehicle.status === 'sold') return <Callout tone="green" text="This vehicle is sold." />;
   if (!parked) {
@@ -37,11 +34,7 @@ function Confirmation({ vehicle, onSold }: { vehicle: VehicleRecord; onSold: () 
   return (
     <Loaded source={quote}>
       {(assignment) => (
-        <>
-          <FinalFee quote={assignment} leavingNow />
-          <Text ink="secondary">This frees {assignment.spaceLabel} and posts the fee. It cannot be undone.</Text>
-          <SaveButton form={form} disabled={quote.isFetching} label={`Mark sold and charge ${money(fee)}`} />
-        </>
+        <FinalFee quote={assignment} requoting={quote.isFetching} leavingNow action="Mark sold" form={form} />
       )}
     </Loaded>
   );

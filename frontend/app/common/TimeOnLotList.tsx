@@ -88,7 +88,7 @@ export function TimeOnLotList({ lots = [], onOpenFinance, empty, accessory, chil
         </>
       )}
       {answer && (
-        <Row style={[layout.spread, { marginVertical: -10 }]}>
+        <Row style={[layout.spread, layout.snug]}>
           <FeeCheckLine answer={answer} source={list} testID="list-check" />
           <Chooser label="Sort by" options={SORTS} onChange={(value) => setSort(value as AssignmentSort)}>
             {(open) => (

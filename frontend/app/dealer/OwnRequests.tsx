@@ -1,4 +1,4 @@
-import { DAY_MS } from '@lotkeeper/core';
+import { DAY_MS, toInstant } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import { useRequestHistory } from '../../src/api/requests';
 import { Badge } from '../../src/components/Badge';
@@ -12,9 +12,9 @@ const REJECTION_SHOWN_MS = 3 * DAY_MS;
 /** What a dealer is waiting for, and what was lately refused and why. */
 export function OwnRequests() {
   const { navigate } = useNavigation();
-  const { pending, rejected } = useRequestHistory();
-  const recently = serverNow() - REJECTION_SHOWN_MS;
-  const requests = [...pending, ...rejected.filter(({ createdAt }) => Date.parse(createdAt) > recently)];
+  // To the day, so that the question stays the same from one draw to the next.
+  const todayMs = Math.floor(serverNow() / DAY_MS) * DAY_MS;
+  const requests = useRequestHistory(toInstant(todayMs - REJECTION_SHOWN_MS));
   if (requests.length === 0) return null;
 
   return (

@@ -6,18 +6,16 @@ import { Callout } from '../../src/components/Callout';
 import { FinalFee } from '../../src/components/fee/FinalFee';
 import { FormScreen } from '../../src/components/form/FormScreen';
 import { NowOrEarlierField } from '../../src/components/form/NowOrEarlierField';
-import { SaveButton } from '../../src/components/form/SaveButton';
 import { TextField } from '../../src/components/form/TextField';
 import { Loaded } from '../../src/components/Loaded';
 import { Screen } from '../../src/components/Screen';
-import { Text } from '../../src/components/Text';
 import { useMoney } from '../../src/hooks/useMember';
 import { useServerForm } from '../../src/hooks/useServerForm';
 import { serverNow } from '../../src/services/serverClock';
 import { assignmentScreen, type AssignmentFormProps } from './assignmentScreen';
 
 function ReleaseForm({ assignment, header, navigation }: AssignmentFormProps) {
-  const { id, spaceLabel, startedAt } = assignment;
+  const { id, startedAt } = assignment;
   const money = useMoney();
   const showReceipt = () => navigation.replace('Assignment', { id });
   const form = useServerForm({
@@ -57,15 +55,14 @@ function ReleaseForm({ assignment, header, navigation }: AssignmentFormProps) {
       {quotable && (
         <Loaded source={quote} blocks={2}>
           {(quoted) => (
-            <>
-              <FinalFee key={endedAt} quote={quoted} leavingNow={endedAt === undefined} />
-              <Text ink="secondary">This frees {spaceLabel} and posts the fee. It cannot be undone.</Text>
-              <SaveButton
-                form={form}
-                disabled={quote.isFetching}
-                label={`Release and charge ${money(quoted.fee.amount)}`}
-              />
-            </>
+            <FinalFee
+              key={endedAt}
+              quote={quoted}
+              requoting={quote.isFetching}
+              leavingNow={endedAt === undefined}
+              action="Release"
+              form={form}
+            />
           )}
         </Loaded>
       )}

@@ -52,7 +52,13 @@ function SettleForm({ balance: { dealerId, displayName, outstanding }, stay, onD
         />
       )}
       <TextField form={form} name="reference" label="Reference (optional)" hint="A cheque or transfer number" last />
-      <CreditPreview owedLabel="Outstanding balance" owed={outstanding} creditLabel="This payment" typed={typed} />
+      <CreditPreview
+        owedLabel="Outstanding balance"
+        owed={outstanding}
+        creditLabel="This payment"
+        typed={typed}
+        refusal={form.refusal}
+      />
       <Text ink="secondary">
         It pays {stay ? `${stay.spaceLabel} first, then ` : ''}the oldest fees{stay ? '' : ' first'}. A parked
         car&apos;s clock keeps running.

@@ -24,7 +24,13 @@ function WaiveForm({ assignment, header, navigation }: AssignmentFormProps) {
     <FormScreen form={form} {...header}>
       <TextField form={form} name="amount" kind="amount" label="Amount to waive" />
       <TextField form={form} name="reason" label="Reason" hint="The dealer sees it beside the fee" last />
-      <CreditPreview owedLabel="Due on this stay" owed={assignment.due} creditLabel="This waiver" typed={typed} />
+      <CreditPreview
+        owedLabel="Due on this stay"
+        owed={assignment.due}
+        creditLabel="This waiver"
+        typed={typed}
+        refusal={form.refusal}
+      />
       <SaveButton form={form} label="Waive" />
     </FormScreen>
   );

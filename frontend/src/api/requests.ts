@@ -7,14 +7,17 @@ export const pendingRequestsQuery = wholeList('/requests', spaceRequestSchema, {
 
 export const usePendingRequests = () => useScreenQuery(pendingRequestsQuery);
 
-const rejectedRequestsQuery = wholeList('/requests', spaceRequestSchema, { status: 'rejected' });
-
 /** A Dealer's own. Rejections are asked for again whenever the pending ones change, and so need no poll. */
-export function useRequestHistory() {
+export function useRequestHistory(decidedSince: string) {
   const pending = usePendingRequests().data ?? [];
-  const queryKey = [...rejectedRequestsQuery.queryKey, pending.map(({ id }) => id)];
-  const rejected = useScreenQuery({ ...rejectedRequestsQuery, queryKey, refetchInterval: false, gcTime: 0 }).data ?? [];
-  return { pending, rejected };
+  const { queryKey, queryFn } = wholeList('/requests', spaceRequestSchema, { status: 'rejected', decidedSince });
+  const rejected = useScreenQuery({
+    queryKey: [...queryKey, pending.map(({ id }) => id)],
+    queryFn,
+    refetchInterval: false,
+    gcTime: 0,
+  });
+  return [...pending, ...(rejected.data ?? [])];
 }
 
 export const requestSpace = (input: z.output<typeof spaceRequestInput>) => post('/requests', spaceRequestSchema, input);

@@ -24,6 +24,8 @@ export const layout = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
+  /** For a row of text buttons, whose thumb-sized targets already hold the space around them. */
+  snug: { marginVertical: -10 },
   centredText: { textAlign: 'center' },
   rightText: { textAlign: 'right' },
 });

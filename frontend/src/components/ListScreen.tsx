@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Remote } from '../api/queries';
 import { spacing } from '../theme';
 import { Column } from './Layout';
 import { NotLoaded } from './Loaded';
+import { LongList } from './LongList';
 import { FixedScreen, page, useBottomRoom, type ScreenProps } from './Screen';
 
 interface CardListProps<Item> {
@@ -17,9 +17,9 @@ interface CardListProps<Item> {
   children?: ReactNode;
 }
 
-export function CardList<Item>({ source, items, keyOf, renderItem, empty, children }: CardListProps<Item>) {
+function CardList<Item>({ source, items, keyOf, renderItem, empty, children }: CardListProps<Item>) {
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={[page.width, styles.item]}>{renderItem(item)}</View>}

@@ -1,6 +1,11 @@
 import { useRef } from 'react';
-import { hasCode } from '../api/client';
+import { ApiError, hasCode } from '../api/client';
 import { newId } from '../utils/newId';
+
+const UNANSWERED = {
+  code: 'offline',
+  message: 'No answer came, so this may already be recorded. Send it again to be sure: it is never recorded twice.',
+};
 
 /** Gives every try at one payment or waiver the same id, so that a retry after a lost reply writes nothing twice. */
 export function useRetrySafe() {
@@ -9,6 +14,7 @@ export function useRetrySafe() {
     try {
       return await send((id.current ??= newId()));
     } catch (error) {
+      if (hasCode(error, 'offline')) throw new ApiError(0, UNANSWERED);
       if (!hasCode(error, 'id_reused')) throw error;
       id.current = null;
       throw new Error('Your earlier try did go through, and the figures above include it. Go on only to add another.', {

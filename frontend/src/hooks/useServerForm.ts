@@ -24,7 +24,7 @@ export function useServerForm<Typed extends FieldValues, Clean extends FieldValu
   onDone,
 }: Options<Typed, Clean, Result>) {
   const form = useForm<Typed, unknown, Clean>({ resolver: zodResolver(schema), defaultValues });
-  const { mutateAsync, isPending, data: result } = useMutation({ mutationFn: send });
+  const { mutateAsync, isPending, data: result, error: refusal } = useMutation({ mutationFn: send });
   // A ref, because a second tap can come before the button is redrawn as busy.
   const saving = useRef(false);
 
@@ -49,6 +49,7 @@ export function useServerForm<Typed extends FieldValues, Clean extends FieldValu
   return {
     ...form,
     result,
+    refusal,
     busy: isPending,
     problem: form.formState.errors.root?.message,
     submit: () => void form.handleSubmit(save)(),

@@ -1,4 +1,5 @@
 import type { Decimal, Entry } from '@lotkeeper/core';
+import type { MoneyFormat } from './formatMoney';
 
 export function describeEntry({ kind, paymentId, reversed }: Entry) {
   const standing = reversed ? ', reversed' : '';
@@ -14,6 +15,10 @@ export function describeEntry({ kind, paymentId, reversed }: Entry) {
   }
 }
 
+/** Where `amount` is only a part of the entry's payment, says of what. */
+export const partOfPayment = ({ paymentAmount }: Entry, amount: Decimal, money: MoneyFormat) =>
+  paymentAmount !== null && paymentAmount !== amount && `part of ${money(paymentAmount)}`;
+
 export interface LedgerRow {
   entry: Entry;
   amount: Decimal;
@@ -27,7 +32,7 @@ export function ledgerRows(entries: Entry[], bySpace: boolean): LedgerRow[] {
     const whole = bySpace ? null : entry.paymentAmount;
     const key = whole ? `${entry.kind} ${entry.paymentId}` : entry.id;
     const row = rows.get(key) ?? { entry, amount: whole ?? entry.amount, spaceLabels: [] };
-    if (!row.spaceLabels.includes(entry.spaceLabel)) row.spaceLabels.push(entry.spaceLabel);
+    if (!row.spaceLabels.includes(entry.spaceLabel)) row.spaceLabels.unshift(entry.spaceLabel);
     rows.set(key, row);
   }
   return [...rows.values()];

@@ -35,7 +35,7 @@ export const counted = (count: number, noun: string) => `${count} ${noun}${count
 export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
 
 export function vehicleName(vehicle: Pick<Vehicle, 'year' | 'make' | 'model'> | null): string {
-  return vehicle ? `${vehicle.year} ${vehicle.make} ${vehicle.model}` : 'No vehicle yet';
+  return vehicle ? `${vehicle.year} ${vehicle.make} ${vehicle.model}` : 'No vehicle';
 }
 
 export function termsSentence({ includedDays, graceHours, rate }: Terms, money: MoneyFormat): string {

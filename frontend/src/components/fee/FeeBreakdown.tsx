@@ -4,7 +4,7 @@ import { useLiveFee } from '../../hooks/useLiveFee';
 import { useMoney } from '../../hooks/useMember';
 import { serverNow } from '../../services/serverClock';
 import { day, dayAndTime } from '../../utils/formatTime';
-import { describeEntry } from '../../utils/ledgerRows';
+import { describeEntry, partOfPayment } from '../../utils/ledgerRows';
 import { agreesWithServer, ownFee } from '../../utils/shownFee';
 import { counted, dotted, termsSentence } from '../../utils/wording';
 import { Button } from '../Button';
@@ -61,14 +61,12 @@ function Credits({ assignment, entries }: { assignment: Assignment; entries: Ent
     .filter(({ kind }) => kind !== 'overtime_charge')
     .map((entry) => {
       const { title, sign, ink } = describeEntry(entry);
-      const partOf =
-        entry.paymentAmount && entry.paymentAmount !== entry.amount && `part of ${money(entry.paymentAmount)}`;
       return (
         <Line
           key={entry.id}
           ink={ink}
           label={dotted(title, day(Date.parse(entry.createdAt), serverNow()))}
-          detail={dotted(entry.reference, partOf, `by ${entry.createdByName}`)}
+          detail={dotted(entry.reference, partOfPayment(entry, entry.amount, money), `by ${entry.createdByName}`)}
           value={sign + money(entry.amount)}
         />
       );

@@ -1,28 +1,40 @@
-import { toCents, type Assignment } from '@lotkeeper/core';
+import { toCents, type Assignment, type Decimal } from '@lotkeeper/core';
 import { useState } from 'react';
+import { hasCode } from '../../api/client';
 import { useMoney } from '../../hooks/useMember';
 import { duration, nearDayAndTime } from '../../utils/formatTime';
 import { counted } from '../../utils/wording';
 import { Callout } from '../Callout';
 import { Card, Line, Rule } from '../Card';
+import { SaveButton, type SavingForm } from '../form/SaveButton';
 import { Hero } from '../Hero';
 import { LiveText } from '../LiveText';
+import { Text } from '../Text';
 
-/** The server's quote for ending an assignment. If a new quote differs, it says so before anything is posted. */
-export function FinalFee({ quote, leavingNow }: { quote: Assignment; leavingNow: boolean }) {
+interface FinalFeeProps {
+  quote: Assignment;
+  /** A newer quote is on its way, so this one cannot be confirmed. */
+  requoting: boolean;
+  leavingNow: boolean;
+  /** What ends the assignment, as in "Release". */
+  action: string;
+  form: SavingForm & { refusal: Error | null };
+}
+
+/** The server's quote for ending an assignment, and the button that confirms it. A changed quote is said first. */
+export function FinalFee({ quote, requoting, leavingNow, action, form }: FinalFeeProps) {
   const money = useMoney();
-  const { fee, paid, waived, due, dealerName } = quote;
-  const [firstQuoted] = useState(fee.amount);
+  const { fee, paid, waived, due, dealerName, spaceLabel } = quote;
+  const [quoted, setQuoted] = useState<{ now: Decimal; before?: Decimal }>({ now: fee.amount });
+  if (quoted.now !== fee.amount) setQuoted({ now: fee.amount, before: quoted.now });
+  const change =
+    quoted.before &&
+    `The fee has changed from ${money(quoted.before)} to ${money(fee.amount)}. Nothing was charged. Confirm the new amount to go on.`;
+  const alreadySaid = hasCode(form.refusal, 'fee_changed') && (requoting || change);
   const next = leavingNow ? fee.next : null;
 
   return (
     <>
-      {firstQuoted !== fee.amount && (
-        <Callout
-          tone="amber"
-          text={`The fee has changed from ${money(firstQuoted)} to ${money(fee.amount)}. Nothing was charged. Confirm the new amount to go on.`}
-        />
-      )}
       <Hero label="Final fee, from the server" amount={money(fee.amount)} amountTestID="final-fee">
         {next && (
           <LiveText
@@ -43,6 +55,13 @@ export function FinalFee({ quote, leavingNow }: { quote: Assignment; leavingNow:
         <Rule />
         <Line strong label={`Due from ${dealerName}`} value={money(due)} />
       </Card>
+      <Text ink="secondary">This frees {spaceLabel} and posts the fee. It cannot be undone.</Text>
+      <Callout tone="amber" text={change} />
+      <SaveButton
+        form={alreadySaid ? { ...form, problem: undefined } : form}
+        disabled={requoting}
+        label={`${action} and charge ${money(fee.amount)}`}
+      />
     </>
   );
 }

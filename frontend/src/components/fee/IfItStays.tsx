@@ -3,7 +3,7 @@ import { useMoney } from '../../hooks/useMember';
 import { useTick } from '../../hooks/useTick';
 import { nearDayAndTime } from '../../utils/formatTime';
 import { ownFee } from '../../utils/shownFee';
-import { counted } from '../../utils/wording';
+import { counted, dotted } from '../../utils/wording';
 import { Card, Line } from '../Card';
 
 const DAYS_ON = [1, 3, 7];
@@ -13,7 +13,7 @@ function Forecast({ assignment, days }: { assignment: Assignment; days: number }
   const line = useTick((nowMs) => {
     const atMs = ownFee(assignment, nowMs).asOfMs + days * DAY_MS;
     return {
-      label: `${counted(days, 'more day')}, to ${nearDayAndTime(atMs, nowMs)}`,
+      label: dotted(counted(days, 'more day'), nearDayAndTime(atMs, nowMs)),
       value: money(ownFee(assignment, atMs).amountCents),
     };
   });

@@ -1,6 +1,7 @@
 import type { Assignment, AssignmentDetail } from '@lotkeeper/core';
 import type { ReactNode } from 'react';
 import type { Remote } from '../../api/queries';
+import { agreesWithServer } from '../../utils/shownFee';
 import { Card } from '../Card';
 import { VehicleFacts } from '../VehicleFacts';
 import { EventHistory } from './EventHistory';
@@ -19,14 +20,16 @@ interface StayPanelProps {
 /** One assignment, running or ended. Staff and its dealer see the same; only the actions differ. */
 export function StayPanel({ assignment, source, actions }: StayPanelProps) {
   const { endedAt, entries, events, vehicle, dealerName } = assignment;
+  // A sum that the server contradicts today is no guide to tomorrow.
+  const foreseeable = endedAt === null && agreesWithServer(assignment);
   return (
     <>
       <FeeHero assignment={assignment} source={source} />
-      <GraceAdvice assignment={assignment} />
+      {foreseeable && <GraceAdvice assignment={assignment} />}
       <TimeOnLotCard assignment={assignment} />
       {actions}
       <FeeBreakdown assignment={assignment} entries={entries} />
-      {endedAt === null && <IfItStays assignment={assignment} />}
+      {foreseeable && <IfItStays assignment={assignment} />}
       <Card>
         <VehicleFacts vehicle={vehicle} dealerName={dealerName} />
       </Card>

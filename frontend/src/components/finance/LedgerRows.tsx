@@ -4,7 +4,7 @@ import { useLiveFee } from '../../hooks/useLiveFee';
 import { useMember, useMoney } from '../../hooks/useMember';
 import { serverNow } from '../../services/serverClock';
 import { dayAndTime } from '../../utils/formatTime';
-import { describeEntry, type LedgerRow } from '../../utils/ledgerRows';
+import { describeEntry, partOfPayment, type LedgerRow } from '../../utils/ledgerRows';
 import { counted, dotted } from '../../utils/wording';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
@@ -59,7 +59,6 @@ export function EntryRow({ row, onReverse }: { row: LedgerRow; onReverse: () => 
   const { title, sign, ink } = describeEntry(entry);
   const reversible = staff && !entry.reversed && (entry.kind === 'settlement' || entry.kind === 'waiver');
   const spaces = spaceLabels.length > MOST_LABELS ? counted(spaceLabels.length, 'space') : spaceLabels.join(', ');
-  const partOf = entry.paymentAmount && entry.paymentAmount !== amount && `part of ${money(entry.paymentAmount)}`;
   const when = dayAndTime(Date.parse(entry.createdAt), serverNow());
 
   return (
@@ -67,13 +66,13 @@ export function EntryRow({ row, onReverse }: { row: LedgerRow; onReverse: () => 
       <Touchable onPress={() => navigation.navigate('Assignment', { id: entry.assignmentId })}>
         <Summary
           title={dotted(title, spaces)}
-          detail={dotted(when, staff && entry.dealerName, entry.reference, partOf)}
+          detail={dotted(when, staff && entry.dealerName, entry.reference, partOfPayment(entry, amount, money))}
           amount={sign + money(amount)}
           ink={ink}
         />
       </Touchable>
       {reversible && (
-        <Row style={layout.spread}>
+        <Row style={[layout.spread, layout.snug]}>
           <Text variant="caption" ink="secondary" style={layout.shrink}>
             Recorded by {entry.createdByName}
           </Text>

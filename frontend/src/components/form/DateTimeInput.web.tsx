@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { colors, sizes, typography } from '../../theme';
 import type { DateTimeInputProps } from './DateTimeInput.types';
@@ -11,18 +12,22 @@ const INPUT_STYLE = {
   border: 0,
   background: colors.clear,
   color: colors.text,
-  font: `${typography.input.fontSize}px system-ui, Roboto, sans-serif`,
+  font: `${typography.input.fontSize}px -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif`,
+  outline: 0,
 };
 
 export function DateTimeInput({ label, valueMs, onChange }: DateTimeInputProps) {
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={field.box}>
+    <View style={[field.box, focused && field.focused]}>
       <input
         type="datetime-local"
         aria-label={label}
         // Left to itself, so that a half-typed date is not overwritten.
         defaultValue={Number.isNaN(valueMs) ? '' : format(valueMs, "yyyy-MM-dd'T'HH:mm")}
         onChange={({ target }) => onChange(Date.parse(target.value))}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={INPUT_STYLE}
       />
     </View>
