@@ -185,6 +185,7 @@ test("where the server's sum differs, the server's figure is the one shown", asy
   await shown(page, 'stay-card').click();
   await expectFee(page, '$52.50', /^Server's figure/);
   await expect(shown(page, 'fee-due')).toHaveText('$52.50');
+  await expect(shown(page, 'if-it-stays')).toBeHidden();
   await look(page, 'disagreement');
 });
 

@@ -26,3 +26,8 @@ export const typedTime = (instant) => instant.slice(0, 16);
 
 /** Leaves a screenshot in the test's output folder. */
 export const look = (page, name) => page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+
+export async function moreActions(page, action) {
+  await press(page, 'More actions');
+  await page.getByRole('dialog').getByRole('button', { name: action }).click();
+}
