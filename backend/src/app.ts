@@ -5,6 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { PostgresPool } from 'kysely';
 import type { Clock } from './clock';
 import { databaseOn } from './db/database';
+import { RevisionCache } from './db/revision-cache';
 import { RunningCopy } from './db/running-copy';
 import { guardRoutes } from './http/access';
 import { BODY_LIMIT_KB, replyWithError } from './http/errors';
@@ -69,7 +70,8 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
     settings,
     postbox,
     running: new RunningCopy(),
-    mapsByLot: new Map(),
+    mapsByLot: new RevisionCache(),
+    holdingsByDealer: new RevisionCache(),
   };
 
   app.setErrorHandler(replyWithError);

@@ -27,11 +27,13 @@ const BUILT_WEB_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
 const LOOPBACK_OF: Record<string, string> = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 const LAST_CALL_MS = 20 * SECOND_MS;
 const IDLE_SWEEP_MS = 50;
+// After a restart every phone connects at once, and those beyond Node's default of 511 would be reset.
+const WAITING_CONNECTIONS = 4096;
 
 async function listen(app: FastifyInstance, { host, port }: Settings): Promise<number> {
   await app.ready();
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: WAITING_CONNECTIONS });
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     if (code === 'EADDRINUSE') throw new StartError(`Port ${port} is in use on ${host}. Set PORT to another.`);

@@ -78,6 +78,21 @@ test('search finds a space, a dealer, a make, a model or part of a VIN, in any c
   }
 });
 
+test('a search of ended assignments follows a new name of the dealer or the vehicle', async () => {
+  const { manager, dealer, park, release } = await openSite(database);
+  const assignment = await park('A1', 2);
+  await dealer.post('/vehicles', { vin: HONDA, assignmentId: assignment.id });
+  await release(assignment);
+  await dealer.patch('/me', { displayName: 'Zenith' });
+  await dealer.post('/vehicles', { vin: HONDA, make: 'ŠKODA', model: 'Fabia', year: 2020 });
+
+  for (const [q, labels] of Object.entries({ apex: '', honda: '', zenith: 'A1', 'škoda fab': 'A1' })) {
+    for (const who of [manager, dealer]) {
+      expect([q, await labelsOf(who, `status=ended&q=${encodeURIComponent(q)}`)]).toEqual([q, labels]);
+    }
+  }
+});
+
 test('every sort pages through running and ended assignments in order, each once', async () => {
   const { manager, dealer, spaces, park, release } = await openSite(database, { lot: { rows: 5, cols: 8 } });
   const hours = fc.sample(fc.constantFrom(0, 10, 180, 192, 200, 218, 300, 301), { seed: 7, numRuns: 40 });
@@ -112,8 +127,12 @@ test('a fee that steps between two pages is neither skipped nor repeated, and is
 });
 
 test("a second server's figures follow every change that the first one makes", async () => {
-  const { manager, dealer, spaces, clock, park, pay, release } = await openSite(database);
-  const elsewhere = (await startServer(await database.openPool(), { clock })).as(manager.token);
+  const { manager, dealer, spaces, clock, park, pay, waive, release } = await openSite(database);
+  const another = async () => startServer(await database.openPool(), { clock });
+  const second = await another();
+  const figures = (who) =>
+    Promise.all(['/assignments?status=active', '/assignments/summary', '/balances'].map((path) => who.get(path)));
+  let waiver;
   const { id } = await park('A1', 218);
   const changes = [
     () => park('A2', 300),
@@ -123,14 +142,36 @@ test("a second server's figures follow every change that the first one makes", a
     () => dealer.post('/vehicles', { vin: HONDA, assignmentId: id }),
     () => dealer.patch('/me', { displayName: 'Apex & Sons' }),
     () => release({ id }),
+    async () => (waiver = await waive({ id }, '5.00')),
+    () => manager.post(`/ledger/${waiver.id}/reverse`, { reason: 'Wrong car' }),
+    () => clock.advance(DAY_MS),
   ];
   let before;
   for (const change of [() => {}, ...changes]) {
     await change();
-    // A Dealer's list is read straight from the database, so it is the truth that the copy is held to.
-    const truth = await dealer.get('/assignments?status=active');
-    expect(truth).not.toEqual(before);
-    expect(await elsewhere.get('/assignments?status=active')).toEqual(truth);
-    before = truth;
+    // A new server has kept nothing, so its answers are the truth that the copies are held to.
+    const fresh = await another();
+    for (const { token } of [manager, dealer]) {
+      expect(await figures(second.as(token))).toEqual(await figures(fresh.as(token)));
+    }
+    const now = await figures(second.as(dealer.token));
+    expect(now).not.toEqual(before);
+    before = now;
+  }
+});
+
+test('polls that arrive together are each answered as their own member', async () => {
+  const { dealer, rival, manager, as, park } = await openSite(database);
+  await Promise.all([park('A1', 218), park('A2', 193, rival)]);
+  const totals = new Map([
+    [dealer, '45.00'],
+    [as('no such token'), undefined],
+    [rival, '30.00'],
+    [manager, '75.00'],
+  ]);
+  const askers = Array.from({ length: 20 }, () => [...totals.keys()]).flat();
+  for (let round = 0; round < 3; round++) {
+    const replies = await Promise.all(askers.map((who) => who.send('GET', '/balances')));
+    expect(replies.map(({ body }) => body.total)).toEqual(askers.map((who) => totals.get(who)));
   }
 });

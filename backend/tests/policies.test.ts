@@ -4,6 +4,7 @@ import { ensureAppRole } from '../src/db/app-role';
 import { migrate } from '../src/db/migrate';
 import { StartError } from '../src/settings';
 import { useDatabase } from './support/database';
+import { addOutsider } from './support/outsider';
 import { openSite } from './support/site';
 import { fillSite } from './support/tour';
 
@@ -98,22 +99,24 @@ test('every table has row-level security, a policy, and exactly the agreed right
   expect(found).toEqual(RIGHTS);
 });
 
-test("another organisation's Admin, a deactivated member and a stranger can touch no row", async () => {
+test('each role of another organisation, a deactivated member and a stranger can touch no row', async () => {
   const site = await filledSite();
   await site.admin.patch(`/members/${site.manager.id}`, { active: false });
   for (const id of [site.manager.id, randomUUID()]) {
     for (const table of Object.keys(RIGHTS)) expect(await rightsOf(site, id, table), table).toBe('');
   }
-  const [{ id }] = await database.sql(`
-    with o as (insert into organisations (name, currency, created_at) values ('Other', 'EUR', now()) returning id),
-      a as (insert into accounts (email) values ('other@example.com') returning id)
-    insert into members (org_id, account_id, email, display_name, role)
-    select o.id, a.id, 'other@example.com', 'Other', 'admin' from o, a returning id`);
-  for (const table of Object.keys(RIGHTS).filter((name) => !['members', 'organisations'].includes(name))) {
-    expect(await rightsOf(site, id, table), table).toBe('');
-  }
-  for (const statement of ['select from members', 'select from organisations', 'update members set active = true']) {
-    expect(await site.attempt(id, statement)).toBe(1);
+  for (const role of ['admin', 'manager', 'dealer']) {
+    const { id } = await addOutsider(database, role);
+    for (const table of Object.keys(RIGHTS).filter((name) => !['members', 'organisations'].includes(name))) {
+      expect(await rightsOf(site, id, table), table).toBe('');
+    }
+    for (const statement of [
+      'select from members',
+      'select from organisations',
+      "update members set display_name = 'x'",
+    ]) {
+      expect(await site.attempt(id, statement)).toBe(1);
+    }
   }
 });
 

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { guardRoutes } from '../src/http/access';
 import { useDatabase } from './support/database';
+import { addOutsider } from './support/outsider';
 import { openSite } from './support/site';
 import { fillSite, pathOf } from './support/tour';
 
@@ -47,17 +48,29 @@ test.each(['visitor', 'dealer', 'manager', 'admin'])(
   },
 );
 
-test("no route shows a Dealer another's records or lets them change one", async () => {
+const STRANGERS = {
+  'another Dealer': (site) => site.rival,
+  "another organisation's Admin": async (site) => site.as((await addOutsider(database, 'admin')).token),
+  "another organisation's Dealer": async (site) => site.as((await addOutsider(database, 'dealer')).token),
+};
+
+test.each(Object.keys(STRANGERS))("no route shows %s a dealer's records or lets them change one", async (kind) => {
   const site = await openSite(database);
   const routes = await fillSite(site);
+  const stranger = await STRANGERS[kind](site);
+  // What the server keeps in memory is beyond the policies, so it is filled first.
+  for (const { template, params } of routes.filter(({ method }) => method === 'GET')) {
+    for (const who of [site.dealer, site.admin]) await who.send('GET', pathOf(template, params));
+  }
+  const secrets = ['Apex', 'apex@', '1HGCM', site.dealer.id, ...(stranger === site.rival ? [] : [site.lot.id])];
   const before = await database.contents();
   const aimedAtOthers = routes.filter(
-    ({ method, params, body }) => method === 'GET' || params.id || body?.assignmentId,
+    ({ method, params, body }) => method === 'GET' || params.id || body?.assignmentId || body?.dealerId,
   );
   for (const { name, method, template, params, body } of aimedAtOthers) {
     for (const query of ['', `?dealerId=${site.dealer.id}`, `?spaceId=${site.spaces.A2}`]) {
-      const reply = await site.rival.send(method, pathOf(template, params) + query, body);
-      expect(JSON.stringify(reply.body), name).not.toMatch(new RegExp(`Apex|apex@|1HGCM|${site.dealer.id}`));
+      const reply = await stranger.send(method, pathOf(template, params) + query, body);
+      expect(JSON.stringify(reply.body), name).not.toMatch(new RegExp(secrets.join('|')));
     }
   }
   expect(await database.contents()).toEqual(before);
@@ -65,7 +78,7 @@ test("no route shows a Dealer another's records or lets them change one", async 
 
 test('a route that does not say who may call it cannot be added', () => {
   const app = fastify();
-  guardRoutes(app, undefined);
+  guardRoutes(app, {});
   expect(() => app.get('/open', () => ({}))).toThrow('GET /open does not say who may call it');
 });
 

@@ -112,6 +112,15 @@ describe('Mark sold', () => {
     expect((await dealer.post('/vehicles', { vin: HONDA })).id).not.toBe(id);
   });
 
+  test('a vehicle that was replaced since its fee was shown is not sold, as the clock would run on', async () => {
+    const { manager, dealer, park } = await openSite(database);
+    const assignment = await park('A2', 218);
+    const { id } = await dealer.post('/vehicles', { vin: HONDA, assignmentId: assignment.id });
+    await manager.post('/vehicles', { vin: TESLA, assignmentId: assignment.id });
+    expect(await dealer.outcome('POST', `/vehicles/${id}/sell`, { expectedFee: '45.00' })).toBe('409 state_changed');
+    expect(await dealer.post(`/vehicles/${id}/sell`, { expectedFee: '0.00' })).toMatchObject({ status: 'sold' });
+  });
+
   test('an unlinked vehicle frees no space', async () => {
     const { dealer, park, stateOf, history } = await openSite(database);
     await park('A2', 218);

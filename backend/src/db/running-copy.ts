@@ -18,6 +18,7 @@ const VERSIONS_KEPT = 8;
  */
 export class RunningCopy {
   private newestFirst: Version[] = [];
+  private turn: Promise<unknown> = Promise.resolve();
 
   /** Call it only as staff, who see every row, and only in a read, whose snapshot holds still. */
   async rowsIn(snapshot: Database, orgId: string): Promise<readonly AssignmentRow[]> {
@@ -30,8 +31,15 @@ export class RunningCopy {
       .executeTakeFirst();
     if (!latest) return [];
 
-    const related = () => this.newestFirst.filter((version) => version.lineage === latest.lineage);
-    const base = related().find((version) => version.revision <= latest.revision);
+    // In turns, so that each builds on the one before. Else every caller of a new server would read all the rows.
+    const rows = this.turn.then(() => this.rowsAt(latest, snapshot, orgId));
+    this.turn = rows.catch(() => {});
+    return rows;
+  }
+
+  private async rowsAt(latest: Omit<Version, 'rows'>, snapshot: Database, orgId: string) {
+    const related = this.newestFirst.filter((version) => version.lineage === latest.lineage);
+    const base = related.find((version) => version.revision <= latest.revision);
     if (base?.revision === latest.revision) return base.rows;
 
     const inOrganisation = selectAssignments(snapshot).where('a.orgId', '=', orgId);
@@ -39,7 +47,7 @@ export class RunningCopy {
       ? withChanges(base.rows, await inOrganisation.where('a.revision', '>', base.revision).execute())
       : await inOrganisation.where('a.endedAt', 'is', null).execute();
 
-    this.newestFirst = [{ ...latest, rows }, ...related().filter((version) => version.revision !== latest.revision)]
+    this.newestFirst = [{ ...latest, rows }, ...related]
       .sort((a, b) => b.revision - a.revision)
       .slice(0, VERSIONS_KEPT);
     return rows;

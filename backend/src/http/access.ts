@@ -1,6 +1,6 @@
 import { idParams, ROLES, type Role } from '@lotkeeper/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { findCaller, type Caller } from '../services/accounts/sign-ins';
+import { callerFinder, type Caller } from '../services/accounts/callers';
 import type { Call, Context } from '../services/context';
 import { forbidden, signedOut } from '../services/refusals';
 
@@ -30,6 +30,7 @@ declare module 'fastify' {
 
 /** Every route in this scope must say who may call it. The check comes before the body is read. */
 export function guardRoutes(scope: FastifyInstance, context: Context): void {
+  const findCaller = callerFinder(context);
   scope.decorate('context', context);
   scope.decorateRequest('caller', null);
 
@@ -42,7 +43,7 @@ export function guardRoutes(scope: FastifyInstance, context: Context): void {
     if (who === 'anyone') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const lotId = withLotRevision ? idParams.safeParse(request.params).data?.id : undefined;
-    request.caller = token ? await findCaller(context, token, lotId ?? null) : null;
+    request.caller = token ? await findCaller(token, lotId ?? null) : null;
 
     const { actor } = callerOf(request);
     if (who === 'account') return;

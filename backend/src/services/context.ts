@@ -1,20 +1,23 @@
 import { isStaff, type LotMap, type Role } from '@lotkeeper/core';
 import type { Clock } from '../clock';
+import type { Holdings } from '../db/holdings';
 import type { Database } from '../db/database';
 import { readAsMember, withOwnerRights, writeAsMember } from '../db/restricted';
+import type { RevisionCache } from '../db/revision-cache';
 import type { RunningCopy } from '../db/running-copy';
 import type { Settings } from '../settings';
 import type { Postbox } from './postbox';
 import { forbidden, notFound, signedOut } from './refusals';
 
-/** What one server holds. Its two copies are checked against the database on every use. */
+/** What one server holds. Its three copies are checked against the database on every use. */
 export interface Context {
   db: Database;
   clock: Clock;
   settings: Settings;
   postbox: Postbox;
   running: RunningCopy;
-  mapsByLot: Map<string, { revision: string; map: LotMap }>;
+  mapsByLot: RevisionCache<{ revision: string; map: LotMap }>;
+  holdingsByDealer: RevisionCache<Holdings>;
 }
 
 export interface Actor {
@@ -22,6 +25,7 @@ export interface Actor {
   orgId: string;
   role: Role;
   displayName: string;
+  revision: string;
 }
 
 /** A member's request. */

@@ -43,27 +43,23 @@ export function listLots(call: Call, query: PageQuery): Promise<List<Lot>> {
   });
 }
 
+async function readMap(work: Work, id: string): Promise<{ revision: string; map: LotMap }> {
+  const lot = await findLot(work, id);
+  const spaces = await work.db
+    .selectFrom('spaces')
+    .select(SPACE_COLUMNS)
+    .where('lotId', '=', id)
+    .where('archived', '=', false)
+    .orderBy('row')
+    .orderBy('col')
+    .execute();
+  return { revision: lot.revision, map: { lot: toLot(lot), spaces } };
+}
+
 /** `revision` is the lot's as the caller was identified, or null for no lot of theirs. Every role gets the same map. */
 export async function showMap(call: Call, id: string, revision: string | null) {
   if (revision === null) throw notFound('The lot');
-  const kept = call.mapsByLot.get(id);
-  if (kept?.revision === revision) return kept;
-
-  return reading(call, async (work) => {
-    const lot = await findLot(work, id);
-    const spaces = await work.db
-      .selectFrom('spaces')
-      .select(SPACE_COLUMNS)
-      .where('lotId', '=', id)
-      .where('archived', '=', false)
-      .orderBy('row')
-      .orderBy('col')
-      .execute();
-    const map: LotMap = { lot: toLot(lot), spaces };
-    const current = { revision: lot.revision, map };
-    call.mapsByLot.set(id, current);
-    return current;
-  });
+  return call.mapsByLot.get(id, revision, () => reading(call, (work) => readMap(work, id)));
 }
 
 /** Makes a real space of every cell outside the former size. One that was archived comes back with its history. */

@@ -1,4 +1,4 @@
-import type { List, saleInput, VehicleRecord, vehiclesQuery } from '@lotkeeper/core';
+import { toCents, type List, type saleInput, type VehicleRecord, type vehiclesQuery } from '@lotkeeper/core';
 import { sql, type InferResult } from 'kysely';
 import type * as z from 'zod';
 import { findRunning } from './assignments/detail';
@@ -65,6 +65,8 @@ export function sellVehicle(call: Call, id: string, { expectedFee }: z.output<ty
     const { status, dealerId, assignmentId } = await findVehicle(work, id);
     if (status === 'sold') throw stateChanged();
     const assignment = status === 'on_lot' && assignmentId ? await findRunning(work, assignmentId) : null;
+    // A fee was confirmed, so the seller expects a clock to stop. This sale would stop none.
+    if (!assignment && expectedFee !== undefined && toCents(expectedFee) > 0) throw stateChanged();
     await onBehalfOf(work, dealerId, async () => {
       if (assignment) await endAssignment(work, assignment, 'sold', { expectedFee });
       await work.db

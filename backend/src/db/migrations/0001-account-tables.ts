@@ -25,6 +25,8 @@ create table members (
   active boolean not null default true,
   accepted boolean not null default false,
   push_token text,
+  -- New at each change to the member or to an assignment of theirs, which includes every ledger entry.
+  revision uuid not null default gen_random_uuid(),
   unique (org_id, id)
 );
 

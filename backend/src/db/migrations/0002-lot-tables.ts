@@ -72,6 +72,8 @@ create table assignments (
   rate_cents int not null,
   -- Kept so that ended assignments can be filtered without a second fee formula.
   final_phase text check (final_phase in ('included', 'grace', 'overtime')),
+  -- The label and vehicle of an ended assignment, kept by a trigger so that a search needs no join.
+  searched text,
   -- Running totals of the ledger, written by its trigger alone.
   charged_cents bigint,
   paid_cents bigint not null default 0 check (paid_cents >= 0),
@@ -120,6 +122,7 @@ create unique index one_pending_a_space on space_requests (space_id) where statu
 create index on space_requests (org_id, seq);
 create index on space_requests (org_id, status, seq);
 create index on space_requests (dealer_id, status, seq);
+create index on space_requests (org_id, decided_at);
 
 -- Names are copied into events and entries: a Dealer may read who acted, but not that member's record.
 create table assignment_events (

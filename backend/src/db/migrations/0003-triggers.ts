@@ -1,3 +1,12 @@
+/** A trigger function that gives other rows a new revision, which their own trigger then draws. */
+const reviser = (name: string, table: string, rows: string) => `
+create function ${name}() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update ${table} set revision = default where ${rows};
+  return null;
+end $$;`;
+
 export const triggers = `
 create function refuse_change() returns trigger language plpgsql as $$
 begin
@@ -48,40 +57,49 @@ for each row when (new.charged_cents is not null) execute function total_debt();
 -- Writes hold one lock until they commit, so revisions become visible in the order in which they are drawn.
 create sequence assignment_revisions;
 
+-- A line a field. Only ASCII is lowered, since the rest would depend on the database's locale.
+create function searched_text(space_id uuid, vehicle_id uuid) returns text
+language plpgsql stable set search_path = public, pg_temp as $$
+begin
+  return lower(concat(
+    (select label from spaces where id = space_id),
+    (select concat(chr(10), make, ' ', model, chr(10), vin) from vehicles where id = vehicle_id)
+  ) collate "C");
+end $$;
+
 create function revise_assignment() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   new.revision := nextval('assignment_revisions');
+  if new.ended_at is not null then
+    new.searched := searched_text(new.space_id, new.vehicle_id);
+  end if;
   return new;
 end $$;
 
 create trigger revise before insert or update on assignments for each row execute function revise_assignment();
 
-create function revise_assignments_of_dealer() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  update assignments set revision = default where dealer_id = new.id and ended_at is null;
-  return null;
-end $$;
-
+${reviser('revise_assignments_of_dealer', 'assignments', 'dealer_id = new.id and ended_at is null')}
 create trigger revise_assignments after update on members
 for each row when (new.display_name <> old.display_name) execute function revise_assignments_of_dealer();
 
-create function revise_lot() returns trigger language plpgsql as $$
+${reviser('revise_assignments_of_vehicle', 'assignments', 'vehicle_id = new.id')}
+create trigger revise_assignments after update on vehicles
+for each row when ((new.make, new.model) <> (old.make, old.model)) execute function revise_assignments_of_vehicle();
+
+create function draw_revision() returns trigger language plpgsql as $$
 begin
   new.revision := gen_random_uuid();
   return new;
 end $$;
 
-create trigger revise before update on lots for each row execute function revise_lot();
+create trigger revise before update on lots for each row execute function draw_revision();
+create trigger revise before update on members for each row execute function draw_revision();
 
-create function revise_lot_of_space() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  update lots set revision = default where id = new.lot_id;
-  return null;
-end $$;
+${reviser('revise_dealer', 'members', 'id = new.dealer_id')}
+create trigger revise_dealer after insert or update on assignments for each row execute function revise_dealer();
 
+${reviser('revise_lot_of_space', 'lots', 'id = new.lot_id')}
 -- Spaces are only ever inserted along with a change to their lot.
 create trigger revise_lot after update on spaces
 for each row when (new.* is distinct from old.*) execute function revise_lot_of_space();

@@ -1,8 +1,8 @@
 import type { Me, profileInput } from '@lotkeeper/core';
 import type * as z from 'zod';
 import { reading, writing, type Context, type Work } from '../context';
+import type { Caller } from './callers';
 import { findMember } from './members';
-import type { Caller } from './sign-ins';
 
 const NOBODY_YET: Me = { member: null, organisation: null };
 

@@ -3,8 +3,9 @@ import type * as z from 'zod';
 import { writeAsOwner, type Database } from '../../db/database';
 import type { Context } from '../context';
 import { forbidden, Refusal, ruleRefuses, signedOut } from '../refusals';
+import type { Caller } from './callers';
 import { hashPassword, sameSecret } from './secrets';
-import { issueToken, type Caller } from './sign-ins';
+import { issueToken } from './sign-ins';
 import { addStrike, requireUnder, wrongSetupCodes } from './strikes';
 
 /** Where a sign-up comes from. Only one made on the server's own machine is spared the setup code. */

@@ -6,29 +6,14 @@ import { dealerScope, reading, type Call, type Work } from '../context';
 import { pageOf, readCursor, toCursor } from '../paging';
 import { toAssignment } from './present';
 import { firstRanked, NO_STEP_MS, ORDERS, type Rank } from './ranking';
-import { runningAssignments } from './running';
+import { runningAlone, runningAssignments } from './running';
+import { endedSearch, searchRunning } from './search';
 
 type Query = z.output<typeof assignmentsQuery>;
 
-// A search reads one text an assignment, a line a field. Make and model share theirs, so "honda acc" is found.
-const SEARCHED_SQL = sql`concat(s.label, chr(10), d.display_name, chr(10), v.make, ' ', v.model, chr(10), v.vin)`;
-const searchedTexts = new WeakMap<AssignmentRow, string>();
-
-function searchedText(row: AssignmentRow): string {
-  let text = searchedTexts.get(row);
-  if (text === undefined) {
-    text = [row.spaceLabel, row.dealerName, [row.make, row.model].join(' '), row.vin].join('\n').toLowerCase();
-    searchedTexts.set(row, text);
-  }
-  return text;
-}
-
-async function runningMatches(work: Work, query: Query, atMs: number): Promise<readonly AssignmentRow[]> {
-  const sought = query.q?.toLowerCase();
-  let rows = await runningAssignments(work, query);
-  if (query.phase) rows = rows.filter((row) => feeAt(row, atMs).phase === query.phase);
-  if (sought) rows = rows.filter((row) => searchedText(row).includes(sought));
-  return rows;
+function runningMatches(running: readonly AssignmentRow[], { phase, q }: Query, atMs: number) {
+  const rows = phase ? running.filter((row) => feeAt(row, atMs).phase === phase) : running;
+  return q ? searchRunning(rows, q) : rows;
 }
 
 /** An ended assignment's sort value no longer moves, so it is a column, and the database can page by it. */
@@ -44,13 +29,6 @@ const ENDED_VALUES = {
   fee: { column: sql.ref('a.chargedCents'), at: (cents: number) => sql`${cents}::bigint` },
 };
 
-/** The database's own `lower` knows only ASCII in some locales, so it is told the capitals of what is sought. */
-function containsSql(q: string) {
-  const sought = q.toLowerCase();
-  const letters = [...sought].filter((letter) => letter.toUpperCase().toLowerCase() === letter).join('');
-  return sql<boolean>`strpos(translate(${SEARCHED_SQL}, ${letters.toUpperCase()}, ${letters}), ${sought}) > 0`;
-}
-
 function endedMatches(work: Work, query: Query, after: Rank | undefined): Promise<AssignmentRow[]> {
   const sort = query.sort ?? 'newest';
   const { direction } = ORDERS[sort];
@@ -62,7 +40,7 @@ function endedMatches(work: Work, query: Query, after: Rank | undefined): Promis
   if (query.lotId) ended = ended.where('a.lotId', '=', query.lotId);
   if (query.spaceId) ended = ended.where('a.spaceId', '=', query.spaceId);
   if (query.phase) ended = ended.where('a.finalPhase', '=', query.phase);
-  if (query.q) ended = ended.where(containsSql(query.q));
+  if (query.q) ended = ended.where(endedSearch(query.q));
   if (after) {
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     ended = ended.where(sql<boolean>`(${column}, a.seq) ${beyond} (${at(after.value)}, ${after.seq})`);
@@ -74,19 +52,26 @@ function endedMatches(work: Work, query: Query, after: Rank | undefined): Promis
     .execute();
 }
 
-export function listAssignments(call: Call, query: Query): Promise<List<Assignment>> {
-  return reading(call, async (work) => {
-    // Later pages are ranked at the instant of the first, so a fee that steps meanwhile is neither skipped nor repeated.
-    const [rankedAtMs = work.nowMs, value, seq] = readCursor(query.cursor, 3);
-    const after = value === undefined || seq === undefined ? undefined : { value, seq };
-    const running = query.status === 'ended' ? [] : await runningMatches(work, query, rankedAtMs);
-    const ended = query.status === 'active' ? [] : await endedMatches(work, query, after);
-    const rows = ended.length > 0 ? running.concat(ended) : running;
-    return pageOf(
-      firstRanked(rows, ORDERS[query.sort ?? 'newest'], rankedAtMs, query.limit + 1, after),
-      query.limit,
-      ({ row }) => toAssignment(row, work.nowMs),
-      (last) => toCursor(rankedAtMs, last.value, last.seq),
-    );
-  });
+async function candidates(call: Call, query: Query, after: Rank | undefined) {
+  if (query.status === 'active') return { running: await runningAlone(call, query), ended: [] };
+  return reading(call, async (work) => ({
+    running: query.status === 'ended' ? [] : await runningAssignments(work, query),
+    ended: await endedMatches(work, query, after),
+  }));
+}
+
+export async function listAssignments(call: Call, query: Query): Promise<List<Assignment>> {
+  const [firstPageMs, value, seq] = readCursor(query.cursor, 3);
+  const after = value === undefined || seq === undefined ? undefined : { value, seq };
+  const { running, ended } = await candidates(call, query, after);
+  const nowMs = call.clock.now();
+  // Later pages are ranked at the instant of the first, so a fee that steps meanwhile is neither skipped nor repeated.
+  const rankedAtMs = firstPageMs ?? nowMs;
+  const rows = runningMatches(running, query, rankedAtMs).concat(ended);
+  return pageOf(
+    firstRanked(rows, ORDERS[query.sort ?? 'newest'], rankedAtMs, query.limit + 1, after),
+    query.limit,
+    ({ row }) => toAssignment(row, nowMs),
+    (last) => toCursor(rankedAtMs, last.value, last.seq),
+  );
 }

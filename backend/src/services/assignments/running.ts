@@ -1,7 +1,7 @@
 import { DAY_MS, feeAt, isStaff, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
-import { selectAssignments, selectStays, type AssignmentRow, type StayRow } from '../../db/assignment-rows';
-import { byId } from '../../db/by-id';
-import { dealerScope, reading, type Call, type Work } from '../context';
+import type { AssignmentRow } from '../../db/assignment-rows';
+import { debtorWithId, runningOfDealer, type Holdings } from '../../db/holdings';
+import { reading, type Call, type Work } from '../context';
 
 export interface Place {
   lotId?: string;
@@ -9,7 +9,7 @@ export interface Place {
   dealerId?: string;
 }
 
-function within<Row extends StayRow>(rows: readonly Row[], { lotId, spaceId, dealerId }: Place): readonly Row[] {
+function within(rows: readonly AssignmentRow[], { lotId, spaceId, dealerId }: Place): readonly AssignmentRow[] {
   if (!lotId && !spaceId && !dealerId) return rows;
   return rows.filter(
     (row) =>
@@ -19,11 +19,6 @@ function within<Row extends StayRow>(rows: readonly Row[], { lotId, spaceId, dea
   );
 }
 
-const runningOfDealer = byId((db, id) =>
-  selectAssignments(db).where('a.dealerId', '=', id).where('a.endedAt', 'is', null),
-);
-const staysOfDealer = byId((db, id) => selectStays(db).where('a.dealerId', '=', id).where('a.endedAt', 'is', null));
-
 /** The running assignments that the member may see. Staff get the server's copy; a Dealer's come through policies. */
 export async function runningAssignments(work: Work, place: Place): Promise<readonly AssignmentRow[]> {
   const { db, actor } = work;
@@ -31,37 +26,44 @@ export async function runningAssignments(work: Work, place: Place): Promise<read
   return within(rows, place);
 }
 
-/** The same for totals, which need no names. One dealer's few are quicker to fetch than to pick out of the copy. */
-export async function runningStays(work: Work, place: Place): Promise<readonly StayRow[]> {
-  const dealerId = dealerScope(work, place.dealerId);
-  return dealerId ? within(await staysOfDealer(work.db, dealerId), place) : runningAssignments(work, place);
+/** What a Dealer's phones poll all day. It is read under their policies, and again only once it has changed. */
+export function ownHoldings(call: Call): Promise<Holdings> {
+  const { id, revision } = call.actor;
+  return call.holdingsByDealer.get(id, revision, () =>
+    reading(call, async ({ db }) => ({ debtors: await debtorWithId(db, id), running: await runningOfDealer(db, id) })),
+  );
+}
+
+/** The running assignments, for a reply that reads nothing else and so needs no snapshot of its own. */
+export async function runningAlone(call: Call, place: Place): Promise<readonly AssignmentRow[]> {
+  if (isStaff(call.actor.role)) return reading(call, (work) => runningAssignments(work, place));
+  return within((await ownHoldings(call)).running, place);
 }
 
 export const toNextStepAt = (soonestMs: number) => (soonestMs === Infinity ? null : toInstant(soonestMs));
 
-export function summarise(call: Call, place: Place): Promise<Summary> {
-  return reading(call, async (work) => {
-    const { nowMs } = work;
-    const counts = { included: 0, grace: 0, overtime: 0 };
-    let nowCents = 0;
-    let in24hCents = 0;
-    let in7dCents = 0;
-    let soonestMs = Infinity;
-    for (const stay of await runningStays(work, place)) {
-      const fee = feeAt(stay, nowMs);
-      counts[fee.phase] += 1;
-      nowCents += fee.amountCents;
-      in24hCents += feeAt(stay, nowMs + DAY_MS).amountCents;
-      in7dCents += feeAt(stay, nowMs + 7 * DAY_MS).amountCents;
-      if (fee.next) soonestMs = Math.min(soonestMs, fee.next.afterMs);
-    }
-    return {
-      asOf: toInstant(nowMs),
-      ...counts,
-      accruing: toDecimal(nowCents),
-      accruingIn24h: toDecimal(in24hCents),
-      accruingIn7d: toDecimal(in7dCents),
-      nextStepAt: toNextStepAt(soonestMs),
-    };
-  });
+export async function summarise(call: Call, place: Place): Promise<Summary> {
+  const running = await runningAlone(call, place);
+  const nowMs = call.clock.now();
+  const counts = { included: 0, grace: 0, overtime: 0 };
+  let nowCents = 0;
+  let in24hCents = 0;
+  let in7dCents = 0;
+  let soonestMs = Infinity;
+  for (const stay of running) {
+    const fee = feeAt(stay, nowMs);
+    counts[fee.phase] += 1;
+    nowCents += fee.amountCents;
+    in24hCents += feeAt(stay, nowMs + DAY_MS).amountCents;
+    in7dCents += feeAt(stay, nowMs + 7 * DAY_MS).amountCents;
+    if (fee.next) soonestMs = Math.min(soonestMs, fee.next.afterMs);
+  }
+  return {
+    asOf: toInstant(nowMs),
+    ...counts,
+    accruing: toDecimal(nowCents),
+    accruingIn24h: toDecimal(in24hCents),
+    accruingIn7d: toDecimal(in7dCents),
+    nextStepAt: toNextStepAt(soonestMs),
+  };
 }

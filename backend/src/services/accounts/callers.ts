@@ -1,0 +1,45 @@
+import { CompiledQuery } from 'kysely';
+import { batched } from '../../db/batched';
+import type { Actor, Context } from '../context';
+import { digest } from './secrets';
+
+export interface Caller {
+  accountId: string;
+  tokenHash: string;
+  /** Null between sign-up and the creation of the organisation. */
+  actor: Actor | null;
+  /** Of the lot that was asked about, if it is in the caller's organisation. */
+  lotRevision: string | null;
+}
+
+type CallerRow = { place: number; accountId: string; lotRevision: string | null } & ({ id: null } | Actor);
+
+// Every request runs this, so it is written out and not built each time. The arrays are in selects to hide their
+// length from the planner, which would otherwise plan anew for each batch.
+const FIND_CALLERS = `
+  select asked.place, holder.* from unnest((select $1::text[]), (select $2::uuid[]))
+    with ordinality as asked (token_hash, lot_id, place),
+  lateral (
+    select t.account_id, m.id, m.org_id, m.role, m.display_name, m.revision,
+      (select revision from lots where id = asked.lot_id and org_id = m.org_id) as lot_revision
+    from sign_ins t left join members m on m.account_id = t.account_id
+    where t.token_hash = asked.token_hash and t.expires_at > $3 and m.active is not false
+    limit 1
+  ) as holder`;
+
+/** Finds who holds a token. Revisions come along, so that a poll of what has not changed needs no other query. */
+export function callerFinder({ db, clock }: Context) {
+  const rowFor = batched(async (asked: { tokenHash: string; lotId: string | null }[]) => {
+    const parameters = [asked.map((one) => one.tokenHash), asked.map((one) => one.lotId), new Date(clock.now())];
+    const { rows } = await db.executeQuery<CallerRow>(CompiledQuery.raw(FIND_CALLERS, parameters));
+    const byPlace = new Map(rows.map((row) => [row.place, row]));
+    return asked.map((_, index) => byPlace.get(index + 1));
+  });
+
+  return async (token: string, lotId: string | null): Promise<Caller | null> => {
+    const tokenHash = digest(token);
+    const row = await rowFor({ tokenHash, lotId });
+    if (!row) return null;
+    return { accountId: row.accountId, tokenHash, actor: row.id === null ? null : row, lotRevision: row.lotRevision };
+  };
+}
