@@ -59,7 +59,7 @@ export const noteInput = optional(textInput(LIMITS.noteLength));
 export function wholeNumberInput(min: number, max: number) {
   const message = `Enter a whole number from ${min} to ${max}`;
   const digits = z.string().trim().regex(/^\d+$/, message).transform(Number);
-  return z.union([z.number(), digits], message).pipe(z.int(message).min(min, message).max(max, message));
+  return z.union([z.number(message), digits], message).pipe(z.int(message).min(min, message).max(max, message));
 }
 
 const LONGEST_TYPED_AMOUNT = 40;
