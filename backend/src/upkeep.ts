@@ -1,14 +1,14 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@lotkeeper/core';
 import type { FastifyBaseLogger } from 'fastify';
-import type { PostgresPool } from 'kysely';
 import type { Clock } from './clock';
 import { backUpDaily } from './db/backup/daily';
 import { answerBackupRequests } from './db/backup/on-demand';
 import { maintain } from './db/engine/maintenance';
+import type { Pool } from './db/engine/pool';
 
 interface Site {
-  pool: PostgresPool;
+  pool: Pool;
   dataDir: string;
   clock: Clock;
   log: FastifyBaseLogger;

@@ -7,6 +7,7 @@ import { apiClient } from '../../../scripts/lib/api-client';
 import { backUpDaily } from '../../src/db/backup/daily';
 import { writeBackup } from '../../src/db/backup/dump';
 import { restoreBackup, restoreInto } from '../../src/db/backup/restore';
+import { openSnapshot } from '../../src/db/backup/snapshot';
 import { readSettings } from '../../src/settings';
 import { onPostgres, useDatabase } from '../support/database';
 import { emptyDatabase, eventually, fixedClock, scratchFolder, serve, signIn } from './support';
@@ -113,6 +114,27 @@ describe('a backup', () => {
     await database.empty();
     await restoreInto(database.pool, file);
     expect(await database.contents()).toEqual(before);
+  });
+
+  test('lets others write while it is read, and holds none of what they write', async () => {
+    await restoreInto(database.pool, FIRST_RELEASE);
+    async function readAll(meanwhile = async () => {}) {
+      const snapshot = await openSnapshot(database.pool);
+      const read = [];
+      for await (const { rows } of snapshot.batches()) {
+        read.push(...rows);
+        await meanwhile();
+      }
+      await snapshot.close();
+      return read;
+    }
+    const before = await readAll();
+    const write = () =>
+      database.sql(
+        "update vehicles set year = year + 1; delete from sign_ins; insert into strikes values ('x', now())",
+      );
+    expect(await readAll(write)).toEqual(before);
+    expect(await readAll()).not.toEqual(before);
   });
 
   test('fails, and writes no file, sooner than leave part of the schema out', async () => {

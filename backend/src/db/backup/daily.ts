@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import type { PostgresPool } from 'kysely';
 import { toInstant } from '@lotkeeper/core';
 import { UNFINISHED } from '../../files';
+import type { Pool } from '../engine/pool';
 import { hasOrganisation } from './has-organisation';
 import { writeBackup } from './dump';
 
@@ -13,7 +13,7 @@ const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.sql$/;
 export const backupFolder = (dataDir: string) => path.join(dataDir, 'backups');
 
 /** Writes the backup of this day (UTC) unless it exists, then removes all but the newest seven. */
-export async function backUpDaily(pool: PostgresPool, dataDir: string, nowMs: number): Promise<void> {
+export async function backUpDaily(pool: Pool, dataDir: string, nowMs: number): Promise<void> {
   const folder = backupFolder(dataDir);
   const today = `daily-${toInstant(nowMs).slice(0, 10)}.sql`;
   // A server that has lost its database must not push its good backups out with empty ones.

@@ -3,12 +3,12 @@ import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE_MS } from '@lotkeeper/core';
-import type { PostgresPool } from 'kysely';
 import { fileStamp, PRIVATE_FILE } from '../../files';
 import { StartError, type Settings } from '../../settings';
 import { openEngine, type Engine } from '../engine';
 import { databaseFolder } from '../engine/embedded';
 import { FolderHeldError } from '../engine/folder-lock';
+import type { Pool } from '../engine/pool';
 import { hasOrganisation } from './has-organisation';
 import { backupFolder } from './daily';
 import { writeBackup } from './dump';
@@ -27,14 +27,14 @@ async function askServer(dataDir: string, file: string): Promise<void> {
   if (!existsSync(file)) throw new StartError('The running server did not write the backup. Its log says why.');
 }
 
-async function backUp(pool: PostgresPool, file: string, nowMs: number): Promise<void> {
+async function backUp(pool: Pool, file: string, nowMs: number): Promise<void> {
   // Most likely a mistyped setting. An empty backup would only give false comfort.
   if (!(await hasOrganisation(pool))) throw new StartError('This database has no organisation, so nothing to back up.');
   await writeBackup(pool, file, nowMs);
 }
 
 /** The server's side: writes each backup that was asked for. */
-export async function answerBackupRequests(pool: PostgresPool, dataDir: string, nowMs: number): Promise<void> {
+export async function answerBackupRequests(pool: Pool, dataDir: string, nowMs: number): Promise<void> {
   for (const name of (await readdir(dataDir)).filter((entry) => entry.endsWith(REQUEST))) {
     try {
       await backUp(pool, path.join(backupFolder(dataDir), path.basename(name, REQUEST)), nowMs);

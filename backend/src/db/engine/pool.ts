@@ -2,8 +2,13 @@ import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { DatabaseUnavailableError } from './unavailable';
 
+export interface Pool extends PostgresPool {
+  /** Every caller gets the same connection, in turn. */
+  oneConnection: boolean;
+}
+
 export interface Engine {
-  pool: PostgresPool;
+  pool: Pool;
   close(): Promise<void>;
 }
 
@@ -34,7 +39,7 @@ function statementNamer() {
 }
 
 /** Both engines are reached through this pool, so they read values and report errors alike. */
-export function createPool(config: pg.PoolConfig): PostgresPool {
+export function createPool(config: pg.PoolConfig): Pool {
   const pool = new pg.Pool({ ...config, types });
   const nameOf = statementNamer();
   const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
@@ -61,6 +66,7 @@ export function createPool(config: pg.PoolConfig): PostgresPool {
   }
 
   return {
+    oneConnection: config.max === 1,
     async connect() {
       try {
         const client = await pool.connect();

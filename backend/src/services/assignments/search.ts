@@ -27,8 +27,11 @@ export function endedSearch(q: string) {
     .filter((letter) => letter.toUpperCase().toLowerCase() === letter)
     .join('');
   const holdsIt = (lowered: string) => {
-    const text = others ? sql`translate(${sql.raw(lowered)}, ${others.toUpperCase()}, ${others})` : sql.raw(lowered);
-    return sql`strpos(${text}, ${sought}) > 0`;
+    const text = sql.raw(lowered);
+    if (!others) return sql`strpos(${text}, ${sought}) > 0`;
+    // Translating is slow, and a text that is all ASCII cannot match.
+    return sql`octet_length(${text}) > length(${text})
+      and strpos(translate(${text}, ${others.toUpperCase()}, ${others}), ${sought}) > 0`;
   };
   const dealers = sql`select id from members where ${holdsIt('lower(display_name collate "C")')}`;
   return sql<boolean>`(${holdsIt('a.searched')} or a.dealer_id in (${dealers}))`;
