@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { updateProfile } from '../api/session';
+import { notifier } from '../services/notifier';
 import { pushService } from '../services/pushService';
 import { useDevice } from '../store/device';
 import { useNotificationAccess } from '../store/notifications';
+
+// Closing Android's prompt is itself a resume, so asking on resume would ask again at once.
+const registerUnasked = async () => ((await notifier.isAllowed()) ? pushService.register() : null);
 
 /** Follows the toggle in Settings and the system's permission, and saves the token on the member. */
 export function usePushRegistration(): void {
@@ -13,8 +17,8 @@ export function usePushRegistration(): void {
     let current = true;
     let savedToken: string | null | undefined;
 
-    async function register() {
-      const pushToken = wanted ? await pushService.register().catch(() => null) : null;
+    async function register(getToken: () => Promise<string | null>) {
+      const pushToken = wanted ? await getToken().catch(() => null) : null;
       if (!current) return;
       useNotificationAccess.setState({ allowed: pushToken !== null });
       if (pushToken === savedToken) return;
@@ -25,10 +29,10 @@ export function usePushRegistration(): void {
       );
     }
 
-    void register();
+    void register(() => pushService.register());
     // The permission may have been changed in the system's settings meanwhile.
     const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void register();
+      if (state === 'active') void register(registerUnasked);
     });
     return () => {
       current = false;

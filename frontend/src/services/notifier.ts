@@ -1,7 +1,11 @@
+import { SECOND_MS } from '@lotkeeper/core';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { Message, NotificationTarget, Notifier } from './notifier.types';
 
 const CHANNEL = 'lotkeeper';
+/** iOS rounds an instant down to its second, and throws if that has passed. Android drops it silently. */
+const LEAST_NOTICE_MS = 2 * SECOND_MS;
 
 Notifications.setNotificationHandler({
   handleNotification: () =>
@@ -10,18 +14,27 @@ Notifications.setNotificationHandler({
 
 const contentOf = ({ title, body, target }: Message) => ({ title, body, data: target, sound: true });
 
+// Not `granted`, which on Android ignores the app's switch in the system's settings.
+const isGranted = ({ status }: Notifications.NotificationPermissionsStatus) =>
+  status === Notifications.PermissionStatus.GRANTED;
+
 export const notifier: Notifier = {
   canSchedule: true,
 
+  isAllowed: async () => isGranted(await Notifications.getPermissionsAsync()),
+
   async allow() {
-    // Android shows its prompt only once a channel exists. Elsewhere this does nothing.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: 'Fee reminders and requests',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    // Android shows its prompt only once a channel exists.
+    if (Platform.OS === 'android') {
+      await Notifications.setNotificationChannelAsync(CHANNEL, {
+        name: 'Fee reminders and requests',
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+    }
     const permission = await Notifications.getPermissionsAsync();
-    const unasked = permission.status === Notifications.PermissionStatus.UNDETERMINED;
-    return (unasked ? await Notifications.requestPermissionsAsync() : permission).granted;
+    // The status cannot tell whether to ask: Android reports "denied" before it has ever asked.
+    const mayAsk = !permission.granted && permission.canAskAgain;
+    return isGranted(mayAsk ? await Notifications.requestPermissionsAsync() : permission);
   },
 
   async show(message) {
@@ -31,9 +44,10 @@ export const notifier: Notifier = {
   async schedule(messages) {
     await Notifications.cancelAllScheduledNotificationsAsync();
     for (const message of messages) {
+      const date = Math.max(message.deviceMs, Date.now() + LEAST_NOTICE_MS);
       await Notifications.scheduleNotificationAsync({
         content: contentOf(message),
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: message.deviceMs, channelId: CHANNEL },
+        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
       });
     }
   },

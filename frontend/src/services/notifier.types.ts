@@ -10,7 +10,8 @@ export interface Message {
 export interface Notifier {
   /** Whether a message can arrive while the app is closed. */
   canSchedule: boolean;
-  /** Asks the user, if they have not been asked yet. */
+  isAllowed(): Promise<boolean>;
+  /** Asks the user, if the system still lets it. */
   allow(): Promise<boolean>;
   show(message: Message): Promise<void>;
   /** Replaces all that is scheduled. Instants are by the device's clock. */

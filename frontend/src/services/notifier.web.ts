@@ -6,6 +6,7 @@ const openHandlers = new Set<(target: NotificationTarget) => void>();
 /** In a browser a message is a notice to tap, and nothing can be scheduled. */
 export const notifier: Notifier = {
   canSchedule: false,
+  isAllowed: async () => true,
   allow: async () => true,
   show: async ({ title, body, target }) =>
     showToast(`${title}. ${body}`, () => openHandlers.forEach((handler) => handler(target))),
