@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 // Expo reads this file without the app's bundler, so it cannot import the theme.
@@ -19,12 +20,15 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
     // The offline cache holds dealers' money, so it stays out of cloud backups.
     allowBackup: false,
-    // Expo's template asks for these; the app uses none.
+    // Expo's template and libraries ask for these; the app uses none.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECORD_AUDIO',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
@@ -44,4 +48,22 @@ const config: ExpoConfig = {
   experiments: process.env.LOTKEEPER_WEB ? { baseUrl: '/app' } : {},
 };
 
-export default config;
+/** expo-notifications asks for remote push, which the app does not use. */
+const withoutRemotePush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+/** An Android release refuses plain http, and iOS shows a reason when it asks for the local network. */
+const withPlainHttp: ConfigPlugin = (app) => {
+  const infoPlist = { NSLocalNetworkUsageDescription: "Lotkeeper connects to the lot's server on this network." };
+  return withAndroidManifest({ ...app, ios: { ...app.ios, infoPlist } }, (manifest) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).$['android:usesCleartextTraffic'] = 'true';
+    return manifest;
+  });
+};
+
+const plainHttp = process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http:');
+
+export default withoutRemotePush(plainHttp ? withPlainHttp(config) : config);
