@@ -1,10 +1,44 @@
+// Packages that ship ES modules, Flow or worklets.
+const NEED_BABEL = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  'uuid',
+];
+
 const onPlatform = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeModules.ts'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', platform },
+        plugins: [require.resolve('./tests/support/importAsRequire')],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${NEED_BABEL.join('|')})`, '/node_modules/@react-native/babel-preset/'],
   moduleNameMapper: {
     '^@react-native-async-storage/async-storage$': '@react-native-async-storage/async-storage/jest/async-storage-mock',
+    // The phone's build needs a phone's XMLHttpRequest.
+    '^axios$': require.resolve('axios'),
   },
 });
 
-module.exports = { projects: [onPlatform('ios'), onPlatform('android')], testTimeout: 60_000 };
+// Keeps Node's fetch for the tests' own calls, which Expo would replace with a mock.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  projects: [onPlatform('ios'), onPlatform('android')],
+  globalSetup: '<rootDir>/tests/support/startServers.js',
+  globalTeardown: '<rootDir>/tests/support/stopServers.js',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};
