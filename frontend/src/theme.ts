@@ -26,6 +26,15 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+/** The colours of words and icons. */
+export const inks = {
+  text: colors.text,
+  secondary: colors.secondary,
+  onBrand: colors.onBrand,
+  ...(Object.fromEntries(Object.entries(tones).map(([tone, { text }]) => [tone, text])) as Record<Tone, string>),
+};
+export type Ink = keyof typeof inks;
+
 const figures: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
@@ -46,3 +55,4 @@ export const spacing = { tight: 4, small: 8, gap: 12, gutter: 16, large: 24 } as
 export const radii = { badge: 8, card: 12, hero: 16, round: 20 } as const;
 export const sizes = { target: 44, control: 48, content: 800, form: 480, wideScreen: 900 } as const;
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
+export const pulse = { faintest: 0.4, fadeMs: 700 } as const;

@@ -1,9 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useIsOffline } from '../store/connection';
-import { colors, radii, sizes, spacing, tones } from '../theme';
+import { colors, inks, radii, sizes, spacing, tones, type Ink } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './Layout';
-import { inkColor, Text, type Ink } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface ButtonProps {
@@ -39,7 +39,7 @@ export function Button({ label, variant = 'filled', icon, danger, busy, writes, 
       disabled={props.disabled || busy || (writes && offline)}
       style={[styles.button, variant === 'text' && styles.text, look, props.grow && layout.grow]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={inkColor(ink)} /> : icon && <Icon name={icon} ink={ink} />}
+      {busy ? <ActivityIndicator aria-hidden color={inks[ink]} /> : icon && <Icon name={icon} ink={ink} />}
       <Text variant="cardTitle" ink={ink} style={[layout.centredText, layout.shrink]}>
         {label}
       </Text>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones, type Tone } from '../theme';
+import { colors, radii, spacing, tones, type Ink, type Tone } from '../theme';
 import { layout, Row } from './Layout';
-import { Text, type Ink } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface CardProps {

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { inkColor, type Ink } from './Text';
+import { inks, type Ink } from '../theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
@@ -9,7 +9,7 @@ export type IconName = ComponentProps<typeof Ionicons>['name'];
 export function Icon({ name, size = 20, ink = 'secondary' }: { name: IconName; size?: number; ink?: Ink }) {
   return (
     <View aria-hidden style={{ width: size, height: size, justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={inkColor(ink)} />
+      <Ionicons name={name} size={size} color={inks[ink]} />
     </View>
   );
 }

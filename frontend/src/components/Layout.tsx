@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../theme';
+import { styleEach } from './styleEach';
 
 interface BoxProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
@@ -7,14 +8,14 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = (gap: Required<BoxProps>['gap']) => ({ gap: gap === 'none' ? 0 : spacing[gap] });
+const gaps = styleEach({ ...spacing, none: 0 }, (gap) => ({ gap }));
 
 export function Column({ gap = 'gap', grow, style, ...props }: BoxProps) {
-  return <View {...props} style={[gapOf(gap), grow && layout.grow, style]} />;
+  return <View {...props} style={[gaps[gap], grow && layout.grow, style]} />;
 }
 
 export function Row({ gap = 'small', grow, style, ...props }: BoxProps) {
-  return <View {...props} style={[layout.row, gapOf(gap), grow && layout.grow, style]} />;
+  return <View {...props} style={[layout.row, gaps[gap], grow && layout.grow, style]} />;
 }
 
 export const layout = StyleSheet.create({

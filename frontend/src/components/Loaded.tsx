@@ -1,26 +1,21 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ApiError } from '../api/client';
 import type { Remote } from '../api/queries';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii } from '../theme';
 import { EmptyState } from './EmptyState';
+import { Column } from './Layout';
+import { Pulse } from './Pulse';
 
 export function LoadingBlocks({ count = 3 }: { count?: number }) {
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fade = (toValue: number) =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== 'web' });
-    const pulse = Animated.loop(Animated.sequence([fade(0.4), fade(1)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
-
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.blocks, { opacity }]}>
-      {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={styles.block} />
-      ))}
-    </Animated.View>
+    <Pulse>
+      <Column role="progressbar" aria-label="Loading">
+        {Array.from({ length: count }, (_, index) => (
+          <View key={index} style={styles.block} />
+        ))}
+      </Column>
+    </Pulse>
   );
 }
 
@@ -48,6 +43,5 @@ export function Loaded<Data>({ source, blocks, children }: LoadedProps<Data>) {
 }
 
 const styles = StyleSheet.create({
-  blocks: { gap: spacing.gap },
   block: { height: 112, borderRadius: radii.card, backgroundColor: colors.hairline },
 });

@@ -1,10 +1,6 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, tones, typography, type Tone } from '../theme';
-
-export type Ink = Tone | 'text' | 'secondary' | 'onBrand';
-
-export const inkColor = (ink: Ink) =>
-  ink === 'text' || ink === 'secondary' || ink === 'onBrand' ? colors[ink] : tones[ink].text;
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { inks, typography, type Ink } from '../theme';
+import { styleEach } from './styleEach';
 
 export interface StyledTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -12,7 +8,8 @@ export interface StyledTextProps extends TextProps {
 }
 
 export function Text({ variant = 'body', ink = 'text', style, ...props }: StyledTextProps) {
-  return (
-    <NativeText maxFontSizeMultiplier={2} {...props} style={[typography[variant], { color: inkColor(ink) }, style]} />
-  );
+  return <NativeText maxFontSizeMultiplier={2} {...props} style={[variants[variant], inked[ink], style]} />;
 }
+
+const variants = StyleSheet.create(typography);
+const inked = styleEach(inks, (color) => ({ color }));

@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { opacities } from '../theme';
+import { styleEach } from './styleEach';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -12,7 +13,9 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
       role="button"
       {...props}
       disabled={disabled}
-      style={({ pressed }) => [style, { opacity: disabled ? opacities.disabled : pressed ? opacities.pressed : 1 }]}
+      style={({ pressed }) => [style, pressed && faded.pressed, disabled && faded.disabled]}
     />
   );
 }
+
+const faded = styleEach(opacities, (opacity) => ({ opacity }));

@@ -3,6 +3,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
 const YEAR_IS_OBVIOUS_MS = 180 * DAY_MS;
+/** Further off, a list of counting seconds is only restless. */
+const SECONDS_MATTER_MS = 5 * MINUTE_MS;
 const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 // Calendar arithmetic would gain or lose an hour across daylight saving.
@@ -31,11 +33,12 @@ export function duration(durationMs: number): string {
   return hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`;
 }
 
-/** The two largest units, rounded down so that it never promises time that is not left. */
+/** At most two units, rounded down so that it never promises time that is not left. */
 export function countdown(durationMs: number): string {
   const { days, hours, minutes, seconds } = split(durationMs);
   if (days > 0) return `${days} d ${hours} h`;
   if (hours > 0) return `${hours} h ${minutes} min`;
+  if (durationMs >= SECONDS_MATTER_MS) return `${minutes} min`;
   return minutes > 0 ? `${minutes} min ${seconds} s` : `${seconds} s`;
 }
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLiveFee } from '../../hooks/useLiveFee';
 import { useMember, useMoney } from '../../hooks/useMember';
 import { serverNow } from '../../services/serverClock';
+import type { Ink } from '../../theme';
 import { dayAndTime } from '../../utils/formatTime';
 import { describeEntry, partOfPayment, type LedgerRow } from '../../utils/ledgerRows';
 import { counted, dotted } from '../../utils/wording';
@@ -10,7 +11,7 @@ import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Column, layout, Row } from '../Layout';
-import { Text, type Ink } from '../Text';
+import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const MOST_LABELS = 4;
