@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
   ],
   // The server serves the web build under /app/. Phone bundles must not get that prefix.
   experiments: process.env.LOTKEEPER_WEB ? { baseUrl: '/app' } : {},
