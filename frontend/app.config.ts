@@ -7,11 +7,14 @@ const BRAND = '#6C2BD9';
 
 const APP_ID = 'app.lotkeeper';
 
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+
 const config: ExpoConfig = {
   name: 'Lotkeeper',
   slug: 'lotkeeper',
   scheme: 'lotkeeper',
   version,
+  extra: { serverUrl },
   orientation: 'portrait',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, userInterfaceStyle: 'light' },
@@ -65,6 +68,4 @@ const withPlainHttp: ConfigPlugin = (app) => {
   });
 };
 
-const plainHttp = process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http:');
-
-export default withoutRemotePush(plainHttp ? withPlainHttp(config) : config);
+export default withoutRemotePush(serverUrl?.startsWith('http:') ? withPlainHttp(config) : config);

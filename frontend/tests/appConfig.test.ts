@@ -8,7 +8,9 @@ function nativeSettings(serverUrl) {
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
   const env = { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_URL: serverUrl };
   const config = execFileSync(process.execPath, command, { cwd: path.join(__dirname, '..'), env });
-  return JSON.parse(config)._internal.modResults[Platform.OS];
+  const { extra, _internal } = JSON.parse(config);
+  expect(extra).toEqual({ serverUrl });
+  return _internal.modResults[Platform.OS];
 }
 
 if (Platform.OS === 'ios') {

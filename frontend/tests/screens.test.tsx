@@ -1,4 +1,4 @@
-import { expectScreen, signInAs } from './support/app';
+import { expectScreen, signInAs, startApp } from './support/app';
 import { expect, it } from '@jest/globals';
 import { linking } from '../app/routes';
 import { network } from './support/network';
@@ -42,4 +42,11 @@ it.each(Object.keys(SCREENS))('opens and loads every screen of %s@example.com', 
     await expectScreen(name);
   }
   expect(network.calls.filter(({ status }) => status >= 400)).toEqual([]);
+});
+
+it.each(['ForgotPassword', 'SignUp'])('opens %s before sign-in', async (name) => {
+  startApp();
+  await expectScreen('SignIn');
+  openLink(`lotkeeper://${linking.config.screens[name]}`);
+  await expectScreen(name);
 });

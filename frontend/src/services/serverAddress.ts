@@ -1,2 +1,7 @@
-/** Fixed when the app is bundled. Null in a build that was given none. */
-export const serverAddress: string | null = process.env.EXPO_PUBLIC_SERVER_URL || null;
+import Constants from 'expo-constants';
+
+/**
+ * Null in a build that was given none. It comes from the app's config and not from `process.env`, whose value
+ * Metro's cache carries from one release build into the next.
+ */
+export const serverAddress: string | null = Constants.expoConfig?.extra?.serverUrl || null;

@@ -28,7 +28,10 @@ jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'lotkeeper' } },
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: { scheme: 'lotkeeper', extra: { serverUrl: process.env.EXPO_PUBLIC_SERVER_URL } },
+  },
 }));
 
 // These draw, animate or measure, which nothing in Jest can.
