@@ -8,7 +8,9 @@ import { runExpo } from './lib/project';
 // A phone cannot reach the networks of containers, virtual machines and tunnels.
 const VIRTUAL_NETWORK = /^(docker|br-|veth|virbr|vmnet|vbox|bridge|tun|utun|tap|wg|tailscale)/i;
 
-function localAddress(): string {
+/** A phone needs one address to call, which "every network" is not. */
+function addressForPhones(host = ''): string {
+  if (!['', '0.0.0.0', '::'].includes(host)) return host;
   const found = Object.entries(networkInterfaces())
     .flatMap(([name, addresses = []]) => (VIRTUAL_NETWORK.test(name) ? [] : addresses))
     .find(({ family, internal }) => family === 'IPv4' && !internal);
@@ -17,15 +19,14 @@ function localAddress(): string {
 }
 
 await runCommand(async () => {
-  const settings = readSettings({ ...process.env, HOST: process.env.HOST || localAddress() });
+  const settings = readSettings({ ...process.env, HOST: addressForPhones(process.env.HOST) });
   const server = await startServer(settings);
   const stopping = new AbortController();
   void stopRequested().then(() => stopping.abort());
   try {
     await announce(server, settings);
-    const { publicUrl } = settings;
     await runExpo(['start', '--go', ...process.argv.slice(2)], {
-      env: { EXPO_PUBLIC_SERVER_URL: publicUrl, REACT_NATIVE_PACKAGER_HOSTNAME: new URL(publicUrl).hostname },
+      env: { EXPO_PUBLIC_SERVER_URL: settings.publicUrl, REACT_NATIVE_PACKAGER_HOSTNAME: settings.host },
       signal: stopping.signal,
     });
   } catch (error) {
