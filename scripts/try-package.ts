@@ -44,6 +44,7 @@ try {
   npm(folder, 'install', '--loglevel=error', process.argv[2] ?? pack());
   const command = path.join(folder, 'node_modules/.bin/lotkeeper');
   assert.equal(execFileSync(command, ['--version'], { encoding: 'utf8' }).trim(), version);
+  assert.match(execFileSync(command, ['--help'], { encoding: 'utf8' }), /^Usage: lotkeeper.*DATA_DIR/s);
 
   const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: path.join(folder, 'data') };
   const server = spawn(command, { cwd: folder, env, stdio: ['ignore', 'pipe', 'inherit'] });
