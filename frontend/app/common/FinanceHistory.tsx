@@ -46,10 +46,11 @@ export function FinanceHistory({ dealerId, spaceId, children }: FinanceHistoryPr
 
   const spaceLabel = spaceId && (entries?.[0] ?? accruing?.[0])?.spaceLabel;
   const dealer = dealerId ? balances.data?.items[0] : undefined;
+  const withDealer = staff && !dealerId;
 
   function renderRow(row: HistoryRow) {
-    if ('entry' in row) return <EntryRow row={row} onReverse={() => setReversing(row.entry)} />;
-    if ('fee' in row) return <AccruingRow assignment={row} />;
+    if ('entry' in row) return <EntryRow row={row} withDealer={withDealer} onReverse={() => setReversing(row.entry)} />;
+    if ('fee' in row) return <AccruingRow assignment={row} withDealer={withDealer} />;
     if (unfolded) {
       return <Text ink="secondary">{counted(row.folded, 'smaller running fee')} not shown. See them by dealer.</Text>;
     }
@@ -74,7 +75,7 @@ export function FinanceHistory({ dealerId, spaceId, children }: FinanceHistoryPr
         empty={<EmptyState icon="receipt-outline" title="No transactions" hint="Charges and payments show up here." />}
       >
         {!spaceId && (
-          <BalanceHero label={staff && !dealerId ? 'Total outstanding' : 'Outstanding balance'} balances={balances} />
+          <BalanceHero label={withDealer ? 'Total outstanding' : 'Outstanding balance'} balances={balances} />
         )}
         {staff && dealer && (
           <Button

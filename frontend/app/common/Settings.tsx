@@ -19,6 +19,9 @@ import { showToast } from '../../src/store/overlays';
 import { colors, tones } from '../../src/theme';
 import { ROLE_NAMES } from '../../src/utils/wording';
 
+// A browser's switch takes the second, and is teal without it.
+const THUMB = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+
 function NotificationsCard() {
   const { staff } = useMember();
   const wanted = useDevice((device) => device.notificationsOn);
@@ -42,7 +45,7 @@ function NotificationsCard() {
           value={wanted}
           onValueChange={(notificationsOn) => void useDevice.setState({ notificationsOn })}
           trackColor={{ false: tones.grey.fill, true: colors.brand }}
-          thumbColor={colors.surface}
+          {...THUMB}
         />
       </Row>
       <Text ink="secondary">

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
-import { layout, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,7 +13,15 @@ interface ChipsProps<Value> {
 
 export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>) {
   return (
-    <Row role="radiogroup" aria-label={label} style={[layout.wrap, styles.group]}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.toEdges}
+      contentContainerStyle={styles.group}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -31,16 +38,16 @@ export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Val
           </Touchable>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6 },
+  toEdges: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  group: { gap: 6, paddingHorizontal: spacing.gutter },
   chip: {
     minHeight: sizes.target,
     minWidth: 56,
-    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.gap,

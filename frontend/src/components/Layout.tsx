@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../theme';
 import { styleEach } from './styleEach';
@@ -6,6 +7,7 @@ interface BoxProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 const gaps = styleEach({ ...spacing, none: 0 }, (gap) => ({ gap }));
@@ -27,6 +29,8 @@ export const layout = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   /** For a row of text buttons, whose thumb-sized targets already hold the space around them. */
   snug: { marginVertical: -10 },
+  /** Without the browser's focus ring, for what shows its focus in another way. */
+  unringed: { outlineStyle: 'solid', outlineWidth: 0 },
   centredText: { textAlign: 'center' },
   rightText: { textAlign: 'right' },
 });

@@ -26,7 +26,7 @@ export function MenuRow({ title, detail, icon, trailing, disabled, onPress }: Me
           {title}
         </Text>
         {!!detail && (
-          <Text variant="caption" ink="secondary" numberOfLines={2}>
+          <Text variant="caption" ink="secondary">
             {detail}
           </Text>
         )}

@@ -3,9 +3,10 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetKeys } from '../hooks/useSheetKeys';
 import { colors, radii, spacing } from '../theme';
 import { IconButton } from './Button';
 import { Column, layout, Row } from './Layout';
@@ -27,15 +28,7 @@ interface SheetProps {
 
 /** The one bottom sheet. Open while it is mounted, as a screen's `overlay`. */
 export function Sheet({ title, onClose, children }: SheetProps) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
-
+  const contentRef = useSheetKeys(onClose);
   return (
     <BottomSheet
       enablePanDownToClose
@@ -50,7 +43,14 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column role="dialog" aria-modal aria-label={title} style={[page.width, styles.content, useBottomRoom()]}>
+        <Column
+          ref={contentRef}
+          tabIndex={-1}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[page.width, styles.content, layout.unringed, useBottomRoom()]}
+        >
           <Row>
             <Text variant="section" role="heading" aria-level={2} style={layout.grow}>
               {title}

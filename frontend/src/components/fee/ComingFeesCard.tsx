@@ -6,7 +6,7 @@ import { notifier } from '../../services/notifier';
 import { useNotificationAccess } from '../../store/notifications';
 import { nearDayAndTime } from '../../utils/formatTime';
 import { comingFees } from '../../utils/reminderPlan';
-import { counted, vehicleName } from '../../utils/wording';
+import { counted, dotted, vehicleName } from '../../utils/wording';
 import { Card } from '../Card';
 import { MenuRow } from '../MenuRow';
 import { Text } from '../Text';
@@ -30,7 +30,7 @@ export function ComingFeesCard() {
         <MenuRow
           key={assignment.id}
           title={`${assignment.spaceLabel}: ${money(step.amountCents)} after ${nearDayAndTime(step.afterMs, nowMs)}`}
-          detail={`${vehicleName(assignment.vehicle)}. Leave by then and pay nothing.`}
+          detail={dotted(assignment.vehicle && vehicleName(assignment.vehicle), 'Leave by then and pay nothing')}
           onPress={() => navigation.navigate('Space', { id: assignment.spaceId })}
         />
       ))}

@@ -1,5 +1,6 @@
 import type { Assignment } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useLiveFee } from '../../hooks/useLiveFee';
 import { useMember, useMoney } from '../../hooks/useMember';
 import { serverNow } from '../../services/serverClock';
@@ -16,43 +17,61 @@ import { Touchable } from '../Touchable';
 
 const MOST_LABELS = 4;
 
-function Summary({ title, detail, amount, ink }: { title: string; detail: string; amount: string; ink?: Ink }) {
+interface SummaryProps {
+  title: string;
+  detail: string;
+  amount: string;
+  ink?: Ink;
+  badge?: ReactNode;
+}
+
+function Summary({ title, detail, amount, ink, badge }: SummaryProps) {
   return (
-    <Row gap="gap" style={layout.top}>
-      <Column gap="none" grow>
-        <Text variant="cardTitle">{title}</Text>
-        <Text variant="caption" ink="secondary">
+    <Column gap="tight">
+      <Row gap="gap">
+        <Text variant="cardTitle" style={layout.grow}>
+          {title}
+        </Text>
+        <Text variant="section" ink={ink}>
+          {amount}
+        </Text>
+      </Row>
+      <Row gap="gap">
+        <Text variant="caption" ink="secondary" style={layout.grow}>
           {detail}
         </Text>
-      </Column>
-      <Text variant="section" ink={ink}>
-        {amount}
-      </Text>
-    </Row>
+        {badge}
+      </Row>
+    </Column>
   );
 }
 
 /** A running fee, which stands in for its charge until the car leaves. */
-export function AccruingRow({ assignment }: { assignment: Assignment }) {
+export function AccruingRow({ assignment, withDealer }: { assignment: Assignment; withDealer: boolean }) {
   const navigation = useNavigation();
   const money = useMoney();
-  const { staff } = useMember();
   const { amountCents, chargedDays } = useLiveFee(assignment);
   return (
     <Card edge="red" testID="ledger-row" onPress={() => navigation.navigate('Space', { id: assignment.spaceId })}>
       <Summary
         title={dotted('Overtime charge', assignment.spaceLabel)}
-        detail={dotted(staff && assignment.dealerName, `${counted(chargedDays, 'day')} so far`)}
+        detail={dotted(withDealer && assignment.dealerName, `${counted(chargedDays, 'day')} so far`)}
         amount={money(amountCents)}
+        badge={<Badge label="Accruing" tone="red" />}
       />
-      <Row>
-        <Badge label="Accruing" tone="red" />
-      </Row>
     </Card>
   );
 }
 
-export function EntryRow({ row, onReverse }: { row: LedgerRow; onReverse: () => void }) {
+export function EntryRow({
+  row,
+  withDealer,
+  onReverse,
+}: {
+  row: LedgerRow;
+  withDealer: boolean;
+  onReverse: () => void;
+}) {
   const navigation = useNavigation();
   const money = useMoney();
   const { staff } = useMember();
@@ -67,7 +86,7 @@ export function EntryRow({ row, onReverse }: { row: LedgerRow; onReverse: () => 
       <Touchable onPress={() => navigation.navigate('Assignment', { id: entry.assignmentId })}>
         <Summary
           title={dotted(title, spaces)}
-          detail={dotted(when, staff && entry.dealerName, entry.reference, partOfPayment(entry, amount, money))}
+          detail={dotted(when, withDealer && entry.dealerName, entry.reference, partOfPayment(entry, amount, money))}
           amount={sign + money(amount)}
           ink={ink}
         />

@@ -1,7 +1,8 @@
 import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '../../theme';
 import { Icon, type IconName } from '../Icon';
+import { layout } from '../Layout';
 import { field } from './FieldFrame';
 
 export interface InputProps extends TextInputProps {
@@ -25,7 +26,7 @@ export function Input({ label, icon, invalid, trailing, Control = TextInput, ...
         {...props}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[field.input, styles.unringed]}
+        style={[field.input, layout.unringed]}
       />
       {trailing}
     </View>
@@ -46,6 +47,3 @@ export function SearchBox(props: Pick<InputProps, 'label' | 'value' | 'onChangeT
     />
   );
 }
-
-// The box shows the focus, so the browser's own ring would double it.
-const styles = StyleSheet.create({ unringed: { outlineStyle: 'solid', outlineWidth: 0 } });
