@@ -44,6 +44,8 @@ test("every reply has the server's time and the security headers, and no cache m
   }
   const unreadable = await admin.send('GET', '/spaces/%zz');
   expect([outcomeOf(unreadable), unreadable.headers['server-time']]).toEqual(['400 invalid', clock.ago(0)]);
+  const overlong = { padding: 'x'.repeat(16 * 1024), connection: 'close' };
+  expect((await visitor.send('GET', '/health', undefined, overlong)).status).toBe(431);
   const packed = await admin.send('GET', map, undefined, { 'accept-encoding': 'gzip' });
   expect(JSON.parse(gunzipSync(packed.body).toString())).toEqual(await admin.get(map));
 });

@@ -1,4 +1,4 @@
-export const VIN_LENGTH = 17;
+const VIN_LENGTH = 17;
 
 const VIN_SHAPE = /^[A-HJ-NPR-Z0-9]{17}$/;
 const CHECK_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
@@ -19,7 +19,7 @@ export function vinProblem(vin: string): string | null {
   return null;
 }
 
-export function checkDigitMatches(vin: string): boolean {
+function checkDigitMatches(vin: string): boolean {
   const sum = CHECK_WEIGHTS.reduce(
     (total, weight, index) => total + weight * (CHECK_VALUES.indexOf(vin.charAt(index)) % 10),
     0,

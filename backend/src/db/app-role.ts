@@ -1,12 +1,15 @@
 import { sql, type PostgresPool } from 'kysely';
+import pg from 'pg';
 import { StartError } from '../settings';
-import { databaseOn, SQL_STATES, sqlStateOf, writeAsOwner, type Database } from './database';
+import { databaseOn, writeAsOwner, type Database } from './database';
 
 /**
  * The restricted role that members' requests run under. Roles span a whole cluster, so each owner has its own: with
  * one shared role, the owner of one database could act inside another's.
  */
 export const APP_ROLE = sql<string>`('lotkeeper_app_' || left(md5(session_user::text), 8))`;
+
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** What the role may do at all. Policies then choose the rows. Accounts, tokens and links are out of its reach. */
 const PRIVILEGES = {
@@ -49,7 +52,7 @@ export async function ensureAppRole(pool: PostgresPool): Promise<string> {
       end;
     end $$`.execute(db);
   } catch (error) {
-    if (sqlStateOf(error) !== SQL_STATES.insufficientPrivilege) throw error;
+    if (!(error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE)) throw error;
     throw new StartError(
       `The database user may not create roles. As an administrator, run: CREATE ROLE ${role}; GRANT ${role} TO "${owner}";`,
     );

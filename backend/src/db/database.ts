@@ -22,10 +22,3 @@ export function writeAsOwner<Result>(db: Database, work: (db: Database) => Promi
     return work(transaction);
   });
 }
-
-/** The SQLSTATE of a database error, from either engine. */
-export function sqlStateOf(error: unknown): unknown {
-  return error instanceof Error && 'code' in error ? error.code : undefined;
-}
-
-export const SQL_STATES = { insufficientPrivilege: '42501', uniqueViolation: '23505' } as const;

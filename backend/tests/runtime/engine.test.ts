@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { isDatabaseUnavailable, openInMemory, openPostgres } from '../../src/db/engine';
+import { isDatabaseUnavailable, openPostgres } from '../../src/db/engine';
 import { MAX_PREPARED_STATEMENTS, runSql } from '../../src/db/engine/pool';
+import { openInMemory } from '../support/in-memory';
 
 const url = process.env.TEST_DATABASE_URL;
 

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { afterAll, beforeAll } from 'vitest';
-import { openInMemory, openPostgres } from '../../src/db/engine';
+import { openPostgres } from '../../src/db/engine';
 import { runSql, type Engine } from '../../src/db/engine/pool';
 import { migrate } from '../../src/db/migrate';
+import { openInMemory } from './in-memory';
 
 const CLUSTER_URL = process.env.TEST_DATABASE_URL;
 

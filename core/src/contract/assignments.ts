@@ -58,7 +58,7 @@ export type Assignment = z.infer<typeof assignmentSchema>;
  * - vehicle_linked: the VIN that was replaced, if any, and the new one
  * - released, sold: `to` is the departure
  */
-export const EVENT_KINDS = [
+const EVENT_KINDS = [
   'assigned',
   'approved',
   'arrival_corrected',
@@ -69,7 +69,7 @@ export const EVENT_KINDS = [
 ] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];
 
-export const assignmentEventSchema = z.object({
+const assignmentEventSchema = z.object({
   kind: z.enum(EVENT_KINDS),
   at: instant,
   /** The display name of who did it. */
@@ -132,7 +132,7 @@ export const releaseInput = z
     error: 'Give a reason for the earlier departure',
   });
 
-export const ASSIGNMENT_SORTS = ['next', 'fee', 'longest'] as const;
+const ASSIGNMENT_SORTS = ['next', 'fee', 'longest'] as const;
 export type AssignmentSort = (typeof ASSIGNMENT_SORTS)[number];
 
 export const summaryQuery = z.object({ lotId: optional(idInput()) });

@@ -12,7 +12,7 @@ import {
   reasonInput,
 } from './fields';
 
-export const ENTRY_KINDS = ['overtime_charge', 'settlement', 'waiver', 'reversal'] as const;
+const ENTRY_KINDS = ['overtime_charge', 'settlement', 'waiver', 'reversal'] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 export const entrySchema = z.object({
@@ -38,7 +38,7 @@ export const entrySchema = z.object({
 });
 export type Entry = z.infer<typeof entrySchema>;
 
-export const balanceSchema = z.object({
+const balanceSchema = z.object({
   dealerId: id,
   displayName: z.string(),
   accruing: decimal,

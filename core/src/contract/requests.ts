@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { id, idInput, instant, instantInput, noteInput, optional, pageQuery } from './fields';
 
-export const REQUEST_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as const;
+const REQUEST_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 export const spaceRequestSchema = z.object({

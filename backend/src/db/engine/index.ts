@@ -2,7 +2,6 @@ import type { Settings } from '../../settings';
 import { openEmbedded } from './embedded';
 import { openPostgres } from './postgres';
 
-export { openInMemory } from './in-memory';
 export type { Engine } from './pool';
 export { isDatabaseUnavailable } from './unavailable';
 export { openEmbedded, openPostgres };

@@ -13,7 +13,7 @@ export const INVITE_LINK_MS = 7 * DAY_MS;
 const RESET_LINK_MS = HOUR_MS;
 
 /** Every reset takes this long, so the time does not tell who has an account. */
-export const RESET_REPLY_MS = 250;
+const RESET_REPLY_MS = 250;
 
 /** `db` must have the owner's rights. */
 export async function issueLink({ db, clock, settings }: Context, accountId: string, lifeMs: number): Promise<string> {
