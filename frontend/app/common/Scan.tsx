@@ -1,28 +1,32 @@
-import { vehicleInput, vinInput, type VehicleRecord } from '@lotkeeper/core';
+import { vehicleInput, vinInput, type Assignment, type VehicleRecord } from '@lotkeeper/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
+import { useAssignment } from '../../src/api/assignments';
 import { saveVehicle, useDecodedVin } from '../../src/api/vehicles';
 import { Button } from '../../src/components/Button';
+import { Callout } from '../../src/components/Callout';
 import { FormScreen } from '../../src/components/form/FormScreen';
 import { SaveButton } from '../../src/components/form/SaveButton';
 import { TextField } from '../../src/components/form/TextField';
 import { LoadingBlocks } from '../../src/components/Loaded';
 import { DecodedVehicle, TypedVehicle } from '../../src/components/scan/VehicleDetails';
-import { SpaceForVehicle } from '../../src/components/scan/SpaceForVehicle';
+import { ReplacementWarning, SpaceForVehicle } from '../../src/components/scan/SpaceForVehicle';
 import { VinCamera } from '../../src/components/scan/VinCamera';
 import { useServerForm } from '../../src/hooks/useServerForm';
 import { showToast } from '../../src/store/overlays';
-import { vehicleName } from '../../src/utils/wording';
+import { dotted, vehicleName } from '../../src/utils/wording';
 import type { ScreenOf } from '../routes';
 
 interface VinFormProps {
   title: string;
   /** Given where the space was chosen before the scan. */
   assignmentId?: string;
+  /** That assignment, once it has loaded. */
+  assignment?: Assignment;
   onSaved: (vehicle: VehicleRecord) => void;
 }
 
-function VinForm({ title, assignmentId, onSaved }: VinFormProps) {
+function VinForm({ title, assignmentId, assignment, onSaved }: VinFormProps) {
   const focused = useIsFocused();
   const blank = { vin: '', assignmentId };
   const form = useServerForm({
@@ -38,26 +42,30 @@ function VinForm({ title, assignmentId, onSaved }: VinFormProps) {
   });
   const [typed, chosenAssignment] = useWatch({ control: form.control, name: ['vin', 'assignmentId'] });
   const { data: vin, error: vinError } = vinInput.safeParse(typed);
+  const empty = typed.trim() === '';
   const decoded = useDecodedVin(vin).data;
 
   return (
-    <FormScreen form={form} title={title}>
-      {focused && !vin && <VinCamera onVin={(scanned) => form.setValue('vin', scanned, { shouldDirty: true })} />}
+    <FormScreen form={form} title={title} subtitle={assignment && dotted(assignment.spaceLabel, assignment.dealerName)}>
       <TextField
         form={form}
         name="vin"
         kind="code"
         icon="barcode-outline"
         label="VIN"
-        hint={vin ? undefined : 'Or type its 17 characters'}
-        error={typed.trim() ? vinError?.issues[0]?.message : undefined}
+        hint={empty ? 'Scan the barcode, or type its 17 characters' : undefined}
+        error={empty ? undefined : vinError?.issues[0]?.message}
       />
+      {/* Only while the field is empty, or it would read the barcode again over a correction. */}
+      {focused && empty && <VinCamera onVin={(scanned) => form.setValue('vin', scanned, { shouldDirty: true })} />}
       {vin && decoded === undefined && <LoadingBlocks count={1} />}
       {vin && decoded && <DecodedVehicle decoded={decoded} />}
       {vin && decoded === null && <TypedVehicle key={vin} form={form} vin={vin} />}
       {vin && !assignmentId && <SpaceForVehicle form={form} />}
+      <ReplacementWarning assignment={assignment} />
+      <Callout text={form.formState.errors.assignmentId?.message} />
       <SaveButton form={form} label="Save" disabled={!vin || decoded === undefined || chosenAssignment === undefined} />
-      {!!vin && <Button variant="text" label="Scan again" onPress={() => form.reset(blank)} />}
+      {!empty && <Button variant="text" label="Scan again" onPress={() => form.reset(blank)} />}
     </FormScreen>
   );
 }
@@ -68,5 +76,7 @@ export function Scan() {
 }
 
 export function CheckIn({ navigation, route }: ScreenOf<'CheckIn'>) {
-  return <VinForm title="Check in" assignmentId={route.params.assignmentId} onSaved={navigation.goBack} />;
+  const { assignmentId } = route.params;
+  const assignment = useAssignment(assignmentId).data;
+  return <VinForm title="Check in" assignmentId={assignmentId} assignment={assignment} onSaved={navigation.goBack} />;
 }

@@ -7,6 +7,7 @@ import { FeeCheckLine } from '../../src/components/fee/FeeCheckLine';
 import { StayCard } from '../../src/components/fee/StayCard';
 import { Loaded } from '../../src/components/Loaded';
 import { Screen } from '../../src/components/Screen';
+import { Text } from '../../src/components/Text';
 import { VehicleFacts } from '../../src/components/VehicleFacts';
 import { serverNow } from '../../src/services/serverClock';
 import { answerForAssignments } from '../../src/utils/feeCheck';
@@ -38,6 +39,9 @@ export function VehiclePage({ navigation, route }: ScreenOf<'Vehicle'>) {
                 <StayCard assignment={stay.data} />
                 <FeeCheckLine answer={answerForAssignments([stay.data])} source={stay} testID="list-check" />
               </>
+            )}
+            {vehicle.status === 'off_lot' && (
+              <Text ink="secondary">It is in no space. To check it in, scan its VIN again and choose the space.</Text>
             )}
             {vehicle.status !== 'sold' && (
               <Button writes label="Mark sold" onPress={() => navigation.navigate('MarkSold', { id })} />

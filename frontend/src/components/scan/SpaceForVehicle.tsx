@@ -2,6 +2,7 @@ import type { Assignment } from '@lotkeeper/core';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useAssignments, useOwnRunning } from '../../api/assignments';
+import { useLots } from '../../api/lots';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMember } from '../../hooks/useMember';
 import { dotted, vehicleName } from '../../utils/wording';
@@ -13,6 +14,12 @@ import type { VehicleForm } from './VehicleDetails';
 
 const NOT_PARKED = { value: '', label: 'Not parked yet', detail: 'Saved as off lot' };
 
+/** Only staff can replace a vehicle. */
+export function ReplacementWarning({ assignment }: { assignment: Assignment | undefined }) {
+  if (!useMember().staff || !assignment?.vehicle) return null;
+  return <Callout tone="amber" text={`It replaces the ${vehicleName(assignment.vehicle)}. The clock keeps running.`} />;
+}
+
 interface ChoiceProps {
   form: VehicleForm;
   candidates: Assignment[] | undefined;
@@ -23,6 +30,7 @@ interface ChoiceProps {
 
 function Choice({ form, candidates, obvious, onSearch }: ChoiceProps) {
   const { staff } = useMember();
+  const lots = useLots().data ?? [];
   const { value, onChange } = useController({ control: form.control, name: 'assignmentId' }).field;
   const [picked, setPicked] = useState<Assignment>();
   const chosen = candidates?.find(({ id }) => id === value) ?? (picked?.id === value ? picked : undefined);
@@ -31,7 +39,9 @@ function Choice({ form, candidates, obvious, onSearch }: ChoiceProps) {
     if (value === undefined && obvious !== undefined) onChange(obvious);
   }, [value, obvious, onChange]);
 
-  const labelOf = ({ spaceLabel, dealerName }: Assignment) => dotted(spaceLabel, staff && dealerName);
+  // Every lot has its own A2.
+  const labelOf = ({ spaceLabel, lotId, dealerName }: Assignment) =>
+    dotted(spaceLabel, lots.length > 1 && lots.find(({ id }) => id === lotId)?.name, staff && dealerName);
   const options = candidates?.map((one) => ({ value: one.id, label: labelOf(one), detail: vehicleName(one.vehicle) }));
   function choose(id: string) {
     setPicked(candidates?.find((one) => one.id === id));
@@ -50,9 +60,7 @@ function Choice({ form, candidates, obvious, onSearch }: ChoiceProps) {
           onChange={choose}
         />
       </FieldFrame>
-      {chosen?.vehicle && (
-        <Callout tone="amber" text={`It replaces the ${vehicleName(chosen.vehicle)}. The clock keeps running.`} />
-      )}
+      <ReplacementWarning assignment={chosen} />
       {staff && value === NOT_PARKED.value && <DealerField passing form={form} name="dealerId" />}
     </>
   );

@@ -17,18 +17,24 @@ type Access = 'asking' | 'granted' | 'denied' | 'broken';
 function useCameraAccess() {
   const [access, setAccess] = useState<Access>('asking');
   useEffect(() => {
-    const settle = (permission: Promise<{ granted: boolean }>) =>
-      void Promise.all([permission, prepareBarcodeEngine()]).then(
-        ([{ granted }]) => setAccess(granted ? 'granted' : 'denied'),
-        () => setAccess('broken'),
-      );
-    settle(Camera.requestCameraPermissionsAsync());
-    // Coming back from the system's settings.
+    void Promise.all([Camera.requestCameraPermissionsAsync(), prepareBarcodeEngine()]).then(
+      ([{ granted }]) => setAccess(granted ? 'granted' : 'denied'),
+      () => setAccess('broken'),
+    );
+  }, []);
+
+  // Coming back from the system's settings. A camera that works is not asked about: some browsers cannot tell.
+  useEffect(() => {
+    if (access !== 'denied') return;
     const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') settle(Camera.getCameraPermissionsAsync());
+      if (state !== 'active') return;
+      void Camera.getCameraPermissionsAsync().then(
+        ({ granted }) => granted && setAccess('granted'),
+        () => undefined,
+      );
     });
     return () => appState.remove();
-  }, []);
+  }, [access]);
   return [access, setAccess] as const;
 }
 
@@ -55,8 +61,8 @@ export function VinCamera({ onVin }: { onVin: (vin: string) => void }) {
           title={denied ? 'The camera is not allowed' : 'The camera could not start'}
           hint={
             denied
-              ? `It is used only to read VIN barcodes. Allow it ${where}, or type the VIN below.`
-              : 'Type the VIN below.'
+              ? `It is used only to read VIN barcodes. Allow it ${where}, or type the VIN above.`
+              : 'Type the VIN above.'
           }
           action={
             denied &&
@@ -96,5 +102,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.hero,
     backgroundColor: colors.text,
   },
-  aim: { width: '86%', height: 110, borderRadius: radii.card, borderWidth: 2, borderColor: colors.onBrand },
+  aim: { width: '86%', height: 110, borderRadius: radii.card, borderWidth: 3, borderColor: colors.brand },
 });
