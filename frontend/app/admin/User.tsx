@@ -1,28 +1,45 @@
-import type { Invitation, Member, Role } from '@lotkeeper/core';
+import { memberChangeInput, type Invitation, type Member } from '@lotkeeper/core';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { changeMember, inviteMember, useMembers } from '../../src/api/members';
 import { Badge } from '../../src/components/Badge';
 import { Button } from '../../src/components/Button';
 import { EmptyState } from '../../src/components/EmptyState';
+import { SaveButton } from '../../src/components/form/SaveButton';
 import { Loaded } from '../../src/components/Loaded';
 import { Screen } from '../../src/components/Screen';
+import { Text } from '../../src/components/Text';
 import { useAction } from '../../src/hooks/useAction';
 import { useMember } from '../../src/hooks/useMember';
+import { useServerForm } from '../../src/hooks/useServerForm';
 import { ask, showToast } from '../../src/store/overlays';
 import { memberStanding } from '../../src/utils/wording';
 import type { ScreenOf } from '../routes';
 import { InviteLink } from './InviteLink';
 import { RoleChips } from './RoleChips';
 
+const roleChangeInput = memberChangeInput.pick({ role: true }).required();
+
+function RoleForm({ user }: { user: Member }) {
+  const form = useServerForm({
+    schema: roleChangeInput,
+    defaultValues: { role: user.role },
+    send: (change) => changeMember(user.id, change),
+    onDone: () => showToast('The role is changed'),
+  });
+  const role = useController({ control: form.control, name: 'role' }).field;
+  return (
+    <>
+      <RoleChips value={role.value} onChange={role.onChange} />
+      <SaveButton form={form} label="Change role" disabled={role.value === user.role} />
+    </>
+  );
+}
+
 function UserControls({ user }: { user: Member }) {
   const { id, email, displayName, active, accepted } = user;
   const isSelf = useMember().member.id === id;
-  const [role, setRole] = useState<Role>(user.role);
   const [invitation, setInvitation] = useState<Invitation>();
-  const saveRole = useAction(
-    () => changeMember(id, { role }),
-    () => showToast('The role is changed'),
-  );
   const setActive = useAction((becomesActive: boolean) => changeMember(id, { active: becomesActive }));
   const reinvite = useAction(() => inviteMember({ email, role: user.role }), setInvitation);
 
@@ -36,19 +53,14 @@ function UserControls({ user }: { user: Member }) {
 
   return (
     <>
-      <RoleChips value={role} onChange={setRole} />
-      <Button
-        writes
-        label="Change role"
-        disabled={role === user.role}
-        busy={saveRole.busy}
-        onPress={() => saveRole.run()}
-      />
+      <RoleForm key={user.role} user={user} />
       {active && !accepted && (
         <Button writes variant="outlined" label="New invite link" busy={reinvite.busy} onPress={() => reinvite.run()} />
       )}
       {invitation && active && <InviteLink {...invitation} />}
-      {!isSelf && (
+      {isSelf ? (
+        <Text ink="secondary">This is your own account. Only another Admin can deactivate it.</Text>
+      ) : (
         <Button
           writes
           variant="outlined"

@@ -30,6 +30,15 @@ export function SetPassword({ navigation, route }: ScreenOf<'SetPassword'>) {
     if (form.result) goHome();
   }, [form.result, goHome]);
 
+  const leave = <Button variant="text" label={member ? 'Cancel' : 'Back to sign in'} onPress={goHome} />;
+  if (!token) {
+    return (
+      <EntryPage title="This link is incomplete" intro="Open it again from the e-mail, or copy all of it.">
+        {leave}
+      </EntryPage>
+    );
+  }
+
   const intro = member
     ? `This device is signed in as ${member.email}. Going on signs it in as the person this link was sent to.`
     : 'Choose a password for your account. The link works once.';
@@ -44,7 +53,7 @@ export function SetPassword({ navigation, route }: ScreenOf<'SetPassword'>) {
           onPress={() => void Linking.openURL(`${APP_SCHEME}set-password?token=${encodeURIComponent(token)}`)}
         />
       )}
-      <Button variant="text" label={member ? 'Cancel' : 'Back to sign in'} onPress={goHome} />
+      {leave}
     </EntryPage>
   );
 }

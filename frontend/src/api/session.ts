@@ -17,7 +17,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { clearReminders } from '../services/reminders';
+import { showToast } from '../store/overlays';
 import { identityOf, useSession } from '../store/session';
+import { ROLE_NAMES } from '../utils/wording';
 import { get, patch, post } from './client';
 import { queryClient } from './queryClient';
 
@@ -75,6 +77,11 @@ export function forgetOnIdentityChange(): () => void {
     if (previous === null || previous === identityOf(session)) return;
     queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
     void AsyncStorage.removeItem(OFFLINE_CACHE_KEY);
-    void clearReminders();
+    const member = session?.me.member;
+    // Said last, since clearing the notifications takes any toast with it.
+    void clearReminders().then(() => {
+      if (member && member.id === before.session?.me.member?.id)
+        showToast(`Your role is now ${ROLE_NAMES[member.role]}`);
+    });
   });
 }

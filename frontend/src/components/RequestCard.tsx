@@ -1,5 +1,6 @@
 import { decisionInput, type SpaceRequest } from '@lotkeeper/core';
 import { useState } from 'react';
+import { hasCode } from '../api/client';
 import { approveRequest, cancelRequest, rejectRequest } from '../api/requests';
 import { useAction } from '../hooks/useAction';
 import { useMember } from '../hooks/useMember';
@@ -12,6 +13,12 @@ import { Card } from './Card';
 import { ReasonDialog } from './form/ReasonDialog';
 import { Row } from './Layout';
 import { Text } from './Text';
+
+/** After a conflict the reload takes the card and its dialog away, so the message must outlive them. */
+function sayConflict(error: Error): never {
+  if (hasCode(error, 'state_changed')) showToast(error.message);
+  throw error;
+}
 
 function Decision({ request: { id, spaceLabel, dealerName } }: { request: SpaceRequest }) {
   const [rejecting, setRejecting] = useState(false);
@@ -27,7 +34,7 @@ function Decision({ request: { id, spaceLabel, dealerName } }: { request: SpaceR
           reasonLabel="Reason (optional)"
           confirmLabel="Reject request"
           schema={decisionInput}
-          send={({ reason }) => rejectRequest(id, reason)}
+          send={({ reason }) => rejectRequest(id, reason).catch(sayConflict)}
           onClose={() => setRejecting(false)}
         />
       )}
