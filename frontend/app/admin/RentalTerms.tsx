@@ -1,4 +1,5 @@
 import { lotInput, type Lot } from '@lotkeeper/core';
+import { useEffect } from 'react';
 import { changeLot } from '../../src/api/lots';
 import { askBeforeLosing, FormScreen } from '../../src/components/form/FormScreen';
 import { SaveButton } from '../../src/components/form/SaveButton';
@@ -22,6 +23,9 @@ function TermsForm({ lot, lots }: { lot: Lot; lots: Lot[] }) {
     send: (change) => changeLot(lot.id, change),
     onDone: () => showToast('The terms are saved'),
   });
+  // The form opens on cached terms, which another Admin may have changed since.
+  const { reset } = form;
+  useEffect(() => reset({ terms: lot.terms }, { keepDirtyValues: true }), [reset, lot.terms]);
   return (
     <FormScreen form={form} title={TITLE} subtitle={lot.name}>
       <LotPicker lots={lots} value={lot.id} onChange={(id) => askBeforeLosing(form, () => chooseLot(id))} />

@@ -1,12 +1,17 @@
-import { feeAt, stayOf, termsInput, toInstant, type Terms } from '@lotkeeper/core';
+import { DAY_MS, feeAt, HOUR_MS, stayOf, termsInput, toInstant, type Terms } from '@lotkeeper/core';
 import { useWatch, type FieldValues, type Path } from 'react-hook-form';
 import { useMember, useMoney } from '../../hooks/useMember';
-import { duration } from '../../utils/formatTime';
 import { counted, termsSentence } from '../../utils/wording';
 import { Card } from '../Card';
 import { layout, Row } from '../Layout';
 import { Text } from '../Text';
 import { TextField, type FormHandle } from './TextField';
+
+function freeTime(freeMs: number): string {
+  const spans = { day: Math.floor(freeMs / DAY_MS), hour: (freeMs % DAY_MS) / HOUR_MS };
+  const parts = Object.entries(spans).flatMap(([unit, count]) => (count > 0 ? [counted(count, unit)] : []));
+  return parts.length > 0 ? `Free for ${parts.join(' and ')}.` : 'No time is free.';
+}
 
 /** The terms in words, and the first fee that they lead to. */
 export function TermsCard({ terms, title }: { terms: Terms; title: string }) {
@@ -17,7 +22,7 @@ export function TermsCard({ terms, title }: { terms: Terms; title: string }) {
       <Text>{termsSentence(terms, money)}</Text>
       <Text ink="secondary">
         {next
-          ? `Free for ${duration(next.afterMs)}. Then the fee starts at ${money(next.amountCents)}, for ${counted(next.chargedDays, 'day')}.`
+          ? `${freeTime(next.afterMs)} The first fee is ${money(next.amountCents)}, for ${counted(next.chargedDays, 'day')}.`
           : 'At this rate a stay never costs anything.'}
       </Text>
     </Card>
