@@ -2,6 +2,7 @@ import type { LotMap } from '@lotkeeper/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Remote } from '../../api/queries';
+import { spacing } from '../../theme';
 import { Column } from '../Layout';
 import { NotLoaded } from '../Loaded';
 import { FixedScreen, page, type ScreenProps } from '../Screen';
@@ -30,4 +31,4 @@ export function MapScreen({ source, withGaps, onPress, children, ...header }: Ma
   );
 }
 
-const styles = StyleSheet.create({ controls: { paddingBottom: 0 } });
+const styles = StyleSheet.create({ controls: { paddingBottom: spacing.small } });
