@@ -44,10 +44,15 @@ test("every reply has the server's time and the security headers, and no cache m
   }
   const unreadable = await admin.send('GET', '/spaces/%zz');
   expect([outcomeOf(unreadable), unreadable.headers['server-time']]).toEqual(['400 invalid', clock.ago(0)]);
-  const overlong = { padding: 'x'.repeat(16 * 1024), connection: 'close' };
-  expect((await visitor.send('GET', '/health', undefined, overlong)).status).toBe(431);
   const packed = await admin.send('GET', map, undefined, { 'accept-encoding': 'gzip' });
   expect(JSON.parse(gunzipSync(packed.body).toString())).toEqual(await admin.get(map));
+});
+
+test('headers over 16 KB are refused', async () => {
+  const { visitor } = await startServer(database.pool);
+  const statusAt = async (kb) =>
+    (await visitor.send('GET', '/health', undefined, { pad: 'x'.repeat(kb * 1024) })).status;
+  expect([await statusAt(15), await statusAt(16)]).toEqual([200, 431]);
 });
 
 test('a database that is away gives 503, and does not sign anyone out', async () => {
