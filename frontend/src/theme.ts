@@ -35,6 +35,9 @@ export const inks = {
 };
 export type Ink = keyof typeof inks;
 
+/** The system font as react-native-web names it, for the few plain elements of the web build. */
+export const webFont = "-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
+
 const figures: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const typography = {

@@ -7,7 +7,8 @@ import { noticeClockJump } from '../src/services/serverClock';
 import { useConnection } from '../src/store/connection';
 import { useDevice } from '../src/store/device';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+const mockNavigation = { isFocused: () => true, addListener: () => () => undefined };
+jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 
 const NOW = Date.parse('2027-01-06T10:00:00Z');

@@ -34,6 +34,7 @@ export function LotEditor({ navigation, route }: ScreenOf<'LotEditor'>) {
       accessory={
         <Button writes variant="text" label="Name and size" onPress={() => navigation.navigate('LotSize', { id })} />
       }
+      lotId={id}
       source={map}
       withGaps
       onPress={(cell) => !offline && toggle.run(cell)}

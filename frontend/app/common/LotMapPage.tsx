@@ -46,12 +46,15 @@ export function LotMapPage() {
     children: (
       <>
         <LotPicker lots={lots.data} value={lot.id} onChange={chooseLot} />
-        {map.data && <MapLegend spaces={map.data.spaces} />}
+        <MapLegend spaces={map.data?.spaces} />
       </>
     ),
   };
 
-  if (!asList) return <MapScreen {...screen} onPress={({ space }) => space && navigate('Space', { id: space.id })} />;
+  if (!asList)
+    return (
+      <MapScreen {...screen} lotId={lot.id} onPress={({ space }) => space && navigate('Space', { id: space.id })} />
+    );
   return (
     <ListScreen
       {...screen}

@@ -1,15 +1,27 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { onTick, tickNow } from '../services/ticker';
 
-const never = () => () => undefined;
+/** `onTick`, for only as long as this screen is on show. `useIsFocused` would redraw every clock as it is left. */
+export function useScreenTicker() {
+  const navigation = useNavigation();
+  return useCallback(
+    (listener: () => void) => {
+      let stop = navigation.isFocused() ? onTick(listener) : undefined;
+      const offBlur = navigation.addListener('blur', () => stop?.());
+      const offFocus = navigation.addListener('focus', () => {
+        listener();
+        stop = onTick(listener);
+      });
+      return () => [stop, offBlur, offFocus].forEach((off) => off?.());
+    },
+    [navigation],
+  );
+}
 
-/**
- * A value that follows the server's clock. The component is redrawn only when the value, or a field of it,
- * changes, and not at all while its screen is hidden.
- */
+/** A value that follows the server's clock. The component is redrawn only when the value, or a field of it, changes. */
 export function useTick<Value>(valueAt: (nowMs: number) => Value): Value {
   const steadyValueAt = useShallow(valueAt);
-  return useSyncExternalStore(useIsFocused() ? onTick : never, () => steadyValueAt(tickNow()));
+  return useSyncExternalStore(useScreenTicker(), () => steadyValueAt(tickNow()));
 }

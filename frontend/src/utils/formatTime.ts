@@ -47,7 +47,7 @@ export function day(atMs: number, nowMs: number): string {
   return format(atMs, Math.abs(atMs - nowMs) > YEAR_IS_OBVIOUS_MS ? 'd MMM yyyy' : 'd MMM');
 }
 
-export const timeOfDay = (atMs: number) => format(atMs, 'HH:mm');
+const timeOfDay = (atMs: number) => format(atMs, 'HH:mm');
 
 /** "5 Jan, 08:00" */
 export const dayAndTime = (atMs: number, nowMs: number) => `${day(atMs, nowMs)}, ${timeOfDay(atMs)}`;

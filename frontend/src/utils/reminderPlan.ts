@@ -3,7 +3,7 @@ import type { MoneyFormat } from './formatMoney';
 import { weekdayAndTime } from './formatTime';
 
 /** iOS keeps 64 scheduled notifications and silently drops the rest. */
-export const MOST_REMINDERS = 60;
+const MOST_REMINDERS = 60;
 const MOST_LINES = 3;
 
 export interface Reminder {

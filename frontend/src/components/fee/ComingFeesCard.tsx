@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useOwnRunning } from '../../api/assignments';
 import { useMoney } from '../../hooks/useMember';
 import { useTick } from '../../hooks/useTick';
 import { notifier } from '../../services/notifier';
+import { serverNow, toServerTime } from '../../services/serverClock';
 import { useNotificationAccess } from '../../store/notifications';
 import { nearDayAndTime } from '../../utils/formatTime';
 import { comingFees } from '../../utils/reminderPlan';
@@ -12,16 +14,17 @@ import { MenuRow } from '../MenuRow';
 import { Text } from '../Text';
 
 const MOST_ROWS = 3;
-const RECHECK_MS = 5000;
 
 /** A Dealer's reminders, on the dashboard, wherever they cannot come as notifications. */
 export function ComingFeesCard() {
   const navigation = useNavigation();
   const money = useMoney();
-  const running = useOwnRunning().data ?? [];
+  const { data: running, dataUpdatedAt } = useOwnRunning();
   const reminded = useNotificationAccess(({ allowed }) => notifier.canSchedule && allowed !== false);
-  const nowMs = useTick((tickMs) => tickMs - (tickMs % RECHECK_MS));
-  const due = comingFees(running, nowMs).filter(({ warnings }) => warnings.some(({ atMs }) => atMs <= nowMs));
+  const coming = useMemo(() => comingFees(running ?? [], toServerTime(dataUpdatedAt)), [running, dataUpdatedAt]);
+  const due = useTick((nowMs) =>
+    coming.filter(({ step, warnings }) => nowMs <= step.afterMs && warnings.some(({ atMs }) => atMs <= nowMs)),
+  );
   if (reminded || due.length === 0) return null;
 
   return (
@@ -29,7 +32,7 @@ export function ComingFeesCard() {
       {due.slice(0, MOST_ROWS).map(({ assignment, step }) => (
         <MenuRow
           key={assignment.id}
-          title={`${assignment.spaceLabel}: ${money(step.amountCents)} after ${nearDayAndTime(step.afterMs, nowMs)}`}
+          title={`${assignment.spaceLabel}: ${money(step.amountCents)} after ${nearDayAndTime(step.afterMs, serverNow())}`}
           detail={dotted(assignment.vehicle && vehicleName(assignment.vehicle), 'Leave by then and pay nothing')}
           onPress={() => navigation.navigate('Space', { id: assignment.spaceId })}
         />

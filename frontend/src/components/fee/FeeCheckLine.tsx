@@ -6,7 +6,7 @@ import { useConnection } from '../../store/connection';
 import { checkFee, type ServerAnswer } from '../../utils/feeCheck';
 import { Icon } from '../Icon';
 import { layout, Row } from '../Layout';
-import { Text } from '../Text';
+import { LiveText } from '../LiveText';
 
 const LOOKS = {
   confirmed: { icon: 'shield-checkmark', ink: 'green' },
@@ -25,7 +25,8 @@ interface FeeCheckLineProps {
 export function FeeCheckLine({ answer, source, onBrand, testID }: FeeCheckLineProps) {
   const { isStale: doubted, error, refetch } = source;
   const offlineSinceMs = useConnection((connection) => connection.offlineSinceMs);
-  const { verdict, text } = useTick((nowMs) => checkFee(answer, { nowMs, offlineSinceMs, doubted }));
+  const checkAt = (nowMs: number) => checkFee(answer, { nowMs, offlineSinceMs, doubted });
+  const verdict = useTick((nowMs) => checkAt(nowMs).verdict);
 
   // It counts on, because this clock can be a moment ahead and get the old amount once more.
   const secondsPastStep = useTick((nowMs) => Math.max(0, Math.ceil((nowMs - answer.stepAtMs) / SECOND_MS)));
@@ -38,9 +39,7 @@ export function FeeCheckLine({ answer, source, onBrand, testID }: FeeCheckLinePr
   return (
     <Row gap="tight" style={layout.shrink}>
       <Icon name={LOOKS[verdict].icon} size={14} ink={ink} />
-      <Text variant="caption" ink={ink} testID={testID} style={layout.shrink}>
-        {text}
-      </Text>
+      <LiveText variant="caption" ink={ink} testID={testID} style={layout.shrink} at={(nowMs) => checkAt(nowMs).text} />
     </Row>
   );
 }

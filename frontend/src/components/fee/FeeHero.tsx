@@ -2,17 +2,32 @@ import type { Assignment } from '@lotkeeper/core';
 import type { Remote } from '../../api/queries';
 import { useLiveFee, useReplacedAmount } from '../../hooks/useLiveFee';
 import { useMoney } from '../../hooks/useMember';
+import { useTick } from '../../hooks/useTick';
 import { answerForAssignments } from '../../utils/feeCheck';
 import { countdown, nearDayAndTime } from '../../utils/formatTime';
 import { ENDED_MARKING, PHASE_MARKINGS } from '../../utils/wording';
 import { Badge } from '../Badge';
 import { Hero } from '../Hero';
-import { LiveText } from '../LiveText';
 import { Text } from '../Text';
 import { FeeCheckLine } from './FeeCheckLine';
 
 // No-break spaces keep "(in 21 h 59 min)" on one line.
 const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
+function NextStep({ afterMs, amount }: { afterMs: number; amount: string }) {
+  const when = useTick(
+    (nowMs) => `${nearDayAndTime(afterMs, nowMs)} ${unbroken(`(in ${countdown(afterMs - nowMs)})`)}`,
+  );
+  return (
+    <Text ink="onBrand" testID="fee-next">
+      Becomes{' '}
+      <Text variant="strong" ink="onBrand">
+        {amount}
+      </Text>{' '}
+      after {when}
+    </Text>
+  );
+}
 
 export function FeeHero({ assignment, source }: { assignment: Assignment; source: Remote }) {
   const money = useMoney();
@@ -32,24 +47,10 @@ export function FeeHero({ assignment, source }: { assignment: Assignment; source
           Updated from {money(replacedCents)}
         </Text>
       )}
-      {!ended && (
+      {nextAfterMs !== null && <NextStep afterMs={nextAfterMs} amount={money(nextAmountCents)} />}
+      {nextAfterMs === null && !ended && (
         <Text ink="onBrand" testID="fee-next">
-          {nextAfterMs === null ? (
-            'The rate is zero, so this stays as it is'
-          ) : (
-            <>
-              Becomes{' '}
-              <Text variant="strong" ink="onBrand">
-                {money(nextAmountCents)}
-              </Text>{' '}
-              <LiveText
-                ink="onBrand"
-                at={(nowMs) =>
-                  `after ${nearDayAndTime(nextAfterMs, nowMs)} ${unbroken(`(in ${countdown(nextAfterMs - nowMs)})`)}`
-                }
-              />
-            </>
-          )}
+          The rate is zero, so this stays as it is
         </Text>
       )}
       <FeeCheckLine answer={answerForAssignments([assignment])} source={source} onBrand testID="fee-check" />

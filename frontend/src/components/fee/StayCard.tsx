@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useLiveFee, useReplacedAmount } from '../../hooks/useLiveFee';
 import { useMember, useMoney } from '../../hooks/useMember';
 import { countdown, duration } from '../../utils/formatTime';
-import { agreesWithServer, ownFee } from '../../utils/shownFee';
+import { agreesWithServer, ownFee, saysTheSame } from '../../utils/shownFee';
 import { dotted, ENDED_MARKING, PHASE_MARKINGS, vehicleName } from '../../utils/wording';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -13,8 +13,7 @@ import { LiveText } from '../LiveText';
 import { Text } from '../Text';
 import { StayBar } from './StayBar';
 
-/** An assignment in a list, live. `lotName` is given where the list spans several lots. */
-export const StayCard = memo(function StayCard({ assignment, lotName }: { assignment: Assignment; lotName?: string }) {
+function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: string }) {
   const navigation = useNavigation();
   const money = useMoney();
   const { staff } = useMember();
@@ -71,4 +70,10 @@ export const StayCard = memo(function StayCard({ assignment, lotName }: { assign
       </Row>
     </Card>
   );
-});
+}
+
+/** An assignment in a list, live. `lotName` is given where the list spans several lots. */
+export const StayCard = memo(
+  LiveCard,
+  (held, next) => held.lotName === next.lotName && saysTheSame(held.assignment, next.assignment),
+);

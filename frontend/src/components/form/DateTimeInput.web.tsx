@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { colors, sizes, typography } from '../../theme';
+import { colors, sizes, typography, webFont } from '../../theme';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 import { field } from './FieldFrame';
 
@@ -12,7 +12,7 @@ const INPUT_STYLE = {
   border: 0,
   background: colors.clear,
   color: colors.text,
-  font: `${typography.input.fontSize}px -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif`,
+  font: `${typography.input.fontSize}px ${webFont}`,
   outline: 0,
 };
 

@@ -1,4 +1,5 @@
-import { SPACE_STATES, type Space } from '@lotkeeper/core';
+import { SPACE_STATES, type Space, type SpaceState } from '@lotkeeper/core';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { SPACE_MARKINGS } from '../../utils/wording';
@@ -9,20 +10,19 @@ import { CellShapes } from './CellShapes';
 
 const SWATCH = 22;
 
-export function MapLegend({ spaces }: { spaces: Space[] }) {
+const Swatch = memo(function Swatch({ look }: { look: SpaceState }) {
+  const cells = [{ x: 0, y: 0, look, hasCharger: false }];
+  return <CellShapes cells={cells} size={SWATCH} width={SWATCH} height={SWATCH} marksAt={0.5} />;
+});
+
+export function MapLegend({ spaces }: { spaces: Space[] | undefined }) {
   return (
     <Row testID="map-legend" style={[layout.wrap, styles.legend]}>
       {SPACE_STATES.map((look) => (
         <Row key={look} gap="tight">
-          <CellShapes
-            cells={[{ x: 0, y: 0, look, hasCharger: false }]}
-            size={SWATCH}
-            width={SWATCH}
-            height={SWATCH}
-            marksAt={0.5}
-          />
+          <Swatch look={look} />
           <Text variant="caption">
-            {SPACE_MARKINGS[look].label} {spaces.filter(({ state }) => state === look).length}
+            {SPACE_MARKINGS[look].label} {spaces?.filter(({ state }) => state === look).length}
           </Text>
         </Row>
       ))}

@@ -8,11 +8,17 @@ export function pitchFor(cols: number, width: number): number {
   return Math.max(SMALLEST_PITCH, Math.min(LARGEST_PITCH, Math.floor((width + GAP) / cols)));
 }
 
-/** The rows or columns in view, counted from 1, with `spare` more on each side. */
-export function spanInView(firstInView: number, length: number, pitch: number, count: number, spare: number) {
+/** Rows or columns, counted from 1. */
+export interface Span {
+  first: number;
+  last: number;
+}
+
+/** Those in view, with `spare` more on each side. */
+export function spanInView(firstInView: number, length: number, pitch: number, count: number, spare: number): Span {
   return {
     first: Math.max(1, firstInView - spare),
-    last: Math.min(count, firstInView + Math.ceil(length / pitch) + spare),
+    last: Math.min(count, firstInView - 1 + Math.ceil(length / pitch) + spare),
   };
 }
 

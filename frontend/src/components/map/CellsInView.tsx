@@ -1,0 +1,68 @@
+import { LIMITS, type LotMap, type Space } from '@lotkeeper/core';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeSpace } from '../../utils/wording';
+import { CellShapes, type CellShape } from './CellShapes';
+import { CellTargets } from './CellTargets';
+import type { CellTarget } from './CellTargets.shared';
+import { GAP, type Span } from './gridGeometry';
+
+const cellKey = (row: number, col: number) => row * LIMITS.lotSide + col;
+
+export interface CellsInViewProps {
+  map: LotMap;
+  pitch: number;
+  rowSpan: Span;
+  colSpan: Span;
+  /** Draws the cells that are not spaces too, and lets them be tapped. */
+  withGaps?: boolean;
+  onPress: (cell: { row: number; col: number; space: Space | undefined }) => void;
+}
+
+/** A part of the lot, in its place on a sheet the size of the whole. */
+export function CellsInView({ map: { lot, spaces }, pitch, rowSpan, colSpan, withGaps, onPress }: CellsInViewProps) {
+  const byCell = useMemo(() => new Map(spaces.map((space) => [cellKey(space.row, space.col), space])), [spaces]);
+  const lengthOf = (cells: number) => Math.max(0, cells * pitch - GAP);
+  const origin = { left: (colSpan.first - 1) * pitch, top: (rowSpan.first - 1) * pitch };
+
+  const shapes: CellShape[] = [];
+  const targets: CellTarget[] = [];
+  for (let row = rowSpan.first; row <= rowSpan.last; row++) {
+    for (let col = colSpan.first; col <= colSpan.last; col++) {
+      const key = cellKey(row, col);
+      const space = byCell.get(key);
+      if (!space && !withGaps) continue;
+      const [left, top] = [(col - 1) * pitch, (row - 1) * pitch];
+      shapes.push({
+        x: left - origin.left,
+        y: top - origin.top,
+        look: space?.state ?? 'gap',
+        hasCharger: !!space?.hasCharger,
+      });
+      targets.push({
+        key,
+        left,
+        top,
+        label: space?.label,
+        description: space ? `${space.label}, ${describeSpace(space)}` : `Row ${row}, column ${col}, not a space`,
+        onPress: () => onPress({ row, col, space }),
+      });
+    }
+  }
+
+  return (
+    <View testID="lot-grid" style={{ width: lengthOf(lot.cols), height: lengthOf(lot.rows) }}>
+      <View pointerEvents="none" style={[styles.drawing, origin]}>
+        <CellShapes
+          cells={shapes}
+          size={lengthOf(1)}
+          width={lengthOf(colSpan.last - colSpan.first + 1)}
+          height={lengthOf(rowSpan.last - rowSpan.first + 1)}
+        />
+      </View>
+      <CellTargets targets={targets} size={lengthOf(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ drawing: { position: 'absolute' } });
