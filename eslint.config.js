@@ -28,7 +28,8 @@ const axios = packages(['axios'], 'Requests go through the client in src/api.');
 const oneWayImports = [
   bar(['core/src/**'], otherParts, { regex: '^(?!zod$|\\.)', message: 'The core is pure: it imports only zod.' }),
   bar(['backend/src/**'], otherParts),
-  bar(['backend/src/routes/**'], otherParts, aboveInServer('app', 'server', 'cli')),
+  bar(['backend/src/routes/**'], otherParts, aboveInServer('app', 'server', 'cli', 'db')),
+  bar(['backend/src/http/**'], otherParts, aboveInServer('app', 'server', 'cli', 'routes')),
   bar(['backend/src/services/**'], otherParts, aboveInServer('app', 'server', 'cli', 'routes', 'http')),
   bar(['backend/src/db/**'], otherParts, aboveInServer('app', 'server', 'cli', 'routes', 'http', 'services')),
   bar(['frontend/{app,src}/**'], otherParts, axios),
