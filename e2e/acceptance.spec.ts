@@ -2,7 +2,7 @@ import { CAMERA_ALLOWED, test } from './support/camera';
 import { expect } from './support/fixtures';
 import { outboxOf } from './support/mail';
 import { button, choose, fill, look, openTab, press, screen, shown } from './support/screen';
-import { PASSWORD } from './support/site';
+import { PASSWORD } from '../backend/tests/support/furnish';
 import { BY_POLLING, expectAlert, expectTitle, row, toast, TOYOTA, words } from './support/steps';
 
 const NINE_DAYS_TWO_HOURS = 218;

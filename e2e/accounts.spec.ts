@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { outboxOf, testWithSmtp } from './support/mail';
 import { button, choose, fill, look, openTab, press, screen, shown } from './support/screen';
-import { PASSWORD } from './support/site';
+import { PASSWORD } from '../backend/tests/support/furnish';
 import { expectAlert, expectTitle, pressInDialog, row, signIn, toast, TOYOTA, words } from './support/steps';
 
 const DEAD_LINK = /link .*(used|expired)/;

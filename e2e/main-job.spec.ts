@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { runServer } from './support/command';
 import { choose, fill, look, openTab, pick, press, shown, typedTime } from './support/screen';
-import { PASSWORD } from './support/site';
+import { PASSWORD } from '../backend/tests/support/furnish';
 
 async function join(admin, browser, role, name) {
   await choose(admin, role);

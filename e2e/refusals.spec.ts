@@ -1,7 +1,7 @@
 import { clientOf } from '../backend/tests/support/client';
 import { expect, test } from './support/fixtures';
 import { button, fill, look, openTab, press, screen, shown } from './support/screen';
-import { PASSWORD } from './support/site';
+import { PASSWORD } from '../backend/tests/support/furnish';
 import { BY_POLLING, expectAlert, expectTitle, justBeforeWrite, signIn, TOYOTA, words } from './support/steps';
 
 test('a 409 reloads and says so, a 403 is refused plainly, and a 401 signs out', async ({ site, open }) => {

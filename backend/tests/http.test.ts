@@ -11,7 +11,8 @@ import { createMailer } from '../src/mailer';
 import { readSettings } from '../src/settings';
 import { outcomeOf } from './support/client';
 import { useDatabase } from './support/database';
-import { PASSWORD, startServer, tokenIn } from './support/server';
+import { PASSWORD, tokenIn } from './support/furnish';
+import { startServer } from './support/server';
 import { openSite } from './support/site';
 
 const database = useDatabase();

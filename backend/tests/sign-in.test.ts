@@ -3,7 +3,8 @@ import * as argon2 from '@node-rs/argon2';
 import { describe, expect, test, vi } from 'vitest';
 import { outcomeOf } from './support/client';
 import { useDatabase } from './support/database';
-import { PASSWORD, startServer, tokenIn } from './support/server';
+import { PASSWORD, tokenIn } from './support/furnish';
+import { startServer } from './support/server';
 import { openSite } from './support/site';
 
 vi.mock('@node-rs/argon2', async (original) => {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { serve } from './server';
-import { furnishSite } from './site';
+import { furnishSite } from '../../backend/tests/support/furnish';
 
 export { expect };
 
@@ -17,7 +17,7 @@ async function withFolder(work) {
 }
 
 /** What the app keeps in a browser once `member` has signed in there. */
-export async function signedInState(url, member) {
+async function signedInState(url, member) {
   const session = { token: member.token, me: await member.get('/me') };
   const stored = { name: 'lotkeeper.session', value: JSON.stringify({ state: { session }, version: 0 }) };
   return { cookies: [], origins: [{ origin: url, localStorage: [stored] }] };

@@ -1,11 +1,12 @@
 import { toInstant } from '@lotkeeper/core';
 import { register } from 'tsx/esm/api';
+import { clientOf } from '../../backend/tests/support/client';
 
 // Playwright's own loader cannot read the server's imports of JSON.
 const backend = register({ namespace: 'backend' });
 
 /** Runs at the speed of real time, and can be put forward or back. */
-export function movableClock() {
+function movableClock() {
   let offsetMs = 0;
   const now = () => Date.now() + offsetMs;
   return {
@@ -21,20 +22,22 @@ export async function serve(dataDir, env = {}) {
   const { startServer } = await backend.import('../../backend/src/server.ts', import.meta.url);
   const { readSettings } = await backend.import('../../backend/src/settings.ts', import.meta.url);
   const clock = movableClock();
-  const start = (port) =>
-    startServer(readSettings({ ...env, DATA_DIR: dataDir, PORT: port }), { clock, webRoot: process.env.WEB_ROOT });
-  let running = await start('0');
+  const settings = readSettings({ ...env, DATA_DIR: dataDir, PORT: '0' });
+  let running = await startServer(settings, { clock });
   const { url } = running;
+  const port = Number(new URL(url).port);
   return {
     url,
     dataDir,
     clock,
+    settings,
+    as: (token) => clientOf(port, token),
     async stop() {
       await running?.close();
       running = undefined;
     },
     async startAgain() {
-      running = await start(new URL(url).port);
+      running = await startServer({ ...settings, port }, { clock });
     },
   };
 }

@@ -1,6 +1,6 @@
 import { expect } from './fixtures';
 import { fill, press, screen } from './screen';
-import { PASSWORD } from './site';
+import { PASSWORD } from '../../backend/tests/support/furnish';
 
 export const TOYOTA = '4T1B11HKXKU900302';
 export const HONDA = '1HGCM82623A900206';

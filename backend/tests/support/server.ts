@@ -5,8 +5,6 @@ import { buildApp } from '../../src/app';
 import { readSettings } from '../../src/settings';
 import { clientOf } from './client';
 
-export const PASSWORD = 'correct horse battery';
-
 export function fakeClock(start = '2027-01-06T10:00:00Z') {
   let nowMs = Date.parse(start);
   return {
@@ -52,5 +50,3 @@ export async function startServer(
   const as = (token?: string, headers = {}) => clientOf(port, token, headers);
   return { app, settings, clock, mails, logLines, as, visitor: as() };
 }
-
-export const tokenIn = (text: string) => /\/app\/set-password\?token=([\w-]+)/.exec(text)[1];

@@ -1,75 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '@lotkeeper/core';
-import { PASSWORD, startServer, tokenIn } from './server';
+import { furnishSite } from './furnish';
+import { startServer } from './server';
 
 export const HONDA = '1HGCM82633A004352';
 export const TESLA = '5YJYGDEE2LF900107';
 export const UNKNOWN_VIN = 'ZZZZZZ5NZEW900112';
 
-/** An empty database brought to where work starts: a 3×4 lot at 7 days, 24 hours and 15.00, staff and two dealers. */
+/** A furnished site on an emptied database, with the server's own parts. */
 export async function openSite(database, options = {}) {
   await database.reset();
   const server = await startServer(database.pool, options);
-  const { visitor, clock } = server;
-
-  async function signedIn(token: string) {
-    const client = server.as(token);
-    const { member } = await client.get('/me');
-    return { ...client, id: member.id, email: member.email };
-  }
-
-  const { setupCode } = server.settings;
-  const signUp = { email: 'admin@example.com', password: PASSWORD, displayName: 'Office', setupCode };
-  const { token } = await visitor.post('/auth/signup', signUp);
-  await server.as(token).post('/organisation', { name: 'North Yard', currency: options.currency ?? 'USD' });
-  const admin = await signedIn(token);
-
-  async function join(role: string, displayName: string, email = `${randomUUID()}@example.com`) {
-    const { inviteUrl } = await admin.post('/members', { email, role, displayName });
-    return signedIn(
-      (await visitor.post('/auth/set-password', { token: tokenIn(inviteUrl), password: PASSWORD })).token,
-    );
-  }
-
-  /** The lot, with the id of each space under its label. */
-  async function addLot(lot) {
-    const created = await admin.post('/lots', { name: 'Main', rows: 3, cols: 4, ...lot });
-    const { spaces } = await admin.get(`/lots/${created.id}/map`);
-    return { ...created, spaces: Object.fromEntries(spaces.map((space) => [space.label, space.id])) };
-  }
-
-  const manager = await join('manager', 'Floor', 'manager@example.com');
-  const dealer = await join('dealer', 'Apex Motors', 'apex@example.com');
-  const rival = await join('dealer', 'Bay Autos', 'bay@example.com');
-  const lot = await addLot(options.lot);
-  const { spaces } = lot;
+  const site = await furnishSite(server, options);
   server.mails.length = 0;
-
-  return {
-    ...server,
-    admin,
-    manager,
-    dealer,
-    rival,
-    lot,
-    spaces,
-    join,
-    addLot,
-    park: (label: string, hoursAgo = 0, owner = dealer) =>
-      manager.post('/assignments', {
-        spaceId: spaces[label],
-        dealerId: owner.id,
-        startedAt: clock.ago(hoursAgo * HOUR_MS),
-      }),
-    pay: (amount: string, more = {}) =>
-      manager.post('/settlements', { id: randomUUID(), dealerId: dealer.id, amount, ...more }),
-    waive: (assignment, amount: string) =>
-      manager.post(`/assignments/${assignment.id}/waivers`, { id: randomUUID(), amount, reason: 'Goodwill' }),
-    release: (assignment, body = {}) => manager.post(`/assignments/${assignment.id}/release`, body),
-    owed: async (owner = dealer) => (await manager.get(`/balances?dealerId=${owner.id}`)).total,
-    stateOf: async (label: string) => (await manager.get(`/spaces/${spaces[label]}`)).space.state,
-    /** The ledger, newest first, as "kind amount". */
-    history: async (query = '') =>
-      (await manager.all(`/ledger?${query}`)).map((entry) => `${entry.kind} ${entry.amount}`),
-  };
+  return { ...server, ...site };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@lotkeeper/core';
-import { PASSWORD } from './server';
+import { PASSWORD } from './furnish';
 import { HONDA, TESLA } from './site';
 
 /** Gives each dealer a row in every table, and returns a sound call for every route, aimed at the first dealer's. */
