@@ -15,7 +15,8 @@ async function watchFee(page) {
     };
     window.feesSeen = [];
     note();
-    new MutationObserver(note).observe(document.body, { subtree: true, childList: true, characterData: true });
+    // After React, which draws in a microtask of its own before the same frame.
+    new MutationObserver(() => queueMicrotask(note)).observe(document.body, { subtree: true, childList: true, characterData: true });
   });
   return () => page.evaluate(() => window.feesSeen);
 }

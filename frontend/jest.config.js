@@ -40,5 +40,7 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/startServers.js',
   globalTeardown: '<rootDir>/tests/support/stopServers.js',
   maxWorkers: 2,
+  // The app leaves timers behind, as a phone app may. Without this, a run in one process would wait for them.
+  forceExit: true,
   testTimeout: 120_000,
 };
