@@ -16,7 +16,11 @@ async function watchFee(page) {
     window.feesSeen = [];
     note();
     // After React, which draws in a microtask of its own before the same frame.
-    new MutationObserver(() => queueMicrotask(note)).observe(document.body, { subtree: true, childList: true, characterData: true });
+    new MutationObserver(() => queueMicrotask(note)).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    });
   });
   return () => page.evaluate(() => window.feesSeen);
 }

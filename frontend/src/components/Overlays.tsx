@@ -15,7 +15,8 @@ const ABOVE_TAB_BAR = 96;
 
 function ToastBar({ toast }: { toast: Toast }) {
   const { text, onPress } = toast;
-  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  const clearance = useOverlays(({ overTabBar }) => (overTabBar ? ABOVE_TAB_BAR : spacing.gutter));
+  const bottom = useSafeAreaInsets().bottom + clearance;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);

@@ -1,5 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOverlays } from '../store/overlays';
 import { colors, radii, sizes, spacing, tones } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,6 +19,8 @@ const ICONS: Record<string, [resting: IconName, active: IconName]> = {
 
 /** Along the bottom with Scan raised in the middle, or down the side on a wide screen. */
 export function TabBar({ state, descriptors, navigation, insets, side }: BottomTabBarProps & { side: boolean }) {
+  const overTabBar = useIsFocused() && !side;
+  useEffect(() => void useOverlays.setState({ overTabBar }), [overTabBar]);
   return (
     <View role="tablist" style={side ? styles.sideBar : [styles.bottomBar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {

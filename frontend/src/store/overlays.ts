@@ -14,9 +14,10 @@ export interface Question {
   onConfirm: () => void;
 }
 
-export const useOverlays = create<{ toast: Toast | null; question: Question | null }>(() => ({
+export const useOverlays = create<{ toast: Toast | null; question: Question | null; overTabBar: boolean }>(() => ({
   toast: null,
   question: null,
+  overTabBar: false,
 }));
 
 export const showToast = (text: string, onPress?: () => void) => useOverlays.setState({ toast: { text, onPress } });
