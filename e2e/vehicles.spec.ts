@@ -156,3 +156,12 @@ test('vehicles are listed by status and owner, and found by the end of a VIN', a
   expect(await site.dealer.all('/vehicles?status=sold')).toMatchObject([{ vin: HONDA }]);
   expect(await site.stateOf('A2')).toBe('occupied');
 });
+
+test('a computer without a camera is told so, and not sent to its settings', async ({ site, open }) => {
+  const before = (page) => page.addInitScript(() => (navigator.mediaDevices.enumerateDevices = async () => []));
+  const page = await open(site.dealer, 'scan', { before });
+  await expect(words(page, 'No camera was found')).toBeVisible();
+  await look(page, 'no-camera');
+  await fill(page, { VIN: HONDA });
+  await expect(shown(page, 'decoded-vehicle')).toContainText('Accord');
+});

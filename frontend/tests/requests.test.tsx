@@ -2,6 +2,7 @@ import { closeApp, expectScreen, press, signInAs, startApp } from './support/app
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { queryClient } from '../src/api/queryClient';
 import { pushService } from '../src/services/pushService';
 import { network } from './support/network';
 import { centre, tapNotification } from './support/notificationCentre';
@@ -59,6 +60,15 @@ it('announces only the new request, and a tap opens Requests from any screen', a
   tapNotification(notification);
   await expectScreen('Requests');
   expect(await screen.findAllByTestId('request-card')).toHaveLength(2);
+});
+
+it('asks for the map on a push, without waiting for the poll', async () => {
+  await signInAs(await demoMember('manager'));
+  openLink('lotkeeper://map');
+  await expectScreen('Map');
+  void pushService.requestCreated({ title: 'New space request', body: '' });
+  expect(queryClient.isFetching({ queryKey: ['map'] })).toBe(1);
+  await expectScreen('Map');
 });
 
 it('starts at Requests from a tap with the app closed', async () => {

@@ -3,6 +3,7 @@ import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { prepareBarcodeEngine } from '../../services/barcodeEngine';
+import { hasCamera } from '../../services/hasCamera';
 import { openSystemSettings } from '../../services/systemSettings';
 import { colors, radii } from '../../theme';
 import { Card } from '../Card';
@@ -12,16 +13,32 @@ import { Text } from '../Text';
 
 const BARCODES: BarcodeSettings = { barcodeTypes: ['code39', 'code128', 'qr'] };
 
-type Access = 'asking' | 'granted' | 'denied' | 'broken';
+const WHERE_TO_ALLOW = openSystemSettings ? 'in the system settings' : "in the browser's site settings";
+const WITHOUT_CAMERA = {
+  denied: {
+    title: 'The camera is not allowed',
+    hint: `It is used only to read VIN barcodes. Allow it ${WHERE_TO_ALLOW}, or type the VIN above.`,
+    action: !!openSystemSettings && {
+      label: 'Open settings',
+      variant: 'outlined' as const,
+      onPress: openSystemSettings,
+    },
+  },
+  missing: { title: 'No camera was found', hint: 'Type the VIN above. A browser offers its camera only over https.' },
+  broken: { title: 'The camera could not start', hint: 'Type the VIN above.' },
+};
+
+type Access = 'asking' | 'granted' | keyof typeof WITHOUT_CAMERA;
+
+async function askForCamera(): Promise<Access> {
+  if (!(await hasCamera())) return 'missing';
+  const [{ granted }] = await Promise.all([Camera.requestCameraPermissionsAsync(), prepareBarcodeEngine()]);
+  return granted ? 'granted' : 'denied';
+}
 
 function useCameraAccess() {
   const [access, setAccess] = useState<Access>('asking');
-  useEffect(() => {
-    void Promise.all([Camera.requestCameraPermissionsAsync(), prepareBarcodeEngine()]).then(
-      ([{ granted }]) => setAccess(granted ? 'granted' : 'denied'),
-      () => setAccess('broken'),
-    );
-  }, []);
+  useEffect(() => void askForCamera().then(setAccess, () => setAccess('broken')), []);
 
   // Coming back from the system's settings. A camera that works is not asked about: some browsers cannot tell.
   useEffect(() => {
@@ -51,24 +68,10 @@ export function VinCamera({ onVin }: { onVin: (vin: string) => void }) {
     report.current = null;
   }
 
-  if (access === 'denied' || access === 'broken') {
-    const denied = access === 'denied';
-    const where = openSystemSettings ? 'in the system settings' : "in the browser's site settings (it needs https)";
+  if (access !== 'asking' && access !== 'granted') {
     return (
       <Card>
-        <EmptyState
-          icon="videocam-off-outline"
-          title={denied ? 'The camera is not allowed' : 'The camera could not start'}
-          hint={
-            denied
-              ? `It is used only to read VIN barcodes. Allow it ${where}, or type the VIN above.`
-              : 'Type the VIN above.'
-          }
-          action={
-            denied &&
-            !!openSystemSettings && { label: 'Open settings', variant: 'outlined', onPress: openSystemSettings }
-          }
-        />
+        <EmptyState icon="videocam-off-outline" {...WITHOUT_CAMERA[access]} />
       </Card>
     );
   }
