@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.small,
     minHeight: sizes.control,
-    paddingHorizontal: spacing.gap,
+    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.tight,
     borderRadius: radii.card,
     borderWidth: 2,

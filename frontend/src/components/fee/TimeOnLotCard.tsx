@@ -37,7 +37,7 @@ export function TimeOnLotCard({ assignment }: { assignment: Assignment }) {
         />
       </Column>
       <StayBar assignment={assignment} />
-      <Row style={[layout.spread, layout.top]}>
+      <Row gap="gutter" style={[layout.spread, layout.top]}>
         <Milestone label="Arrived" instant={startedAt} />
         <Milestone label="Included until" instant={fee.includedEndsAt} />
         <Milestone label="Grace ends" instant={fee.graceEndsAt} testID="grace-end" />
