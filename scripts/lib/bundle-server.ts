@@ -1,7 +1,7 @@
 import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { VIN_TABLE_FILE } from '../../backend/src/services/vin-table';
+import { VIN_TABLE_FILE } from '../../backend/src/services/vehicles/vin-table';
 import { dependencies } from '../../package.json';
 import { inProject } from './project';
 

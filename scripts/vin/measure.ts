@@ -1,6 +1,6 @@
 // Scores the decoder on a CSV file of vin,make,model,year with a header and no quoted fields.
 import { readFileSync } from 'node:fs';
-import { decodeVin } from '../../backend/src/services/vin-decoder';
+import { decodeVin } from '../../backend/src/services/vehicles/vin-decoder';
 
 const file = process.argv[2];
 if (!file) throw new Error('Name a CSV file with the columns vin,make,model,year.');

@@ -19,7 +19,7 @@ import { correctArrival, moveAssignment, setRecharging } from '../services/assig
 import { showAssignment } from '../services/assignments/detail';
 import { releaseAssignment } from '../services/assignments/end';
 import { listAssignments } from '../services/assignments/list';
-import { summarise } from '../services/assignments/running';
+import { summarise } from '../services/running';
 import { assignSpace } from '../services/assignments/start';
 import { route, type Api } from './route';
 

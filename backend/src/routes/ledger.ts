@@ -12,9 +12,9 @@ import {
   waiverInput,
 } from '@lotkeeper/core';
 import { callOf } from '../http/access';
-import { listBalances } from '../services/money/balances';
-import { listLedger } from '../services/money/history';
-import { reverse, settle, waive } from '../services/money/payments';
+import { listBalances } from '../services/ledger/balances';
+import { listLedger } from '../services/ledger/history';
+import { reverse, settle, waive } from '../services/ledger/payments';
 import { route, type Api } from './route';
 
 export function ledgerRoutes(api: Api): void {

@@ -15,8 +15,8 @@ import {
 } from '@lotkeeper/core';
 import * as z from 'zod';
 import { callerOf, callOf } from '../http/access';
-import { changeCell, changeLot, createLot, listLots, showMap } from '../services/lots';
-import { showSpace } from '../services/space-detail';
+import { changeCell, changeLot, createLot, listLots, showMap } from '../services/lots/lots';
+import { showSpace } from '../services/requests/space-detail';
 import { route, type Api } from './route';
 
 // Weak, since compression changes the bytes but not the map.

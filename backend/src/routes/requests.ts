@@ -1,6 +1,6 @@
 import { decisionInput, idParams, listOf, requestsQuery, spaceRequestInput, spaceRequestSchema } from '@lotkeeper/core';
 import { callOf } from '../http/access';
-import { decideRequest, listRequests, requestSpace } from '../services/requests';
+import { decideRequest, listRequests, requestSpace } from '../services/requests/requests';
 import { route, type Api } from './route';
 
 const decision = { params: idParams, body: decisionInput };

@@ -1,6 +1,6 @@
 import { emptySchema } from '@lotkeeper/core';
 import * as z from 'zod';
-import { checkDatabase } from '../services/health';
+import { checkDatabase } from '../services/site/health';
 import { route, type Api } from './route';
 
 export function systemRoutes(api: Api): void {

@@ -9,8 +9,8 @@ import {
   vinParams,
 } from '@lotkeeper/core';
 import { callOf } from '../http/access';
-import { checkIn, lookUpVin } from '../services/check-in';
-import { listVehicles, sellVehicle, showVehicle } from '../services/vehicles';
+import { checkIn, lookUpVin } from '../services/assignments/check-in';
+import { listVehicles, sellVehicle, showVehicle } from '../services/vehicles/vehicles';
 import { route, type Api } from './route';
 
 export function vehicleRoutes(api: Api): void {

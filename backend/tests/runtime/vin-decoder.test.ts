@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decodeVin } from '../../src/services/vin-decoder';
-import { vinTable } from '../../src/services/vin-table';
+import { decodeVin } from '../../src/services/vehicles/vin-decoder';
+import { vinTable } from '../../src/services/vehicles/vin-table';
 
 const NOW = Date.parse('2027-01-06T10:00:00Z');
 

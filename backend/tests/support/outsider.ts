@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { digest } from '../../src/services/accounts/secrets';
+import { digest } from '../../src/services/secrets';
 
 /** A signed-in member of a second organisation, which no route can create. */
 export async function addOutsider(database, role: string) {

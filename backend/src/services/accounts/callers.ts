@@ -1,7 +1,7 @@
 import { CompiledQuery } from 'kysely';
 import { batched } from '../../db/batched';
 import type { Actor, Context } from '../context';
-import { digest } from './secrets';
+import { digest } from '../secrets';
 
 export interface Caller {
   accountId: string;

@@ -2,10 +2,10 @@ import { toDecimal, type List, type Member, type memberChangeInput } from '@lotk
 import type * as z from 'zod';
 import { withOwnerRights } from '../../db/restricted';
 import { reading, writing, type Call, type Work } from '../context';
-import { openStaysOf, totalDue } from '../money/dues';
+import { openStaysOf, totalDue } from '../ledger/dues';
 import { pageByName, type PageQuery } from '../paging';
 import { found, ruleRefuses } from '../refusals';
-import { cancelRequestsOf } from '../requests';
+import { cancelRequestsOf } from '../requests/requests';
 import { revokeAccess } from './password-links';
 
 export const selectMembers = ({ db, actor }: Work) =>

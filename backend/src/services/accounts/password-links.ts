@@ -5,7 +5,7 @@ import { writeAsOwner, type Database } from '../../db/database';
 import type { Context } from '../context';
 import { ruleRefuses } from '../refusals';
 import { resetMail } from './mails';
-import { digest, hashPassword, newToken } from './secrets';
+import { digest, hashPassword, newToken } from '../secrets';
 import { findUsableAccount, issueToken } from './sign-ins';
 import { addStrike, resetMails, waitMs } from './strikes';
 

@@ -4,7 +4,7 @@ import { writeAsOwner, type Database } from '../../db/database';
 import type { Context } from '../context';
 import { forbidden, Refusal, ruleRefuses, signedOut } from '../refusals';
 import type { Caller } from './callers';
-import { hashPassword, sameSecret } from './secrets';
+import { hashPassword, sameSecret } from '../secrets';
 import { issueToken } from './sign-ins';
 import { addStrike, requireUnder, wrongSetupCodes } from './strikes';
 

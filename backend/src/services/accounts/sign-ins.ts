@@ -4,7 +4,7 @@ import { writeAsOwner, type Database } from '../../db/database';
 import type { Context } from '../context';
 import { Refusal } from '../refusals';
 import type { Caller } from './callers';
-import { digest, newToken, passwordMatches } from './secrets';
+import { digest, newToken, passwordMatches } from '../secrets';
 import { addStrike, failedSignIns, requireUnder } from './strikes';
 
 const SIGN_IN_MS = 90 * DAY_MS;

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@lotkeeper/core';
 import type { Database } from '../../db/database';
 import { Refusal } from '../refusals';
-import { digest } from './secrets';
+import { digest } from '../secrets';
 
 export interface Limit {
   keyHash: string;

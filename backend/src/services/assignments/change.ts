@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import type { AssignmentRow } from '../../db/assignment-rows';
 import { writing, type Call, type Work } from '../context';
 import { ruleRefuses, stateChanged } from '../refusals';
-import { findSpace, isFree, setSpaceState } from '../spaces';
+import { findSpace, isFree, setSpaceState } from '../lots/spaces';
 import { findDetail, findRunning } from './detail';
 import { recordEvent } from './events';
 import { checkArrival, checkFeeCoversPayments } from './time-rules';

@@ -1,7 +1,7 @@
 import type { AssignmentDetail } from '@lotkeeper/core';
 import { selectAssignments, type AssignmentRow } from '../../db/assignment-rows';
 import { reading, type Call, type Work } from '../context';
-import { entriesWhere } from '../money/entries';
+import { entriesWhere } from '../ledger/entries';
 import { found, stateChanged } from '../refusals';
 import { eventsOf } from './events';
 import { toAssignment } from './present';

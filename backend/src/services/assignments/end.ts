@@ -2,9 +2,9 @@ import { departureProblem, feeAt, toCents, toFee, toInstant, type releaseInput }
 import type * as z from 'zod';
 import type { AssignmentRow } from '../../db/assignment-rows';
 import type { Call, Work } from '../context';
-import { appendEntries } from '../money/entries';
+import { appendEntries } from '../ledger/entries';
 import { feeChanged } from '../refusals';
-import { setSpaceState } from '../spaces';
+import { setSpaceState } from '../lots/spaces';
 import { changeRunning } from './change';
 import { recordEvent } from './events';
 import { checkFeeCoversPayments, refuseTime } from './time-rules';

@@ -6,7 +6,7 @@ import { dealerScope, reading, type Call, type Work } from '../context';
 import { pageOf, readCursor, toCursor } from '../paging';
 import { toAssignment } from './present';
 import { firstRanked, NO_STEP_MS, ORDERS, type Rank } from './ranking';
-import { runningAlone, runningAssignments } from './running';
+import { runningAlone, runningAssignments } from '../running';
 import { endedSearch, searchRunning } from './search';
 
 type Query = z.output<typeof assignmentsQuery>;

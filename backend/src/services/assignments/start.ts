@@ -1,10 +1,10 @@
 import { toInstant, type AssignmentDetail, type assignmentInput } from '@lotkeeper/core';
 import type * as z from 'zod';
 import { writing, type Call, type Work } from '../context';
-import { requireActiveDealer } from '../dealers';
-import { findLot } from '../lots';
+import { requireActiveDealer } from '../dealers/dealers';
+import { findLot } from '../lots/lots';
 import { stateChanged } from '../refusals';
-import { findSpace, isFree, setSpaceState, type SpaceRow } from '../spaces';
+import { findSpace, isFree, setSpaceState, type SpaceRow } from '../lots/spaces';
 import { findDetail } from './detail';
 import { lastLeftByOthers, recordEvent } from './events';
 import { checkArrival } from './time-rules';

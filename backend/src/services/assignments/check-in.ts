@@ -1,15 +1,15 @@
 import { isStaff, type DecodedVin, type vehicleInput, type VehicleRecord } from '@lotkeeper/core';
 import { sql } from 'kysely';
 import type * as z from 'zod';
-import type { AssignmentRow } from '../db/assignment-rows';
-import { findRunning } from './assignments/detail';
-import { takeVehicleOffLot } from './assignments/end';
-import { recordEvent } from './assignments/events';
-import { onBehalfOf, writing, type Call, type Work } from './context';
-import { requireActiveDealer } from './dealers';
-import { invalid, Refusal, ruleRefuses } from './refusals';
-import { findVehicle } from './vehicles';
-import { decodeVin } from './vin-decoder';
+import type { AssignmentRow } from '../../db/assignment-rows';
+import { findRunning } from './detail';
+import { takeVehicleOffLot } from './end';
+import { recordEvent } from './events';
+import { onBehalfOf, writing, type Call, type Work } from '../context';
+import { requireActiveDealer } from '../dealers/dealers';
+import { invalid, Refusal, ruleRefuses } from '../refusals';
+import { findVehicle } from '../vehicles/vehicles';
+import { decodeVin } from '../vehicles/vin-decoder';
 
 type CheckIn = z.output<typeof vehicleInput>;
 

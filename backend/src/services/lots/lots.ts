@@ -12,13 +12,13 @@ import {
 } from '@lotkeeper/core';
 import { sql, type Selectable } from 'kysely';
 import type * as z from 'zod';
-import { byId } from '../db/by-id';
-import type { Tables } from '../db/tables';
-import { reading, writing, type Call, type Work } from './context';
-import { pageBySeq, type PageQuery } from './paging';
-import { found, notFound, ruleRefuses } from './refusals';
+import { byId } from '../../db/by-id';
+import type { Tables } from '../../db/tables';
+import { reading, writing, type Call, type Work } from '../context';
+import { pageBySeq, type PageQuery } from '../paging';
+import { found, notFound, ruleRefuses } from '../refusals';
 import { SPACE_COLUMNS } from './spaces';
-import { toTerms, toTermsColumns } from './terms';
+import { toTerms, toTermsColumns } from '../terms';
 
 type LotRow = Selectable<Tables['lots']>;
 

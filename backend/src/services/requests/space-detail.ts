@@ -1,13 +1,13 @@
 import type { SpaceDetail } from '@lotkeeper/core';
 import { sql } from 'kysely';
-import { selectAssignments } from '../db/assignment-rows';
-import { byId } from '../db/by-id';
-import { detailOf } from './assignments/detail';
-import { reading, type Call, type Work } from './context';
-import { findLot, toLot } from './lots';
-import { notFound } from './refusals';
+import { selectAssignments } from '../../db/assignment-rows';
+import { byId } from '../../db/by-id';
+import { detailOf } from '../assignments/detail';
+import { reading, type Call, type Work } from '../context';
+import { findLot, toLot } from '../lots/lots';
+import { notFound } from '../refusals';
 import { pendingRequestFor } from './requests';
-import { findSpace } from './spaces';
+import { findSpace } from '../lots/spaces';
 
 const MOVES_SHOWN = 20;
 

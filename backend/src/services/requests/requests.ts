@@ -8,11 +8,11 @@ import {
 } from '@lotkeeper/core';
 import type { InferResult } from 'kysely';
 import type * as z from 'zod';
-import { startAssignment } from './assignments/start';
-import { dealerScope, onBehalfOf, reading, writing, type Call, type Work } from './context';
-import { pageBySeq } from './paging';
-import { found, ruleRefuses, spaceUnavailable, stateChanged } from './refusals';
-import { findSpace, isFree, setSpaceState } from './spaces';
+import { startAssignment } from '../assignments/start';
+import { dealerScope, onBehalfOf, reading, writing, type Call, type Work } from '../context';
+import { pageBySeq } from '../paging';
+import { found, ruleRefuses, spaceUnavailable, stateChanged } from '../refusals';
+import { findSpace, isFree, setSpaceState } from '../lots/spaces';
 
 const selectRequests = ({ db }: Work) =>
   db

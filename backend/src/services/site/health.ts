@@ -1,5 +1,5 @@
 import { CompiledQuery } from 'kysely';
-import type { Context } from './context';
+import type { Context } from '../context';
 
 export async function checkDatabase({ db }: Context): Promise<void> {
   await db.executeQuery(CompiledQuery.raw('select 1'));

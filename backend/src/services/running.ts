@@ -1,7 +1,7 @@
 import { DAY_MS, feeAt, isStaff, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
-import type { AssignmentRow } from '../../db/assignment-rows';
-import { debtorWithId, runningOfDealer, type Holdings } from '../../db/holdings';
-import { reading, type Call, type Work } from '../context';
+import type { AssignmentRow } from '../db/assignment-rows';
+import { debtorWithId, runningOfDealer, type Holdings } from '../db/holdings';
+import { reading, type Call, type Work } from './context';
 
 export interface Place {
   lotId?: string;

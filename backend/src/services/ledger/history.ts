@@ -2,7 +2,7 @@ import { feeAt, LIMITS, type LedgerPage, type ledgerQuery } from '@lotkeeper/cor
 import type * as z from 'zod';
 import { toAssignment } from '../assignments/present';
 import { firstRanked, ORDERS } from '../assignments/ranking';
-import { runningAssignments, type Place } from '../assignments/running';
+import { runningAssignments, type Place } from '../running';
 import { dealerScope, reading, type Call, type Work } from '../context';
 import { pageBySeq } from '../paging';
 import { selectEntries, toEntry } from './entries';

@@ -2,7 +2,7 @@ import { dueCents, feeAt, isStaff, toDecimal, toInstant, type Balances, type bal
 import type * as z from 'zod';
 import type { StayRow } from '../../db/assignment-rows';
 import { debtorsIn, debtorWithId, runningStaysOfDealer, type Holdings } from '../../db/holdings';
-import { ownHoldings, runningAssignments, toNextStepAt } from '../assignments/running';
+import { ownHoldings, runningAssignments, toNextStepAt } from '../running';
 import { dealerScope, reading, type Call } from '../context';
 import { pageByName } from '../paging';
 

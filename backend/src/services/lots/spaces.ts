@@ -1,7 +1,7 @@
 import type { SpaceState } from '@lotkeeper/core';
-import { byId } from '../db/by-id';
-import type { Work } from './context';
-import { found } from './refusals';
+import { byId } from '../../db/by-id';
+import type { Work } from '../context';
+import { found } from '../refusals';
 
 export const SPACE_COLUMNS = ['id', 'label', 'row', 'col', 'hasCharger', 'state'] as const;
 

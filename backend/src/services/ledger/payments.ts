@@ -2,12 +2,12 @@ import { toCents, toDecimal, type Entry, type Payment, type settlementInput, typ
 import type * as z from 'zod';
 import { findAssignment } from '../assignments/detail';
 import { writing, type Call } from '../context';
-import { findDealer } from '../dealers';
+import { findDealer } from '../dealers/dealers';
 import { found, ruleRefuses } from '../refusals';
-import { findSpace } from '../spaces';
+import { findSpace } from '../lots/spaces';
 import { dueOn, openStaysOf, totalDue } from './dues';
 import { appendEntries, entriesWhere, entryRowsWhere, type NewEntry } from './entries';
-import { claimId } from './receipts';
+import { claimId } from './claimed-ids';
 
 /** Records a payment as an entry for each assignment that it pays: the named space's first, then the oldest. */
 export function settle(call: Call, input: z.output<typeof settlementInput>): Promise<Payment> {

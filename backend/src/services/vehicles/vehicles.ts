@@ -1,12 +1,12 @@
 import { toCents, type List, type saleInput, type VehicleRecord, type vehiclesQuery } from '@lotkeeper/core';
 import { sql, type InferResult } from 'kysely';
 import type * as z from 'zod';
-import { findRunning } from './assignments/detail';
-import { endAssignment } from './assignments/end';
-import { toVehicle } from './assignments/present';
-import { dealerScope, onBehalfOf, reading, writing, type Call, type Work } from './context';
-import { pageBySeq } from './paging';
-import { found, stateChanged } from './refusals';
+import { findRunning } from '../assignments/detail';
+import { endAssignment } from '../assignments/end';
+import { toVehicle } from '../assignments/present';
+import { dealerScope, onBehalfOf, reading, writing, type Call, type Work } from '../context';
+import { pageBySeq } from '../paging';
+import { found, stateChanged } from '../refusals';
 
 const selectVehicles = ({ db }: Work) =>
   db

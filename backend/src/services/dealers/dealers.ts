@@ -1,5 +1,5 @@
-import type { Work } from './context';
-import { found, ruleRefuses } from './refusals';
+import type { Work } from '../context';
+import { found, ruleRefuses } from '../refusals';
 
 export async function findDealer({ db }: Work, id: string) {
   const member = db.selectFrom('members').select(['displayName', 'role', 'active']).where('id', '=', id);

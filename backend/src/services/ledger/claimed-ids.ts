@@ -1,4 +1,4 @@
-import { digest } from '../accounts/secrets';
+import { digest } from '../secrets';
 import type { Work } from '../context';
 import { ruleRefuses } from '../refusals';
 
