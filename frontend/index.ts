@@ -1,4 +1,4 @@
-import './src/utils/zodSetup';
+import '@/utils/zodSetup';
 import { registerRootComponent } from 'expo';
 import { Lotkeeper } from './app/Lotkeeper';
 

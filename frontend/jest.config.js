@@ -26,6 +26,7 @@ const onPlatform = (platform) => ({
   },
   transformIgnorePatterns: [`/node_modules/(?!${NEED_BABEL.join('|')})`, '/node_modules/@react-native/babel-preset/'],
   moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
     '^@react-native-async-storage/async-storage$': '@react-native-async-storage/async-storage/jest/async-storage-mock',
     // The phone's build needs a phone's XMLHttpRequest.
     '^axios$': require.resolve('axios'),

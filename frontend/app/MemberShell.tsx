@@ -1,10 +1,10 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { offlineCacheFor } from '../src/api/offlineCache';
-import { queryClient } from '../src/api/queryClient';
-import { MemberContext } from '../src/hooks/useMember';
-import { identityOf, useSession } from '../src/store/session';
+import { offlineCacheFor } from '@/api/offlineCache';
+import { queryClient } from '@/api/queryClient';
+import { MemberContext } from '@/hooks/useMember';
+import { identityOf, useSession } from '@/store/session';
 import { MemberNavigator } from './MemberNavigator';
 
 /** Mounted anew for each member and role. */

@@ -2,8 +2,8 @@ import { beforeEach, expect, it, jest } from '@jest/globals';
 import { DAY_MS } from '@lotkeeper/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { DateTimeInput } from '../src/components/form/DateTimeInput';
-import { useDevice } from '../src/store/device';
+import { DateTimeInput } from '@/components/form/DateTimeInput';
+import { useDevice } from '@/store/device';
 import { dayDialog, timeDialog } from './support/phone';
 
 const NOW = Date.parse('2027-01-06T10:00:00Z');

@@ -1,8 +1,8 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import { expect, it } from '@jest/globals';
 import { feeAt, HOUR_MS, MINUTE_MS, stayOf } from '@lotkeeper/core';
-import { moneyFormat } from '../src/utils/formatMoney';
-import { countdown, dayAndTime, duration, nearDayAndTime, runningClock } from '../src/utils/formatTime';
+import { moneyFormat } from '@/utils/formatMoney';
+import { countdown, dayAndTime, duration, nearDayAndTime, runningClock } from '@/utils/formatTime';
 
 const stayFrom = (startedAt, rate = '15.00') =>
   stayOf({ startedAt, endedAt: null, terms: { includedDays: 7, graceHours: 24, rate } });

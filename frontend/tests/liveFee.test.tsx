@@ -1,11 +1,11 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import { feeAt, HOUR_MS, stayOf, toFee, toInstant } from '@lotkeeper/core';
 import { act, render, screen } from '@testing-library/react-native';
-import { FeeHero } from '../src/components/fee/FeeHero';
-import { MemberContext } from '../src/hooks/useMember';
-import { noticeClockJump } from '../src/services/serverClock';
-import { useConnection } from '../src/store/connection';
-import { useDevice } from '../src/store/device';
+import { FeeHero } from '@/components/fee/FeeHero';
+import { MemberContext } from '@/hooks/useMember';
+import { noticeClockJump } from '@/services/serverClock';
+import { useConnection } from '@/store/connection';
+import { useDevice } from '@/store/device';
 
 const mockNavigation = { isFocused: () => true, addListener: () => () => undefined };
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));

@@ -1,8 +1,8 @@
 import { beforeEach, expect, it } from '@jest/globals';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@lotkeeper/core';
-import { clearReminders, scheduleReminders } from '../src/services/reminders';
-import { moneyFormat } from '../src/utils/formatMoney';
-import { planReminders } from '../src/utils/reminderPlan';
+import { clearReminders, scheduleReminders } from '@/services/reminders';
+import { moneyFormat } from '@/utils/formatMoney';
+import { planReminders } from '@/utils/reminderPlan';
 import { centre } from './support/notificationCentre';
 
 const NOW = Date.now();

@@ -2,8 +2,8 @@ import { closeApp, expectScreen, press, signInAs, startApp } from './support/app
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { queryClient } from '../src/api/queryClient';
-import { pushService } from '../src/services/pushService';
+import { queryClient } from '@/api/queryClient';
+import { pushService } from '@/services/pushService';
 import { network } from './support/network';
 import { centre, tapNotification } from './support/notificationCentre';
 import { leaveAndReturn, openLink } from './support/phone';

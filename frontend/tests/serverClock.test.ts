@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lotkeeper/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { learnServerTime, noticeClockJump, onClockJump, readClocks, serverNow } from '../src/services/serverClock';
-import { useDevice } from '../src/store/device';
+import { learnServerTime, noticeClockJump, onClockJump, readClocks, serverNow } from '@/services/serverClock';
+import { useDevice } from '@/store/device';
 
 const clocks = { serverMs: Date.parse('2027-01-06T10:00:00Z'), phoneAheadMs: 0, monotonicMs: 0 };
 jest.spyOn(Date, 'now').mockImplementation(() => clocks.serverMs + clocks.phoneAheadMs);

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSummary } from '../../src/api/assignments';
-import { useBalances } from '../../src/api/ledger';
-import { useLots } from '../../src/api/lots';
-import { useMembers } from '../../src/api/members';
-import { Card, Rule } from '../../src/components/Card';
-import { BalanceHero } from '../../src/components/finance/BalanceHero';
-import { Icon, type IconName } from '../../src/components/Icon';
-import { Column, layout, Row } from '../../src/components/Layout';
-import { MenuRow } from '../../src/components/MenuRow';
-import { NoLots } from '../../src/components/NoLots';
-import { Screen } from '../../src/components/Screen';
-import { Text } from '../../src/components/Text';
-import { useMember } from '../../src/hooks/useMember';
+import { useSummary } from '@/api/assignments';
+import { useBalances } from '@/api/ledger';
+import { useLots } from '@/api/lots';
+import { useMembers } from '@/api/members';
+import { Card, Rule } from '@/components/ui/Card';
+import { BalanceHero } from '@/components/finance/BalanceHero';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { NoLots } from '@/components/lots/NoLots';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useMember } from '@/hooks/useMember';
 
 interface TileProps {
   icon: IconName;

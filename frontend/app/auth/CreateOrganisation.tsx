@@ -1,9 +1,9 @@
 import { organisationInput } from '@lotkeeper/core';
-import { createOrganisation, signOut } from '../../src/api/session';
-import { Button } from '../../src/components/Button';
-import { SaveButton } from '../../src/components/form/SaveButton';
-import { TextField } from '../../src/components/form/TextField';
-import { useServerForm } from '../../src/hooks/useServerForm';
+import { createOrganisation, signOut } from '@/api/session';
+import { Button } from '@/components/ui/Button';
+import { SaveButton } from '@/components/form/SaveButton';
+import { TextField } from '@/components/form/TextField';
+import { useServerForm } from '@/hooks/useServerForm';
 import { EntryPage } from './EntryPage';
 
 export function CreateOrganisation() {

@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense } from 'react';
-import { useMemberRefresh } from '../../src/api/session';
-import { identityOf, useSession } from '../../src/store/session';
-import { colors } from '../../src/theme';
+import { useMemberRefresh } from '@/api/session';
+import { identityOf, useSession } from '@/store/session';
+import { colors } from '@/theme';
 import { linking, type EntryRoutes } from '../routes';
 import { CreateOrganisation } from './CreateOrganisation';
 import { ForgotPassword } from './ForgotPassword';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import icon from '../../assets/icon.png';
-import { ScrollAboveKeyboard } from '../../src/components/Keyboard';
-import { Column, Row } from '../../src/components/Layout';
-import { OfflineBanner } from '../../src/components/OfflineBanner';
-import { Text } from '../../src/components/Text';
-import { colors, radii, sizes, spacing } from '../../src/theme';
+import { ScrollAboveKeyboard } from '@/components/ui/Keyboard';
+import { Column, Row } from '@/components/ui/Layout';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Text } from '@/components/ui/Text';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 /** The frame of every screen that comes before the tabs. */
 export function EntryPage({ title, intro, children }: { title: string; intro: string; children?: ReactNode }) {

@@ -1,10 +1,10 @@
 import { resetInput } from '@lotkeeper/core';
-import { requestReset } from '../../src/api/session';
-import { Button } from '../../src/components/Button';
-import { Callout } from '../../src/components/Callout';
-import { SaveButton } from '../../src/components/form/SaveButton';
-import { TextField } from '../../src/components/form/TextField';
-import { useServerForm } from '../../src/hooks/useServerForm';
+import { requestReset } from '@/api/session';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { SaveButton } from '@/components/form/SaveButton';
+import { TextField } from '@/components/form/TextField';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenOf } from '../routes';
 import { EntryPage } from './EntryPage';
 

@@ -1,9 +1,9 @@
 import { reloadAppAsync } from 'expo';
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../src/components/Button';
-import { LoadingBlocks } from '../../src/components/Loaded';
-import { page } from '../../src/components/Screen';
+import { Button } from '@/components/ui/Button';
+import { LoadingBlocks } from '@/components/ui/Loaded';
+import { page } from '@/components/ui/Screen';
 import { EntryPage } from './EntryPage';
 
 export const Opening = () => (

@@ -1,11 +1,11 @@
 import { setPasswordInput } from '@lotkeeper/core';
 import { useCallback, useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
-import { setPassword } from '../../src/api/session';
-import { Button } from '../../src/components/Button';
-import { SaveButton } from '../../src/components/form/SaveButton';
-import { useServerForm } from '../../src/hooks/useServerForm';
-import { useSession } from '../../src/store/session';
+import { setPassword } from '@/api/session';
+import { Button } from '@/components/ui/Button';
+import { SaveButton } from '@/components/form/SaveButton';
+import { useServerForm } from '@/hooks/useServerForm';
+import { useSession } from '@/store/session';
 import { APP_SCHEME, type ScreenOf } from '../routes';
 import { EntryPage } from './EntryPage';
 import { NewPasswordField } from './NewPasswordField';

@@ -1,11 +1,11 @@
 import { signInInput } from '@lotkeeper/core';
-import { signIn, useSetup } from '../../src/api/session';
-import { Button } from '../../src/components/Button';
-import { Card } from '../../src/components/Card';
-import { SaveButton } from '../../src/components/form/SaveButton';
-import { TextField } from '../../src/components/form/TextField';
-import { Text } from '../../src/components/Text';
-import { useServerForm } from '../../src/hooks/useServerForm';
+import { signIn, useSetup } from '@/api/session';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { SaveButton } from '@/components/form/SaveButton';
+import { TextField } from '@/components/form/TextField';
+import { Text } from '@/components/ui/Text';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenOf } from '../routes';
 import { EntryPage } from './EntryPage';
 

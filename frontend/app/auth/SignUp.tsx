@@ -1,9 +1,9 @@
 import { signUpInput } from '@lotkeeper/core';
-import { signUp, useSetup } from '../../src/api/session';
-import { Button } from '../../src/components/Button';
-import { SaveButton } from '../../src/components/form/SaveButton';
-import { TextField } from '../../src/components/form/TextField';
-import { useServerForm } from '../../src/hooks/useServerForm';
+import { signUp, useSetup } from '@/api/session';
+import { Button } from '@/components/ui/Button';
+import { SaveButton } from '@/components/form/SaveButton';
+import { TextField } from '@/components/form/TextField';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenOf } from '../routes';
 import { EntryPage } from './EntryPage';
 import { NewPasswordField } from './NewPasswordField';

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLotMap } from '../../src/api/lots';
-import { Badge } from '../../src/components/Badge';
-import { IconButton } from '../../src/components/Button';
-import { Card } from '../../src/components/Card';
-import { ListScreen } from '../../src/components/ListScreen';
-import { Loaded } from '../../src/components/Loaded';
-import { LotPicker } from '../../src/components/LotPicker';
-import { MapLegend } from '../../src/components/map/MapLegend';
-import { MapScreen } from '../../src/components/map/MapScreen';
-import { MenuRow } from '../../src/components/MenuRow';
-import { NoLots } from '../../src/components/NoLots';
-import { Screen } from '../../src/components/Screen';
-import { chooseLot, useCurrentLot } from '../../src/hooks/useCurrentLot';
-import { SPACE_MARKINGS } from '../../src/utils/wording';
+import { useLotMap } from '@/api/lots';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Loaded } from '@/components/ui/Loaded';
+import { LotPicker } from '@/components/lots/LotPicker';
+import { MapLegend } from '@/components/map/MapLegend';
+import { MapScreen } from '@/components/map/MapScreen';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { NoLots } from '@/components/lots/NoLots';
+import { Screen } from '@/components/ui/Screen';
+import { chooseLot, useCurrentLot } from '@/hooks/useCurrentLot';
+import { SPACE_MARKINGS } from '@/utils/wording';
 
 const TITLE = 'Lot map';
 

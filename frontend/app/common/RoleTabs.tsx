@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { TabBar } from '../../src/components/TabBar';
-import { sizes } from '../../src/theme';
+import { TabBar } from '@/components/ui/TabBar';
+import { sizes } from '@/theme';
 import type { TabRoutes } from '../routes';
 import { LotMapPage } from './LotMapPage';
-import { Scan } from './Scan';
+import { Scan } from './vehicles/Scan';
 
 export const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -1,21 +1,21 @@
 import type { AssignmentSort, Lot, Phase } from '@lotkeeper/core';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useAssignments, useSummary } from '../../src/api/assignments';
-import { Button } from '../../src/components/Button';
-import { Chips } from '../../src/components/Chips';
-import { EmptyState } from '../../src/components/EmptyState';
-import { FeeCheckLine } from '../../src/components/fee/FeeCheckLine';
-import { StayCard } from '../../src/components/fee/StayCard';
-import { TotalsHero } from '../../src/components/fee/TotalsHero';
-import { SearchBox } from '../../src/components/form/Input';
-import { Chooser } from '../../src/components/form/Picker';
-import { layout, Row } from '../../src/components/Layout';
-import { ListScreen } from '../../src/components/ListScreen';
-import { LotPicker } from '../../src/components/LotPicker';
-import { useDebounced } from '../../src/hooks/useDebounced';
-import { useMember } from '../../src/hooks/useMember';
-import { answerForAssignments } from '../../src/utils/feeCheck';
-import { counted, dotted, PHASE_MARKINGS } from '../../src/utils/wording';
+import { useAssignments, useSummary } from '@/api/assignments';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
+import { StayCard } from '@/components/fee/StayCard';
+import { TotalsHero } from '@/components/fee/TotalsHero';
+import { SearchBox } from '@/components/form/Input';
+import { Chooser } from '@/components/form/Picker';
+import { layout, Row } from '@/components/ui/Layout';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { LotPicker } from '@/components/lots/LotPicker';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useMember } from '@/hooks/useMember';
+import { answerForAssignments } from '@/utils/feeCheck';
+import { counted, dotted, PHASE_MARKINGS } from '@/utils/wording';
 
 const SORTS = [
   { value: 'next', label: 'Soonest step' },

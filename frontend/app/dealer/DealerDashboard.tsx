@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useBalances } from '../../src/api/ledger';
-import { useLots } from '../../src/api/lots';
-import { Card } from '../../src/components/Card';
-import { EmptyState } from '../../src/components/EmptyState';
-import { ComingFeesCard } from '../../src/components/fee/ComingFeesCard';
-import { FeeCheckLine } from '../../src/components/fee/FeeCheckLine';
-import { Column, layout, Row } from '../../src/components/Layout';
-import { Text } from '../../src/components/Text';
-import { useMoney } from '../../src/hooks/useMember';
-import { answerForTotals } from '../../src/utils/feeCheck';
+import { useBalances } from '@/api/ledger';
+import { useLots } from '@/api/lots';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ComingFeesCard } from '@/components/fee/ComingFeesCard';
+import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useMoney } from '@/hooks/useMember';
+import { answerForTotals } from '@/utils/feeCheck';
 import { TimeOnLotList } from '../common/TimeOnLotList';
 import { OwnRequests } from './OwnRequests';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useFeeReminders } from '../../src/hooks/useFeeReminders';
-import { FinanceHistory } from '../common/FinanceHistory';
+import { useFeeReminders } from '@/hooks/useFeeReminders';
+import { FinanceHistory } from '../common/finance/FinanceHistory';
 import { RoleTabs, Tabs } from '../common/RoleTabs';
-import { Vehicles } from '../common/Vehicles';
+import { Vehicles } from '../common/vehicles/Vehicles';
 import { DealerDashboard } from './DealerDashboard';
 
 export function DealerTabs() {

@@ -1,11 +1,11 @@
 import { DAY_MS, toInstant } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
-import { useRequestHistory } from '../../src/api/requests';
-import { Badge } from '../../src/components/Badge';
-import { Card } from '../../src/components/Card';
-import { MenuRow } from '../../src/components/MenuRow';
-import { serverNow } from '../../src/services/serverClock';
-import { dotted } from '../../src/utils/wording';
+import { useRequestHistory } from '@/api/requests';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { serverNow } from '@/services/serverClock';
+import { dotted } from '@/utils/wording';
 
 const REJECTION_SHOWN_MS = 3 * DAY_MS;
 

@@ -1,7 +1,7 @@
-import { usePendingRequests } from '../../src/api/requests';
-import { EmptyState } from '../../src/components/EmptyState';
-import { ListScreen } from '../../src/components/ListScreen';
-import { RequestCard } from '../../src/components/RequestCard';
+import { usePendingRequests } from '@/api/requests';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { RequestCard } from '@/components/requests/RequestCard';
 
 export function Requests() {
   const pending = usePendingRequests();

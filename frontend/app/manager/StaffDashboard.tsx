@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../src/components/Button';
-import { EmptyState } from '../../src/components/EmptyState';
-import { NoLots } from '../../src/components/NoLots';
-import { useCurrentLot } from '../../src/hooks/useCurrentLot';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { NoLots } from '@/components/lots/NoLots';
+import { useCurrentLot } from '@/hooks/useCurrentLot';
 import { TimeOnLotList } from '../common/TimeOnLotList';
 
 export function StaffDashboard() {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ComponentType } from 'react';
-import { useRequestAlerts } from '../../src/hooks/useRequestAlerts';
+import { useRequestAlerts } from '@/hooks/useRequestAlerts';
 import { RoleTabs, Tabs } from '../common/RoleTabs';
-import { Vehicles } from '../common/Vehicles';
+import { Vehicles } from '../common/vehicles/Vehicles';
 import { Requests } from './Requests';
 import { StaffDashboard } from './StaffDashboard';
 

@@ -1,10 +1,10 @@
 import { errorSchema, SECOND_MS, type ErrorReply } from '@lotkeeper/core';
 import { create, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from 'zod';
-import { serverAddress } from '../services/serverAddress';
-import { learnServerTime, readClocks, serverNow } from '../services/serverClock';
-import { useConnection } from '../store/connection';
-import { useSession } from '../store/session';
+import { serverAddress } from '@/services/serverAddress';
+import { learnServerTime, readClocks, serverNow } from '@/services/serverClock';
+import { useConnection } from '@/store/connection';
+import { useSession } from '@/store/session';
 
 const READ_TIMEOUT_MS = 8 * SECOND_MS;
 const WRITE_TIMEOUT_MS = 20 * SECOND_MS;

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@lotkeeper/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import { identityOf, useSession } from '../store/session';
+import { identityOf, useSession } from '@/store/session';
 import { CACHE_LIFETIME_MS } from './queryClient';
 import { OFFLINE_CACHE_KEY } from './session';
 

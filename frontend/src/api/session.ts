@@ -16,10 +16,10 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import type * as z from 'zod';
-import { clearReminders } from '../services/reminders';
-import { showToast } from '../store/overlays';
-import { identityOf, useSession } from '../store/session';
-import { ROLE_NAMES } from '../utils/wording';
+import { clearReminders } from '@/services/reminders';
+import { showToast } from '@/store/overlays';
+import { identityOf, useSession } from '@/store/session';
+import { ROLE_NAMES } from '@/utils/wording';
 import { get, patch, post } from './client';
 import { queryClient } from './queryClient';
 

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@lotkeeper/core';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { onClockJump } from '../services/serverClock';
-import { useConnection } from '../store/connection';
+import { onClockJump } from '@/services/serverClock';
+import { useConnection } from '@/store/connection';
 import { exchange } from './client';
 import { reloadEverything } from './queryClient';
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { showToast } from '../store/overlays';
+import { showToast } from '@/store/overlays';
 
 /** A write with no form of its own. A refusal shows as a toast. */
 export function useAction<Result, Input = void>(

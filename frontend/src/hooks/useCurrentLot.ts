@@ -1,5 +1,5 @@
-import { useLots } from '../api/lots';
-import { useDevice } from '../store/device';
+import { useLots } from '@/api/lots';
+import { useDevice } from '@/store/device';
 
 export const chooseLot = (lastLotId: string) => useDevice.setState({ lastLotId });
 

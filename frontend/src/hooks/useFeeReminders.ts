@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { ownRunningQuery } from '../api/assignments';
-import { SLOW_POLL_MS } from '../api/queries';
-import { notifier } from '../services/notifier';
-import { scheduleReminders } from '../services/reminders';
-import { serverNow } from '../services/serverClock';
-import { useDevice } from '../store/device';
-import { useNotificationAccess } from '../store/notifications';
-import { planReminders } from '../utils/reminderPlan';
+import { ownRunningQuery } from '@/api/assignments';
+import { SLOW_POLL_MS } from '@/api/queries';
+import { notifier } from '@/services/notifier';
+import { scheduleReminders } from '@/services/reminders';
+import { serverNow } from '@/services/serverClock';
+import { useDevice } from '@/store/device';
+import { useNotificationAccess } from '@/store/notifications';
+import { planReminders } from '@/utils/reminderPlan';
 import { useMoney } from './useMember';
 
 /** Plans a Dealer's reminders again at every sync, behind every screen. */

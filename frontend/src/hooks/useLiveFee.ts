@@ -1,6 +1,6 @@
 import type { Assignment, Cents } from '@lotkeeper/core';
 import { useState } from 'react';
-import { amountReplaced, shownFee } from '../utils/shownFee';
+import { amountReplaced, shownFee } from '@/utils/shownFee';
 import { useTick } from './useTick';
 
 export const useLiveFee = (assignment: Assignment) => useTick((nowMs) => shownFee(assignment, nowMs));

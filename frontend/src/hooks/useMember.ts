@@ -1,6 +1,6 @@
 import { isStaff, type Member, type Organisation } from '@lotkeeper/core';
 import { createContext, use } from 'react';
-import { moneyFormat } from '../utils/formatMoney';
+import { moneyFormat } from '@/utils/formatMoney';
 
 /** Given by the member's shell, so it holds for a screen's whole life, a sign-out included. */
 export const MemberContext = createContext<{ member: Member; organisation: Organisation } | null>(null);

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { updateProfile } from '../api/session';
-import { notifier } from '../services/notifier';
-import { pushService } from '../services/pushService';
-import { useDevice } from '../store/device';
-import { useNotificationAccess } from '../store/notifications';
+import { updateProfile } from '@/api/session';
+import { notifier } from '@/services/notifier';
+import { pushService } from '@/services/pushService';
+import { useDevice } from '@/store/device';
+import { useNotificationAccess } from '@/store/notifications';
 
 // Closing Android's prompt is itself a resume, so asking on resume would ask again at once.
 const registerUnasked = async () => ((await notifier.isAllowed()) ? pushService.register() : null);

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { POLL_MS } from '../api/queries';
-import { reloadEverything } from '../api/queryClient';
-import { pendingRequestsQuery } from '../api/requests';
-import { pushService } from '../services/pushService';
-import { useNotificationAccess } from '../store/notifications';
+import { POLL_MS } from '@/api/queries';
+import { reloadEverything } from '@/api/queryClient';
+import { pendingRequestsQuery } from '@/api/requests';
+import { pushService } from '@/services/pushService';
+import { useNotificationAccess } from '@/store/notifications';
 
 /** Polls pending requests behind every staff screen, announces new ones, and returns how many wait. */
 export function useRequestAlerts(openRequests: () => void): number {

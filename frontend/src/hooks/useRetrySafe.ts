@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { ApiError, hasCode } from '../api/client';
-import { newId } from '../utils/newId';
+import { ApiError, hasCode } from '@/api/client';
+import { newId } from '@/utils/newId';
 
 const UNANSWERED = {
   code: 'offline',

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { get, useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type * as z from 'zod';
-import { ApiError } from '../api/client';
+import { ApiError } from '@/api/client';
 
 interface Options<Typed extends FieldValues, Clean extends FieldValues, Result> {
   /** The same schema that the server checks the call with. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { onTick, tickNow } from '../services/ticker';
+import { onTick, tickNow } from '@/services/ticker';
 
 /** `onTick`, for only as long as this screen is on show. `useIsFocused` would redraw every clock as it is left. */
 export function useScreenTicker() {

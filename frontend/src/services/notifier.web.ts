@@ -1,4 +1,4 @@
-import { hideToast, showToast } from '../store/overlays';
+import { hideToast, showToast } from '@/store/overlays';
 import type { NotificationTarget, Notifier } from './notifier.types';
 
 const openHandlers = new Set<(target: NotificationTarget) => void>();

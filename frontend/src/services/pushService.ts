@@ -1,4 +1,4 @@
-import { newId } from '../utils/newId';
+import { newId } from '@/utils/newId';
 import { notifier } from './notifier';
 import type { Message } from './notifier.types';
 

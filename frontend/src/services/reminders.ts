@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@lotkeeper/core';
-import { useNotificationAccess } from '../store/notifications';
-import type { Reminder } from '../utils/reminderPlan';
+import { useNotificationAccess } from '@/store/notifications';
+import type { Reminder } from '@/utils/reminderPlan';
 import { notifier } from './notifier';
 import { toDeviceTime } from './serverClock';
 

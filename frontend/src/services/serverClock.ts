@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@lotkeeper/core';
-import { useDevice } from '../store/device';
+import { useDevice } from '@/store/device';
 
 /** Wall and monotonic clocks drift by milliseconds. More than this is a sleep or a changed clock. */
 const PARTED_MS = 2 * SECOND_MS;

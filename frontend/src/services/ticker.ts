@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { useDevice } from '../store/device';
+import { useDevice } from '@/store/device';
 import { noticeClockJump, serverNow } from './serverClock';
 
 /** Twice a second, so that a step is on the screen within one. */

@@ -1,7 +1,7 @@
 import type { Me } from '@lotkeeper/core';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { secretStorage } from '../services/secretStorage';
+import { secretStorage } from '@/services/secretStorage';
 
 export interface Session {
   token: string;

@@ -1,5 +1,5 @@
 import type { Member, Phase, Role, Space, SpaceState, Terms, Vehicle, VehicleStatus } from '@lotkeeper/core';
-import type { Tone } from '../theme';
+import type { Tone } from '@/theme';
 import type { MoneyFormat } from './formatMoney';
 
 export interface Marking {

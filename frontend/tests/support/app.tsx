@@ -8,13 +8,13 @@ import { format } from 'node:util';
 import { Lotkeeper } from '../../app/Lotkeeper';
 // Loaded now, so that compiling it counts against no wait.
 import '../../app/MemberShell';
-import { queryClient } from '../../src/api/queryClient';
-import { clearReminders } from '../../src/services/reminders';
-import { useConnection } from '../../src/store/connection';
-import { useDevice } from '../../src/store/device';
-import { useNotificationAccess } from '../../src/store/notifications';
-import { useOverlays } from '../../src/store/overlays';
-import { useSession } from '../../src/store/session';
+import { queryClient } from '@/api/queryClient';
+import { clearReminders } from '@/services/reminders';
+import { useConnection } from '@/store/connection';
+import { useDevice } from '@/store/device';
+import { useNotificationAccess } from '@/store/notifications';
+import { useOverlays } from '@/store/overlays';
+import { useSession } from '@/store/session';
 import { resetCentre } from './notificationCentre';
 import { PASSWORD } from './site';
 

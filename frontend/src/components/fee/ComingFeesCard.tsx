@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useOwnRunning } from '../../api/assignments';
-import { useMoney } from '../../hooks/useMember';
-import { useTick } from '../../hooks/useTick';
-import { notifier } from '../../services/notifier';
-import { serverNow, toServerTime } from '../../services/serverClock';
-import { useNotificationAccess } from '../../store/notifications';
-import { nearDayAndTime } from '../../utils/formatTime';
-import { comingFees } from '../../utils/reminderPlan';
-import { counted, dotted, vehicleName } from '../../utils/wording';
-import { Card } from '../Card';
-import { MenuRow } from '../MenuRow';
-import { Text } from '../Text';
+import { useOwnRunning } from '@/api/assignments';
+import { useMoney } from '@/hooks/useMember';
+import { useTick } from '@/hooks/useTick';
+import { notifier } from '@/services/notifier';
+import { serverNow, toServerTime } from '@/services/serverClock';
+import { useNotificationAccess } from '@/store/notifications';
+import { nearDayAndTime } from '@/utils/formatTime';
+import { comingFees } from '@/utils/reminderPlan';
+import { counted, dotted, vehicleName } from '@/utils/wording';
+import { Card } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Text } from '@/components/ui/Text';
 
 const MOST_ROWS = 3;
 

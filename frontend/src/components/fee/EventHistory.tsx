@@ -1,10 +1,10 @@
 import type { AssignmentEvent } from '@lotkeeper/core';
-import { serverNow } from '../../services/serverClock';
-import { dayAndTime } from '../../utils/formatTime';
-import { dotted } from '../../utils/wording';
-import { Card } from '../Card';
-import { Column } from '../Layout';
-import { Text } from '../Text';
+import { serverNow } from '@/services/serverClock';
+import { dayAndTime } from '@/utils/formatTime';
+import { dotted } from '@/utils/wording';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 
 const when = (instant: string | null) => (instant ? dayAndTime(Date.parse(instant), serverNow()) : '');
 

@@ -1,15 +1,15 @@
 import { chargedDayStartMs, dueCents, toCents, type Assignment, type Entry } from '@lotkeeper/core';
 import { useState } from 'react';
-import { useLiveFee } from '../../hooks/useLiveFee';
-import { useMoney } from '../../hooks/useMember';
-import { serverNow } from '../../services/serverClock';
-import { day, dayAndTime } from '../../utils/formatTime';
-import { describeEntry, partOfPayment } from '../../utils/ledgerRows';
-import { agreesWithServer, ownFee } from '../../utils/shownFee';
-import { counted, dotted, termsSentence } from '../../utils/wording';
-import { Button } from '../Button';
-import { Card, Line, Rule } from '../Card';
-import { Text } from '../Text';
+import { useLiveFee } from '@/hooks/useLiveFee';
+import { useMoney } from '@/hooks/useMember';
+import { serverNow } from '@/services/serverClock';
+import { day, dayAndTime } from '@/utils/formatTime';
+import { describeEntry, partOfPayment } from '@/utils/ledgerRows';
+import { agreesWithServer, ownFee } from '@/utils/shownFee';
+import { counted, dotted, termsSentence } from '@/utils/wording';
+import { Button } from '@/components/ui/Button';
+import { Card, Line, Rule } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 
 const MOST_DAYS_UNFOLDED = 5;
 const LAST_DAYS_WHEN_FOLDED = 2;

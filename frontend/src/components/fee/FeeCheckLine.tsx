@@ -1,12 +1,12 @@
 import { SECOND_MS } from '@lotkeeper/core';
 import { useEffect } from 'react';
-import type { Remote } from '../../api/queries';
-import { useTick } from '../../hooks/useTick';
-import { useConnection } from '../../store/connection';
-import { checkFee, type ServerAnswer } from '../../utils/feeCheck';
-import { Icon } from '../Icon';
-import { layout, Row } from '../Layout';
-import { LiveText } from '../LiveText';
+import type { Remote } from '@/api/queries';
+import { useTick } from '@/hooks/useTick';
+import { useConnection } from '@/store/connection';
+import { checkFee, type ServerAnswer } from '@/utils/feeCheck';
+import { Icon } from '@/components/ui/Icon';
+import { layout, Row } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
 
 const LOOKS = {
   confirmed: { icon: 'shield-checkmark', ink: 'green' },

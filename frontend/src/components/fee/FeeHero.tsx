@@ -1,14 +1,14 @@
 import type { Assignment } from '@lotkeeper/core';
-import type { Remote } from '../../api/queries';
-import { useLiveFee, useReplacedAmount } from '../../hooks/useLiveFee';
-import { useMoney } from '../../hooks/useMember';
-import { useTick } from '../../hooks/useTick';
-import { answerForAssignments } from '../../utils/feeCheck';
-import { countdown, nearDayAndTime } from '../../utils/formatTime';
-import { ENDED_MARKING, PHASE_MARKINGS } from '../../utils/wording';
-import { Badge } from '../Badge';
-import { Hero } from '../Hero';
-import { Text } from '../Text';
+import type { Remote } from '@/api/queries';
+import { useLiveFee, useReplacedAmount } from '@/hooks/useLiveFee';
+import { useMoney } from '@/hooks/useMember';
+import { useTick } from '@/hooks/useTick';
+import { answerForAssignments } from '@/utils/feeCheck';
+import { countdown, nearDayAndTime } from '@/utils/formatTime';
+import { ENDED_MARKING, PHASE_MARKINGS } from '@/utils/wording';
+import { Badge } from '@/components/ui/Badge';
+import { Hero } from '@/components/ui/Hero';
+import { Text } from '@/components/ui/Text';
 import { FeeCheckLine } from './FeeCheckLine';
 
 // No-break spaces keep "(in 21 h 59 min)" on one line.

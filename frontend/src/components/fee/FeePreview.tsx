@@ -1,10 +1,10 @@
 import { feeAt, stayOf, toInstant, type Cents, type Terms } from '@lotkeeper/core';
-import { useMoney } from '../../hooks/useMember';
-import { useTick } from '../../hooks/useTick';
-import { duration, nearDayAndTime } from '../../utils/formatTime';
-import { PHASE_MARKINGS } from '../../utils/wording';
-import { Card, Line } from '../Card';
-import { Text } from '../Text';
+import { useMoney } from '@/hooks/useMember';
+import { useTick } from '@/hooks/useTick';
+import { duration, nearDayAndTime } from '@/utils/formatTime';
+import { PHASE_MARKINGS } from '@/utils/wording';
+import { Card, Line } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 
 interface FeePreviewProps {
   title: string;

@@ -1,15 +1,15 @@
 import { toCents, type Assignment, type Decimal } from '@lotkeeper/core';
 import { useState } from 'react';
-import { hasCode } from '../../api/client';
-import { useMoney } from '../../hooks/useMember';
-import { duration, nearDayAndTime } from '../../utils/formatTime';
-import { counted } from '../../utils/wording';
-import { Callout } from '../Callout';
-import { Card, Line, Rule } from '../Card';
-import { SaveButton, type SavingForm } from '../form/SaveButton';
-import { Hero } from '../Hero';
-import { LiveText } from '../LiveText';
-import { Text } from '../Text';
+import { hasCode } from '@/api/client';
+import { useMoney } from '@/hooks/useMember';
+import { duration, nearDayAndTime } from '@/utils/formatTime';
+import { counted } from '@/utils/wording';
+import { Callout } from '@/components/ui/Callout';
+import { Card, Line, Rule } from '@/components/ui/Card';
+import { SaveButton, type SavingForm } from '@/components/form/SaveButton';
+import { Hero } from '@/components/ui/Hero';
+import { LiveText } from '@/components/ui/LiveText';
+import { Text } from '@/components/ui/Text';
 
 interface FinalFeeProps {
   quote: Assignment;

@@ -1,10 +1,10 @@
 import type { Assignment } from '@lotkeeper/core';
-import { useMoney } from '../../hooks/useMember';
-import { useTick } from '../../hooks/useTick';
-import { nearDayAndTime } from '../../utils/formatTime';
-import { ownFee } from '../../utils/shownFee';
-import { Card } from '../Card';
-import { Text } from '../Text';
+import { useMoney } from '@/hooks/useMember';
+import { useTick } from '@/hooks/useTick';
+import { nearDayAndTime } from '@/utils/formatTime';
+import { ownFee } from '@/utils/shownFee';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 
 /** A first fee of several days looks like a mistake unless it was explained beforehand. */
 export function GraceAdvice({ assignment }: { assignment: Assignment }) {

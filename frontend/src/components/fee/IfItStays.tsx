@@ -1,10 +1,10 @@
 import { DAY_MS, type Assignment } from '@lotkeeper/core';
-import { useMoney } from '../../hooks/useMember';
-import { useTick } from '../../hooks/useTick';
-import { nearDayAndTime } from '../../utils/formatTime';
-import { ownFee } from '../../utils/shownFee';
-import { counted, dotted } from '../../utils/wording';
-import { Card, Line } from '../Card';
+import { useMoney } from '@/hooks/useMember';
+import { useTick } from '@/hooks/useTick';
+import { nearDayAndTime } from '@/utils/formatTime';
+import { ownFee } from '@/utils/shownFee';
+import { counted, dotted } from '@/utils/wording';
+import { Card, Line } from '@/components/ui/Card';
 
 const DAYS_ON = [1, 3, 7];
 

@@ -1,8 +1,8 @@
 import { DAY_MS, type Assignment, type FeeState } from '@lotkeeper/core';
 import { StyleSheet, View } from 'react-native';
-import { useTick } from '../../hooks/useTick';
-import { colors, tones, type Tone } from '../../theme';
-import { ownFee } from '../../utils/shownFee';
+import { useTick } from '@/hooks/useTick';
+import { colors, tones, type Tone } from '@/theme';
+import { ownFee } from '@/utils/shownFee';
 
 /** Overtime has no end, so its part of the bar is half full after this long, and never quite fills. */
 const HALF_OVERTIME_MS = 2 * DAY_MS;

@@ -1,16 +1,16 @@
 import { toCents, type Assignment } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useLiveFee, useReplacedAmount } from '../../hooks/useLiveFee';
-import { useMember, useMoney } from '../../hooks/useMember';
-import { countdown, duration } from '../../utils/formatTime';
-import { agreesWithServer, ownFee, saysTheSame } from '../../utils/shownFee';
-import { dotted, ENDED_MARKING, PHASE_MARKINGS, vehicleName } from '../../utils/wording';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { Column, layout, Row } from '../Layout';
-import { LiveText } from '../LiveText';
-import { Text } from '../Text';
+import { useLiveFee, useReplacedAmount } from '@/hooks/useLiveFee';
+import { useMember, useMoney } from '@/hooks/useMember';
+import { countdown, duration } from '@/utils/formatTime';
+import { agreesWithServer, ownFee, saysTheSame } from '@/utils/shownFee';
+import { dotted, ENDED_MARKING, PHASE_MARKINGS, vehicleName } from '@/utils/wording';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
+import { Text } from '@/components/ui/Text';
 import { StayBar } from './StayBar';
 
 function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: string }) {

@@ -1,9 +1,9 @@
 import type { Assignment, AssignmentDetail } from '@lotkeeper/core';
 import type { ReactNode } from 'react';
-import type { Remote } from '../../api/queries';
-import { agreesWithServer } from '../../utils/shownFee';
-import { Card } from '../Card';
-import { VehicleFacts } from '../VehicleFacts';
+import type { Remote } from '@/api/queries';
+import { agreesWithServer } from '@/utils/shownFee';
+import { Card } from '@/components/ui/Card';
+import { VehicleFacts } from '@/components/vehicles/VehicleFacts';
 import { EventHistory } from './EventHistory';
 import { FeeBreakdown } from './FeeBreakdown';
 import { FeeHero } from './FeeHero';

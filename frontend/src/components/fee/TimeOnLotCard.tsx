@@ -1,10 +1,10 @@
 import type { Assignment } from '@lotkeeper/core';
-import { dayAndTime, runningClock } from '../../utils/formatTime';
-import { ownFee } from '../../utils/shownFee';
-import { Card } from '../Card';
-import { Column, layout, Row } from '../Layout';
-import { LiveText } from '../LiveText';
-import { Text } from '../Text';
+import { dayAndTime, runningClock } from '@/utils/formatTime';
+import { ownFee } from '@/utils/shownFee';
+import { Card } from '@/components/ui/Card';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
+import { Text } from '@/components/ui/Text';
 import { StayBar } from './StayBar';
 
 function Milestone({ label, instant, testID }: { label: string; instant: string; testID?: string }) {

@@ -1,10 +1,10 @@
 import type { Summary } from '@lotkeeper/core';
-import type { Remote } from '../../api/queries';
-import { useMoney } from '../../hooks/useMember';
-import { answerForTotals } from '../../utils/feeCheck';
-import { Hero, HeroFigure } from '../Hero';
-import { layout, Row } from '../Layout';
-import { Loaded } from '../Loaded';
+import type { Remote } from '@/api/queries';
+import { useMoney } from '@/hooks/useMember';
+import { answerForTotals } from '@/utils/feeCheck';
+import { Hero, HeroFigure } from '@/components/ui/Hero';
+import { layout, Row } from '@/components/ui/Layout';
+import { Loaded } from '@/components/ui/Loaded';
 import { FeeCheckLine } from './FeeCheckLine';
 
 export function TotalsHero({ summary, onPress }: { summary: Remote<Summary>; onPress: () => void }) {

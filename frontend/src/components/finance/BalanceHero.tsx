@@ -1,11 +1,11 @@
 import type { Balances } from '@lotkeeper/core';
 import type { ComponentProps } from 'react';
-import type { Remote } from '../../api/queries';
-import { useMoney } from '../../hooks/useMember';
-import { answerForTotals } from '../../utils/feeCheck';
-import { FeeCheckLine } from '../fee/FeeCheckLine';
-import { Hero } from '../Hero';
-import { Loaded } from '../Loaded';
+import type { Remote } from '@/api/queries';
+import { useMoney } from '@/hooks/useMember';
+import { answerForTotals } from '@/utils/feeCheck';
+import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
+import { Hero } from '@/components/ui/Hero';
+import { Loaded } from '@/components/ui/Loaded';
 
 interface BalanceHeroProps extends Pick<ComponentProps<typeof Hero>, 'label' | 'link'> {
   balances: Remote<Balances>;

@@ -1,7 +1,7 @@
 import { settlementInput, toCents, type Decimal } from '@lotkeeper/core';
-import { hasCode } from '../../api/client';
-import { useMoney } from '../../hooks/useMember';
-import { Card, Line, Rule } from '../Card';
+import { hasCode } from '@/api/client';
+import { useMoney } from '@/hooks/useMember';
+import { Card, Line, Rule } from '@/components/ui/Card';
 
 interface CreditPreviewProps {
   owedLabel: string;

@@ -1,19 +1,19 @@
 import type { Assignment } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useLiveFee } from '../../hooks/useLiveFee';
-import { useMember, useMoney } from '../../hooks/useMember';
-import { serverNow } from '../../services/serverClock';
-import type { Ink } from '../../theme';
-import { dayAndTime } from '../../utils/formatTime';
-import { describeEntry, partOfPayment, type LedgerRow } from '../../utils/ledgerRows';
-import { counted, dotted } from '../../utils/wording';
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Column, layout, Row } from '../Layout';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { useLiveFee } from '@/hooks/useLiveFee';
+import { useMember, useMoney } from '@/hooks/useMember';
+import { serverNow } from '@/services/serverClock';
+import type { Ink } from '@/theme';
+import { dayAndTime } from '@/utils/formatTime';
+import { describeEntry, partOfPayment, type LedgerRow } from '@/utils/ledgerRows';
+import { counted, dotted } from '@/utils/wording';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 const MOST_LABELS = 4;
 

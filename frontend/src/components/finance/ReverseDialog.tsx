@@ -1,7 +1,7 @@
 import { reversalInput, type Entry } from '@lotkeeper/core';
-import { reverseEntry } from '../../api/ledger';
-import { useMoney } from '../../hooks/useMember';
-import { ReasonDialog } from '../form/ReasonDialog';
+import { reverseEntry } from '@/api/ledger';
+import { useMoney } from '@/hooks/useMember';
+import { ReasonDialog } from '@/components/form/ReasonDialog';
 
 export function ReverseDialog({ entry, onClose }: { entry: Entry; onClose: () => void }) {
   const amount = useMoney()(entry.paymentAmount ?? entry.amount);

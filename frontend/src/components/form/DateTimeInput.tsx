@@ -1,12 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { Platform, View } from 'react-native';
-import { serverNow } from '../../services/serverClock';
-import { colors } from '../../theme';
-import { weekdayAndTime } from '../../utils/formatTime';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { serverNow } from '@/services/serverClock';
+import { colors } from '@/theme';
+import { weekdayAndTime } from '@/utils/formatTime';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 import { field } from './FieldFrame';
 

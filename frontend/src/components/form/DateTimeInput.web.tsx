@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { colors, sizes, typography, webFont } from '../../theme';
+import { colors, sizes, typography, webFont } from '@/theme';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 import { field } from './FieldFrame';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes, spacing, tones, typography } from '../../theme';
-import { Column } from '../Layout';
-import { Text } from '../Text';
+import { colors, radii, sizes, spacing, tones, typography } from '@/theme';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 
 export interface FieldFrameProps {
   label: string;

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { ask } from '../../store/overlays';
-import { Screen, type ScreenProps } from '../Screen';
+import { ask } from '@/store/overlays';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
 
 interface GuardedForm {
   unsaved: boolean;

@@ -1,8 +1,8 @@
 import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { colors } from '../../theme';
-import { Icon, type IconName } from '../Icon';
-import { layout } from '../Layout';
+import { colors } from '@/theme';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/Layout';
 import { field } from './FieldFrame';
 
 export interface InputProps extends TextInputProps {

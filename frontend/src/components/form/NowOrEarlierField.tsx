@@ -1,7 +1,7 @@
 import { MINUTE_MS, toInstant } from '@lotkeeper/core';
 import { useController, type FieldValues } from 'react-hook-form';
-import { serverNow } from '../../services/serverClock';
-import { Chips } from '../Chips';
+import { serverNow } from '@/services/serverClock';
+import { Chips } from '@/components/ui/Chips';
 import { DateTimeField } from './DateTimeField';
 import { FieldFrame } from './FieldFrame';
 import type { BoundProps } from './TextField';

@@ -1,8 +1,8 @@
 import type * as z from 'zod';
-import { useServerForm } from '../../hooks/useServerForm';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { Text } from '../Text';
+import { useServerForm } from '@/hooks/useServerForm';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
 import { SaveButton } from './SaveButton';
 import { TextField } from './TextField';
 

@@ -1,5 +1,5 @@
-import { Button, type ButtonProps } from '../Button';
-import { Callout } from '../Callout';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 
 export interface SavingForm {
   submit: () => void;

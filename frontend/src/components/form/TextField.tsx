@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, type Control, type FieldValues, type Path, type PathValue } from 'react-hook-form';
-import { IconButton } from '../Button';
+import { IconButton } from '@/components/ui/Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 

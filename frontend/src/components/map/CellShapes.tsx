@@ -1,6 +1,6 @@
 import type { SpaceState } from '@lotkeeper/core';
 import Svg, { Path } from 'react-native-svg';
-import { colors, tones } from '../../theme';
+import { colors, tones } from '@/theme';
 import { MARKS, roundedBox } from './gridGeometry';
 
 /** A `gap` is a cell that is not a space. */

@@ -1,4 +1,4 @@
-import { colors, radii, typography } from '../../theme';
+import { colors, radii, typography } from '@/theme';
 
 export interface CellTarget {
   key: number;

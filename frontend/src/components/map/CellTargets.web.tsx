@@ -1,4 +1,4 @@
-import { webFont } from '../../theme';
+import { webFont } from '@/theme';
 import { LABEL_STYLE, labelPadding, type CellTargetsProps } from './CellTargets.shared';
 
 const INHERITED = ['position', 'width', 'height', 'padding', 'border-radius', 'color', 'font'];

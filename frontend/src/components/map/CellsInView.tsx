@@ -1,7 +1,7 @@
 import { LIMITS, type LotMap, type Space } from '@lotkeeper/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeSpace } from '../../utils/wording';
+import { describeSpace } from '@/utils/wording';
 import { CellShapes, type CellShape } from './CellShapes';
 import { CellTargets } from './CellTargets';
 import type { CellTarget } from './CellTargets.shared';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { spacing } from '../../theme';
-import { layout } from '../Layout';
+import { spacing } from '@/theme';
+import { layout } from '@/components/ui/Layout';
 import { CellsInView, type CellsInViewProps } from './CellsInView';
 import { pitchFor, spanInView } from './gridGeometry';
 

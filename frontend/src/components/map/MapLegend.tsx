@@ -1,11 +1,11 @@
 import { SPACE_STATES, type Space, type SpaceState } from '@lotkeeper/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
-import { SPACE_MARKINGS } from '../../utils/wording';
-import { Icon } from '../Icon';
-import { layout, Row } from '../Layout';
-import { Text } from '../Text';
+import { spacing } from '@/theme';
+import { SPACE_MARKINGS } from '@/utils/wording';
+import { Icon } from '@/components/ui/Icon';
+import { layout, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { CellShapes } from './CellShapes';
 
 const SWATCH = 22;

@@ -1,11 +1,11 @@
 import type { LotMap } from '@lotkeeper/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Remote } from '../../api/queries';
-import { spacing } from '../../theme';
-import { Column } from '../Layout';
-import { NotLoaded } from '../Loaded';
-import { FixedScreen, page, type ScreenProps } from '../Screen';
+import type { Remote } from '@/api/queries';
+import { spacing } from '@/theme';
+import { Column } from '@/components/ui/Layout';
+import { NotLoaded } from '@/components/ui/Loaded';
+import { FixedScreen, page, type ScreenProps } from '@/components/ui/Screen';
 import { LotGrid, type LotGridProps } from './LotGrid';
 
 interface MapScreenProps extends Omit<ScreenProps, 'source'>, Pick<LotGridProps, 'withGaps' | 'onPress'> {

@@ -1,15 +1,15 @@
 import type { Assignment } from '@lotkeeper/core';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useAssignments, useOwnRunning } from '../../api/assignments';
-import { useLots } from '../../api/lots';
-import { useDebounced } from '../../hooks/useDebounced';
-import { useMember } from '../../hooks/useMember';
-import { dotted, vehicleName } from '../../utils/wording';
-import { Callout } from '../Callout';
-import { DealerField } from '../form/DealerField';
-import { FieldFrame } from '../form/FieldFrame';
-import { Picker } from '../form/Picker';
+import { useAssignments, useOwnRunning } from '@/api/assignments';
+import { useLots } from '@/api/lots';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useMember } from '@/hooks/useMember';
+import { dotted, vehicleName } from '@/utils/wording';
+import { Callout } from '@/components/ui/Callout';
+import { DealerField } from '@/components/dealers/DealerField';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { Picker } from '@/components/form/Picker';
 import type { VehicleForm } from './VehicleDetails';
 
 const NOT_PARKED = { value: '', label: 'Not parked yet', detail: 'Saved as off lot' };

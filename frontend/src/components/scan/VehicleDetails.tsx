@@ -1,9 +1,9 @@
 import { checkDigitOk, typedVehicleInput, type DecodedVin, type vehicleInput } from '@lotkeeper/core';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
-import { Callout } from '../Callout';
-import { Card, Line } from '../Card';
-import { TextField, type FormHandle } from '../form/TextField';
+import { Callout } from '@/components/ui/Callout';
+import { Card, Line } from '@/components/ui/Card';
+import { TextField, type FormHandle } from '@/components/form/TextField';
 
 export type VehicleForm = FormHandle<z.input<typeof vehicleInput>, z.output<typeof vehicleInput>>;
 

@@ -2,14 +2,14 @@ import { vinFromScan } from '@lotkeeper/core';
 import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
-import { prepareBarcodeEngine } from '../../services/barcodeEngine';
-import { hasCamera } from '../../services/hasCamera';
-import { openSystemSettings } from '../../services/systemSettings';
-import { colors, radii } from '../../theme';
-import { Card } from '../Card';
-import { EmptyState } from '../EmptyState';
-import { layout } from '../Layout';
-import { Text } from '../Text';
+import { prepareBarcodeEngine } from '@/services/barcodeEngine';
+import { hasCamera } from '@/services/hasCamera';
+import { openSystemSettings } from '@/services/systemSettings';
+import { colors, radii } from '@/theme';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { layout } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 
 const BARCODES: BarcodeSettings = { barcodeTypes: ['code39', 'code128', 'qr'] };
 

@@ -1,0 +1,47 @@
+import type { SpaceDetail } from '@lotkeeper/core';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { TermsCard } from '@/components/lots/TermsFields';
+import { RequestCard } from '@/components/requests/RequestCard';
+import { Text } from '@/components/ui/Text';
+import { useMember } from '@/hooks/useMember';
+
+const STANDINGS = {
+  available: 'This space is free',
+  requested: 'Another dealer has asked for this space',
+  occupied: 'Another dealer has this space',
+  recharging: "Another dealer's car is recharging here",
+};
+
+/** A space with no assignment that this member may see. */
+export function UnassignedSpace({ detail, onRequest }: { detail: SpaceDetail; onRequest: () => void }) {
+  const { navigate } = useNavigation();
+  const { staff } = useMember();
+  const { space, lot, request } = detail;
+  const terms = <TermsCard terms={lot.terms} title="Terms for a new arrival" />;
+  if (request) {
+    return (
+      <>
+        <RequestCard request={request} />
+        {terms}
+      </>
+    );
+  }
+
+  const open = space.state === 'available' || space.state === 'requested';
+  return (
+    <>
+      <Card title={STANDINGS[space.state]}>
+        <Text ink="secondary">
+          Row {space.row}, column {space.col}, {space.hasCharger ? 'with a charger' : 'no charger'}.
+        </Text>
+        {staff && (
+          <Button writes label="Assign" onPress={() => navigate('Assign', { lotId: lot.id, spaceId: space.id })} />
+        )}
+        {!staff && open && <Button writes label="Request" onPress={onRequest} />}
+      </Card>
+      {open && terms}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { VEHICLE_STATUSES, type VehicleStatus } from '@lotkeeper/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useVehicles } from '@/api/vehicles';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { layout, Row } from '@/components/ui/Layout';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Text } from '@/components/ui/Text';
+import { VehicleTitle } from '@/components/vehicles/VehicleFacts';
+import { useMember } from '@/hooks/useMember';
+import { dotted, VEHICLE_MARKINGS } from '@/utils/wording';
+
+const STATUSES = VEHICLE_STATUSES.map((value) => ({ value, label: VEHICLE_MARKINGS[value].label }));
+
+export function Vehicles() {
+  const { navigate } = useNavigation();
+  const { staff } = useMember();
+  const [status, setStatus] = useState<VehicleStatus>('on_lot');
+  const vehicles = useVehicles(status);
+  const { label, tone } = VEHICLE_MARKINGS[status];
+
+  return (
+    <ListScreen
+      title="Vehicles"
+      source={vehicles}
+      items={vehicles.data?.items}
+      keyOf={({ id }) => id}
+      empty={
+        <EmptyState
+          icon="car-outline"
+          title={`No vehicles ${label.toLowerCase()}`}
+          hint="Scan a VIN to add a vehicle"
+          action={{ label: 'Scan a VIN', onPress: () => navigate('Tabs', { screen: 'Scan' }) }}
+        />
+      }
+      renderItem={(vehicle) => (
+        <Card testID="vehicle-row" onPress={() => navigate('Vehicle', { id: vehicle.id })}>
+          <Row style={[layout.spread, layout.top]}>
+            <VehicleTitle vehicle={vehicle} />
+            <Badge tone={tone} label={(status === 'on_lot' && vehicle.spaceLabel) || label} />
+          </Row>
+          <Text variant="caption" ink="secondary" numberOfLines={2}>
+            {dotted(vehicle.vin, staff && vehicle.dealerName)}
+          </Text>
+        </Card>
+      )}
+    >
+      <Chips label="Status" options={STATUSES} value={status} onChange={setStatus} />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, spacing } from '@/theme';
+import { KeyboardAvoidingView } from './Keyboard';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The one dialog, on every platform: `Alert` does nothing in a browser. Open while it is mounted. */
+export function Dialog({ title, onClose, children }: DialogProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Column style={[styles.dialog, { marginTop: top + spacing.gutter, marginBottom: bottom + spacing.gutter }]}>
+          <Text variant="section" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {children}
+        </Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.form,
+    flexShrink: 1,
+    padding: 20,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+});

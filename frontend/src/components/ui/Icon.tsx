@@ -1,0 +1,23 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo, type ComponentProps } from 'react';
+import { View } from 'react-native';
+import { inks, type Ink } from '@/theme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+/** Always beside a word or inside a labelled control, so screen readers skip it. */
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  ink = 'secondary',
+}: {
+  name: IconName;
+  size?: number;
+  ink?: Ink;
+}) {
+  return (
+    <View aria-hidden style={{ width: size, height: size, justifyContent: 'center' }}>
+      <Ionicons name={name} size={size} color={inks[ink]} />
+    </View>
+  );
+});

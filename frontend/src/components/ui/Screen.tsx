@@ -1,0 +1,93 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing } from '@/theme';
+import { IconButton } from './Button';
+import { ScrollAboveKeyboard } from './Keyboard';
+import { Column, layout, Row } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
+import { Text } from './Text';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** At the right of the header. */
+  accessory?: ReactNode;
+  /** Dates the offline banner. */
+  source?: { dataUpdatedAt: number };
+  children: ReactNode;
+}
+
+function Header({ title, subtitle, accessory }: Omit<ScreenProps, 'children'>) {
+  const navigation = useNavigation();
+  const isTab = navigation.getState()?.type === 'tab';
+  return (
+    <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
+      <Row gap="tight" style={[page.width, styles.bar, isTab ? styles.tabBar : styles.stackBar]}>
+        {!isTab && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
+        <Column gap="none" grow>
+          <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" ink="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {accessory}
+        {isTab && (
+          <IconButton
+            label="Settings"
+            icon="settings-outline"
+            ink="secondary"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+/** A header and the offline banner, above content that does its own scrolling. */
+export function FixedScreen({ source, children, ...header }: ScreenProps) {
+  const focused = useIsFocused();
+  return (
+    <View role="main" style={styles.screen}>
+      <Header {...header} />
+      {focused && <OfflineBanner updatedAt={source?.dataUpdatedAt} />}
+      {children}
+    </View>
+  );
+}
+
+/** Keeps the last of a page clear of the home bar, and of the tab bar's raised button. */
+export const useBottomRoom = () => ({ paddingBottom: useSafeAreaInsets().bottom + 2 * spacing.gutter });
+
+export function Screen({ children, overlay, ...screen }: ScreenProps & { overlay?: ReactNode }) {
+  const bottomRoom = useBottomRoom();
+  return (
+    <View style={layout.grow}>
+      <FixedScreen {...screen}>
+        <ScrollAboveKeyboard keyboardShouldPersistTaps="handled" tabIndex={0}>
+          <Column style={[page.width, page.padding, bottomRoom]}>{children}</Column>
+        </ScrollAboveKeyboard>
+      </FixedScreen>
+      {overlay}
+    </View>
+  );
+}
+
+export const page = StyleSheet.create({
+  width: { width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
+  padding: { padding: spacing.gutter },
+});
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  bar: { minHeight: 64, paddingVertical: spacing.small },
+  tabBar: { paddingLeft: spacing.gutter, paddingRight: spacing.tight },
+  stackBar: { paddingLeft: spacing.tight, paddingRight: spacing.gutter },
+});
