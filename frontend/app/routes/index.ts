@@ -1,9 +1,18 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
+import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
-
-type ById = { id: string };
+import { FINANCE_PATHS, type FinanceRoutes } from './finance';
+import { IMPORTS_PATHS, type ImportsRoutes } from './imports';
+import { LOTS_PATHS, type LotsRoutes } from './lots';
+import { MAIL_PATHS, type MailRoutes } from './mail';
+import { PEOPLE_PATHS, type PeopleRoutes } from './people';
+import { REPORTS_PATHS, type ReportsRoutes } from './reports';
+import { SITE_PATHS, type SiteRoutes } from './site';
+import { STATEMENTS_PATHS, type StatementsRoutes } from './statements';
+import { STAYS_PATHS, type StaysRoutes } from './stays';
+import { VEHICLES_PATHS, type VehiclesRoutes } from './vehicles';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -16,31 +25,17 @@ export type TabRoutes = {
 
 export type MemberRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Space: ById;
-  Assignment: ById;
-  CheckIn: { assignmentId: string };
-  Vehicle: ById;
-  MarkSold: ById;
-  Finance: { dealerId?: string; spaceId?: string } | undefined;
-  Settings: undefined;
-  // Staff
   TimeOnLot: undefined;
-  Assign: { lotId: string; spaceId?: string };
-  CorrectArrival: ById;
-  Move: ById;
-  Release: ById;
-  Waive: ById;
-  Settle: { dealerId: string; assignmentId?: string };
-  // Admin
-  Lots: undefined;
-  NewLot: undefined;
-  LotEditor: ById;
-  LotSize: ById;
-  RentalTerms: undefined;
-  Users: undefined;
-  Invite: undefined;
-  User: ById;
-};
+} & FinanceRoutes &
+  ImportsRoutes &
+  LotsRoutes &
+  MailRoutes &
+  PeopleRoutes &
+  ReportsRoutes &
+  SiteRoutes &
+  StatementsRoutes &
+  StaysRoutes &
+  VehiclesRoutes;
 
 export type EntryRoutes = {
   SignIn: undefined;
@@ -53,6 +48,9 @@ export type EntryRoutes = {
 
 type AllRoutes = EntryRoutes & MemberRoutes;
 export type ScreenOf<Name extends keyof AllRoutes> = NativeStackScreenProps<AllRoutes, Name>;
+
+/** One subject's screens for one role. */
+export type Screens = { [Name in keyof MemberRoutes]?: ComponentType<ScreenOf<Name>> };
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns an app's routes
@@ -88,28 +86,17 @@ export const linking: LinkingOptions<EntryRoutes> = {
               OwnFinance: 'my-finance',
             },
           },
-          Space: 'spaces/:id',
-          Assignment: 'assignments/:id',
-          CheckIn: 'assignments/:assignmentId/check-in',
-          Vehicle: 'vehicles/:id',
-          MarkSold: 'vehicles/:id/sell',
-          Finance: 'finance',
-          Settings: 'settings',
           TimeOnLot: 'time-on-lot',
-          Assign: 'lots/:lotId/assign',
-          CorrectArrival: 'assignments/:id/arrival',
-          Move: 'assignments/:id/move',
-          Release: 'assignments/:id/release',
-          Waive: 'assignments/:id/waive',
-          Settle: 'dealers/:dealerId/settle',
-          Lots: 'lots',
-          NewLot: 'new-lot',
-          LotEditor: 'lots/:id',
-          LotSize: 'lots/:id/size',
-          RentalTerms: 'rental-terms',
-          Users: 'users',
-          Invite: 'invite',
-          User: 'users/:id',
+          ...FINANCE_PATHS,
+          ...IMPORTS_PATHS,
+          ...LOTS_PATHS,
+          ...MAIL_PATHS,
+          ...PEOPLE_PATHS,
+          ...REPORTS_PATHS,
+          ...SITE_PATHS,
+          ...STATEMENTS_PATHS,
+          ...STAYS_PATHS,
+          ...VEHICLES_PATHS,
         },
       },
     },

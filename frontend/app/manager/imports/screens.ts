@@ -1,0 +1,3 @@
+import type { Screens } from '../../routes';
+
+export const importsScreens: Screens = {};
