@@ -2,9 +2,9 @@ import compress from '@fastify/compress';
 import { SECOND_MS } from '@lotkeeper/core';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { PostgresPool } from 'kysely';
 import type { Clock } from './clock';
 import { databaseOn } from './db/database';
+import type { Pool } from './db/engine/pool';
 import { RevisionCache } from './db/revision-cache';
 import { RunningCopy } from './db/running-copy';
 import { guardRoutes } from './http/access';
@@ -13,13 +13,20 @@ import { addHeaders, stamp } from './http/headers';
 import { speakJson } from './http/json';
 import { loggerOptions, logReplies, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openapi';
+import { refuseUnknownDryRuns } from './http/write';
 import type { Mailer } from './mailer';
 import { assignmentRoutes } from './routes/assignments';
 import { authRoutes } from './routes/auth';
+import { dealerRoutes } from './routes/dealers';
+import { exportRoutes } from './routes/exports';
+import { importRoutes } from './routes/imports';
 import { ledgerRoutes } from './routes/ledger';
 import { lotRoutes } from './routes/lots';
+import { mailRoutes } from './routes/mails';
 import { memberRoutes } from './routes/members';
+import { reportRoutes } from './routes/reports';
 import { requestRoutes } from './routes/requests';
+import { statementRoutes } from './routes/statements';
 import { systemRoutes } from './routes/system';
 import { vehicleRoutes } from './routes/vehicles';
 import type { Context } from './services/context';
@@ -28,13 +35,15 @@ import { notFound } from './services/refusals';
 import type { Settings } from './settings';
 
 export interface AppParts {
-  pool: PostgresPool;
+  pool: Pool;
   clock: Clock;
   mailer: Mailer;
   settings: Settings;
   /** Standard output, unless given. */
   logStream?: LogStream;
 }
+
+const REQUEST_MS = 30 * SECOND_MS;
 
 const RESOURCES = [
   systemRoutes,
@@ -45,6 +54,12 @@ const RESOURCES = [
   assignmentRoutes,
   vehicleRoutes,
   ledgerRoutes,
+  dealerRoutes,
+  importRoutes,
+  exportRoutes,
+  statementRoutes,
+  reportRoutes,
+  mailRoutes,
 ];
 
 /** The API, not yet listening. Pages added to it later need no token, and get its headers, compression and 404. */
@@ -54,7 +69,9 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_LIMIT_KB * 1024,
-    requestTimeout: 30 * SECOND_MS,
+    requestTimeout: REQUEST_MS,
+    // Node takes the longer of its two limits for a body, and by default looks only every 30 s.
+    http: { headersTimeout: REQUEST_MS, connectionsCheckingInterval: SECOND_MS / 2 },
     // A request that arrives while the server stops is served, not answered outside the error shape.
     return503OnClosing: false,
     // An address that cannot be decoded is answered before any hook runs.
@@ -66,14 +83,18 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
   const postbox = new Postbox(mailer, (error) => app.log.error({ err: error }, 'A mail could not be sent'));
   const context: Context = {
     db: databaseOn(pool),
+    pool,
     clock,
     settings,
+    log: app.log,
+    mailer,
     postbox,
     running: new RunningCopy(),
     mapsByLot: new RevisionCache(),
     holdingsByDealer: new RevisionCache(),
   };
 
+  app.decorate('context', context);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw notFound('The page');
@@ -92,6 +113,7 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
   await app.register(async (api) => {
     speakJson(api);
     guardRoutes(api, context);
+    refuseUnknownDryRuns(api);
     await describeRoutes(api);
     for (const addRoutes of RESOURCES) addRoutes(api.withTypeProvider<ZodTypeProvider>());
   });

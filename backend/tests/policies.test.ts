@@ -6,35 +6,15 @@ import { StartError } from '../src/settings';
 import { useDatabase } from './support/database';
 import { addOutsider } from './support/outsider';
 import { openSite } from './support/site';
-import { fillSite } from './support/tour';
+import { fillSite, RIGHTS } from './support/tour';
 
 const database = useDatabase();
-
-// What each role can do in each table. R reads every row and r only their own; I inserts; U updates; nobody deletes.
-const RIGHTS = {
-  accounts: ['', '', ''],
-  assignment_events: ['RI', 'RI', 'r'],
-  assignments: ['RIU', 'RIU', 'r'],
-  dealer_debts: ['R', 'R', 'r'],
-  ledger_entries: ['RI', 'RI', 'r'],
-  lots: ['RIU', 'R', 'R'],
-  members: ['RIU', 'RU', 'rU'],
-  migration_lock: ['', '', ''],
-  migrations: ['', '', ''],
-  organisations: ['R', 'R', 'R'],
-  password_links: ['', '', ''],
-  receipts: ['RI', 'RI', ''],
-  sign_ins: ['', '', ''],
-  space_requests: ['RU', 'RU', 'r'],
-  spaces: ['RIU', 'RU', 'R'],
-  strikes: ['', '', ''],
-  vehicles: ['RIU', 'RIU', 'r'],
-};
 
 async function filledSite() {
   const site = await openSite(database);
   await fillSite(site);
   await site.visitor.post('/auth/reset', { email: site.dealer.email });
+  await site.dealer.send('PATCH', '/me', {}, { 'idempotency-key': randomUUID() });
   const role = await ensureAppRole(database.pool);
 
   /** The rows that a statement reaches as a member, or the SQLSTATE that stops it. It is always rolled back. */
@@ -148,7 +128,7 @@ test('the ledger and the events refuse a change even from their owner', async ()
 test('servers can migrate at once, and data from a newer release is refused in one line', async () => {
   await database.empty();
   await Promise.all([database.pool, await database.openPool(), await database.openPool()].map(migrate));
-  expect(await database.tableNames()).toEqual(Object.keys(RIGHTS));
+  expect((await database.tableNames()).sort()).toEqual(Object.keys(RIGHTS).sort());
   await database.sql("insert into migrations values ('9999-future', '9999-01-01T00:00:00.000Z')");
   const refusal = await migrate(database.pool).catch((error) => error);
   expect(refusal).toBeInstanceOf(StartError);

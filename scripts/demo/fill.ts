@@ -47,7 +47,7 @@ async function addMembers(baseUrl: string) {
     const { member, inviteUrl } = await admin<Invitation>('POST', '/members', invitee);
     return {
       id: member.id,
-      call: await join('/auth/set-password', invitee, new URL(inviteUrl).searchParams.get('token')),
+      call: await join('/auth/set-password', invitee, new URL(inviteUrl ?? '').searchParams.get('token')),
     };
   }
 

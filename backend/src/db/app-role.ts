@@ -1,7 +1,9 @@
 import { sql, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import { StartError } from '../settings';
-import { databaseOn, writeAsOwner, type Database } from './database';
+import { databaseOn, type Database } from './database';
+import { PRIVILEGES } from './tables';
+import { writeAsOwner } from './transactions';
 
 /**
  * The restricted role that members' requests run under. Roles span a whole cluster, so each owner has its own: with
@@ -10,23 +12,6 @@ import { databaseOn, writeAsOwner, type Database } from './database';
 export const APP_ROLE = sql<string>`('lotkeeper_app_' || left(md5(session_user::text), 8))`;
 
 const INSUFFICIENT_PRIVILEGE = '42501';
-
-/** What the role may do at all. Policies then choose the rows. Accounts, tokens and links are out of its reach. */
-const PRIVILEGES = {
-  organisations: 'select',
-  members: `select (id, org_id, account_id, email, display_name, role, active, accepted),
-    insert (org_id, account_id, email, display_name, role), update (display_name, role, active, push_token)`,
-  lots: 'select, insert, update (name, rows, cols, included_days, grace_hours, rate_cents)',
-  spaces: 'select, insert, update (state, has_charger, archived)',
-  space_requests: 'select, update (status, reason, decided_by, decided_at, assignment_id)',
-  vehicles: 'select, insert, update (make, model, year, verified, status, sold_at)',
-  assignments: `select, update (space_id, vehicle_id, started_at, ended_at, final_phase),
-    insert (org_id, lot_id, space_id, dealer_id, started_at, earliest_arrival, included_days, grace_hours, rate_cents)`,
-  assignment_events: 'select, insert',
-  ledger_entries: 'select, insert',
-  receipts: 'select, insert',
-  dealer_debts: 'select',
-};
 
 /**
  * Creates the restricted role where it is missing, and lets the owner take it on.

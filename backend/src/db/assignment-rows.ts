@@ -1,11 +1,11 @@
 import type { Vehicle } from '@lotkeeper/core';
 import { sql, type InferResult } from 'kysely';
-import type { Database } from './database';
+import type { ReadingDb } from './database';
 
-const epochMs = <Value>(column: string) => sql<Value>`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
+export const epochMs = <Value>(column: string) => sql<Value>`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
 
 /** Assignments with what their money depends on. A row is a `Stay`, so the fee function takes it as it is. */
-export function selectStays(db: Database) {
+export function selectStays(db: ReadingDb) {
   return db
     .selectFrom('assignments as a')
     .select([
@@ -19,6 +19,9 @@ export function selectStays(db: Database) {
       'a.rateCents',
       'a.paidCents',
       'a.waivedCents',
+      'a.billedBeforeCents',
+      epochMs<number | null>('a.billedThroughAt').as('billedThroughMs'),
+      epochMs<number | null>('a.voidedAt').as('voidedAtMs'),
       epochMs<number>('a.startedAt').as('startedAtMs'),
       epochMs<number | null>('a.endedAt').as('endedAtMs'),
     ]);
@@ -26,12 +29,14 @@ export function selectStays(db: Database) {
 export type StayRow = InferResult<ReturnType<typeof selectStays>>[number];
 
 /** Assignments with all that their API form needs. */
-export function selectAssignments(db: Database) {
+export function selectAssignments(db: ReadingDb) {
   return selectStays(db)
     .innerJoin('spaces as s', 's.id', 'a.spaceId')
+    .innerJoin('lots as l', 'l.id', 'a.lotId')
     .innerJoin('members as d', 'd.id', 'a.dealerId')
     .leftJoin('vehicles as v', 'v.id', 'a.vehicleId')
     .select(['a.earliestArrival', 'a.vehicleId', 's.label as spaceLabel', 'd.displayName as dealerName'])
+    .select(['l.name as lotName', 'a.stockNumber', 'a.description', 'a.billedThrough'])
     .select(['v.vin', 'v.make', 'v.model', 'v.year', 'v.verified', 'v.status', 'v.soldAt']);
 }
 export type AssignmentRow = InferResult<ReturnType<typeof selectAssignments>>[number];

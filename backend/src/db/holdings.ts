@@ -1,10 +1,10 @@
 import type { InferResult } from 'kysely';
 import { selectAssignments, selectStays, type AssignmentRow } from './assignment-rows';
 import { byId } from './by-id';
-import type { Database } from './database';
+import type { ReadingDb } from './database';
 
 /** Dealers with what they owe on ended assignments. A reversal can leave a former dealer owing too. */
-const selectDebtors = (db: Database) =>
+const selectDebtors = (db: ReadingDb) =>
   db
     .selectFrom('members as m')
     .leftJoin('dealerDebts as debt', 'debt.dealerId', 'm.id')

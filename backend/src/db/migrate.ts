@@ -1,4 +1,4 @@
-import { Migrator, sql, type Migration, type PostgresPool } from 'kysely';
+import { Migrator, type Migration, type PostgresPool } from 'kysely';
 import { StartError } from '../settings';
 import { ensureAppRole, grantPrivileges } from './app-role';
 import { databaseOn } from './database';
@@ -6,15 +6,16 @@ import { accountTables } from './migrations/0001-account-tables';
 import { lotTables } from './migrations/0002-lot-tables';
 import { triggers } from './migrations/0003-triggers';
 import { policies } from './migrations/0004-policies';
-
-/** One block is one statement, which is all that the embedded engine takes at a time. */
-function script(statements: string): Migration {
-  return {
-    async up(db) {
-      await sql.raw(`do $migration$ begin ${statements} end $migration$`).execute(db);
-    },
-  };
-}
+import { keysAndZone } from './migrations/0005-keys-and-zone';
+import { dealers } from './migrations/0006-dealers';
+import { corrections } from './migrations/0007-corrections';
+import { ledger } from './migrations/0008-ledger';
+import { search } from './migrations/0009-search';
+import { imports } from './migrations/0010-imports';
+import { statements } from './migrations/0011-statements';
+import { mail } from './migrations/0012-mail';
+import { integrity } from './migrations/0013-integrity';
+import { script } from './migrations/script';
 
 /** A released migration never changes: add another. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -22,6 +23,15 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002-lot-tables': script(lotTables),
   '0003-triggers': script(triggers),
   '0004-policies': script(policies),
+  '0005-keys-and-zone': keysAndZone,
+  '0006-dealers': dealers,
+  '0007-corrections': corrections,
+  '0008-ledger': ledger,
+  '0009-search': search,
+  '0010-imports': imports,
+  '0011-statements': statements,
+  '0012-mail': mail,
+  '0013-integrity': integrity,
 };
 
 /** Brings the database up to this release. Several servers may call it at once. */

@@ -1,46 +1,44 @@
-import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { APP_ROLE } from './app-role';
-import { WRITE_LOCK, type Database } from './database';
+import type { Database, ReadingDb, WritingDb } from './database';
+import { transact, writeLocked } from './transactions';
 
 const TAKE_APP_ROLE = sql`set_config('role', ${APP_ROLE}, true)`;
 
 // A literal, since statements that are sent together cannot take parameters. The id comes from the database.
 const actAs = (memberId: string) => sql`set_config('lotkeeper.member', ${sql.lit(memberId)}, true), ${TAKE_APP_ROLE}`;
 
-const COMMIT = CompiledQuery.raw('commit');
-const ROLLBACK = CompiledQuery.raw('rollback');
-
-type Work<Result> = (db: Database) => Promise<Result>;
-
-/** Kysely's own transactions would take a second round trip to enter the role. */
-function transact<Result>(db: Database, opening: RawBuilder<unknown>, work: Work<Result>): Promise<Result> {
-  return db.connection().execute(async (connection) => {
-    try {
-      await opening.execute(connection);
-      const result = await work(connection);
-      await connection.executeQuery(COMMIT);
-      return result;
-    } catch (error) {
-      await connection.executeQuery(ROLLBACK);
-      throw error;
-    }
-  });
-}
-
 /** Reads from one snapshot, under the member's policies. */
-export function readAsMember<Result>(db: Database, memberId: string, work: Work<Result>): Promise<Result> {
-  return transact(db, sql`begin isolation level repeatable read read only; select ${actAs(memberId)}`, work);
+export function readAsMember<Result>(db: Database, memberId: string, job: (db: ReadingDb) => Promise<Result>) {
+  return transact(db, sql`begin isolation level repeatable read read only; select ${actAs(memberId)}`, job);
 }
 
-/** Writes under the member's policies. Each statement sees every write that held the lock before. */
-export function writeAsMember<Result>(db: Database, memberId: string, work: Work<Result>): Promise<Result> {
-  return transact(db, sql`begin isolation level read committed; select ${WRITE_LOCK}, ${actAs(memberId)}`, work);
+/** Writes under the member's policies. Unless `keep`, it is rolled back. */
+export function writeAsMember<Result>(
+  db: Database,
+  memberId: string,
+  keep: boolean,
+  job: (db: WritingDb) => Promise<Result>,
+) {
+  return writeLocked(db, job, { first: actAs(memberId), keep });
 }
 
-/** Lifts the policies for one step of a member's write. If the step throws, the whole write is rolled back. */
-export async function withOwnerRights<Result>(transaction: Database, step: () => Promise<Result>): Promise<Result> {
-  await sql`select set_config('role', 'none', true)`.execute(transaction);
-  const result = await step();
-  await sql`select ${TAKE_APP_ROLE}`.execute(transaction);
-  return result;
+const lifted = new WeakSet<WritingDb>();
+
+/** Lifts the policies for one step of a member's write. They are back when the outermost step ends, however it ends. */
+export async function withOwnerRights<Result>(db: WritingDb, step: () => Promise<Result>): Promise<Result> {
+  if (lifted.has(db)) return step();
+  await sql`select set_config('role', 'none', true)`.execute(db);
+  lifted.add(db);
+  let failed = true;
+  try {
+    const result = await step();
+    failed = false;
+    return result;
+  } finally {
+    lifted.delete(db);
+    const restored = sql`select ${TAKE_APP_ROLE}`.execute(db);
+    // After a failed statement the database refuses every other, this one too.
+    await (failed ? restored.catch(() => {}) : restored);
+  }
 }

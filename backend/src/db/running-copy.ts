@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { selectAssignments, type AssignmentRow } from './assignment-rows';
-import type { Database } from './database';
+import type { ReadingDb } from './database';
 
 interface Version {
   /** Revisions can be compared only within one organisation, one table and one run of the database. */
@@ -21,7 +21,7 @@ export class RunningCopy {
   private turn: Promise<unknown> = Promise.resolve();
 
   /** Call it only as staff, who see every row, and only in a read, whose snapshot holds still. */
-  async rowsIn(snapshot: Database, orgId: string): Promise<readonly AssignmentRow[]> {
+  async rowsIn(snapshot: ReadingDb, orgId: string): Promise<readonly AssignmentRow[]> {
     const latest = await snapshot
       .selectFrom('assignments')
       .select(['revision', sql<string>`concat_ws(' ', org_id, tableoid, pg_postmaster_start_time())`.as('lineage')])
@@ -37,7 +37,7 @@ export class RunningCopy {
     return rows;
   }
 
-  private async rowsAt(latest: Omit<Version, 'rows'>, snapshot: Database, orgId: string) {
+  private async rowsAt(latest: Omit<Version, 'rows'>, snapshot: ReadingDb, orgId: string) {
     const related = this.newestFirst.filter((version) => version.lineage === latest.lineage);
     const base = related.find((version) => version.revision <= latest.revision);
     if (base?.revision === latest.revision) return base.rows;

@@ -1,7 +1,7 @@
 import { idParams, ROLES, type Role } from '@lotkeeper/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { callerFinder, type Caller } from '../services/accounts/callers';
-import type { Call, Context } from '../services/context';
+import { callAs, type Actor, type Call, type Context } from '../services/context';
 import { forbidden, signedOut } from '../services/refusals';
 
 const MEMBER_RULES = {
@@ -31,7 +31,6 @@ declare module 'fastify' {
 /** Every route in this scope must say who may call it. The check comes before the body is read. */
 export function guardRoutes(scope: FastifyInstance, context: Context): void {
   const findCaller = callerFinder(context);
-  scope.decorate('context', context);
   scope.decorateRequest('caller', null);
 
   scope.addHook('onRoute', ({ method, url, config }) => {
@@ -58,8 +57,10 @@ export function callerOf({ caller }: FastifyRequest): Caller {
   return caller;
 }
 
-export function callOf(request: FastifyRequest): Call {
+export function actorOf(request: FastifyRequest): Actor {
   const { actor } = callerOf(request);
   if (!actor) throw forbidden();
-  return { ...request.server.context, actor };
+  return actor;
 }
+
+export const callOf = (request: FastifyRequest): Call => callAs(request.server.context, actorOf(request));

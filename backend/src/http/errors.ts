@@ -2,6 +2,7 @@ import { SECOND_MS } from '@lotkeeper/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isDatabaseUnavailable } from '../db/engine';
+import { WriteLockBusyError } from '../db/transactions';
 import { invalid, notFound, Refusal } from '../services/refusals';
 
 export const BODY_LIMIT_KB = 256;
@@ -15,6 +16,10 @@ function refusalFor(error: FastifyError): Refusal {
       fields[path || 'body'] ??= path ? message : 'Send a JSON object';
     }
     return invalid(fields);
+  }
+  if (error instanceof WriteLockBusyError) {
+    const message = 'The server is busy with a long change, so this was not saved. Try again in a moment';
+    return new Refusal(503, { code: 'unavailable', message }, SECOND_MS);
   }
   if (isDatabaseUnavailable(error)) {
     const message = 'The server cannot reach its database. Try again in a moment';

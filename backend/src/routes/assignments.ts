@@ -15,6 +15,7 @@ import {
 } from '@lotkeeper/core';
 import type * as z from 'zod';
 import { callOf } from '../http/access';
+import { write } from '../http/write';
 import { correctArrival, moveAssignment, setRecharging } from '../services/assignments/change';
 import { showAssignment } from '../services/assignments/detail';
 import { releaseAssignment } from '../services/assignments/end';
@@ -30,7 +31,7 @@ export function assignmentRoutes(api: Api): void {
   api.post(
     '/assignments',
     route('staff', 'Assign an available space', { body: assignmentInput }, assignmentDetailSchema),
-    (request) => assignSpace(callOf(request), request.body),
+    (request) => write(request, (work) => assignSpace(work, request.body)),
   );
 
   api.get(
@@ -57,18 +58,18 @@ export function assignmentRoutes(api: Api): void {
   );
 
   api.patch('/assignments/:id', staffChange('Correct the arrival', arrivalInput), (request) =>
-    correctArrival(callOf(request), request.params.id, request.body),
+    write(request, (work) => correctArrival(work, request.params.id, request.body)),
   );
 
   api.post('/assignments/:id/move', staffChange('Move to another space, keeping the clock', moveInput), (request) =>
-    moveAssignment(callOf(request), request.params.id, request.body.spaceId),
+    write(request, (work) => moveAssignment(work, request.params.id, request.body.spaceId)),
   );
 
   api.put('/assignments/:id/recharging', staffChange('Start or stop recharging', rechargingInput), (request) =>
-    setRecharging(callOf(request), request.params.id, request.body.recharging),
+    write(request, (work) => setRecharging(work, request.params.id, request.body.recharging)),
   );
 
   api.post('/assignments/:id/release', staffChange('Free the space and post the fee', releaseInput), (request) =>
-    releaseAssignment(callOf(request), request.params.id, request.body),
+    write(request, (work) => releaseAssignment(work, request.params.id, request.body)),
   );
 }

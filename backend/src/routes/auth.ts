@@ -14,8 +14,9 @@ import {
 } from '@lotkeeper/core';
 import { callerOf } from '../http/access';
 import { originOf } from '../http/origin';
+import { write, writeAsAccount } from '../http/write';
 import { requestReset, setPassword } from '../services/accounts/password-links';
-import { changeProfile, showProfile } from '../services/accounts/profile';
+import { changeProfile, changeSignUpName, showProfile } from '../services/accounts/profile';
 import { createOrganisation, setupState, signUp } from '../services/accounts/setup';
 import { signIn, signOut } from '../services/accounts/sign-ins';
 import { route, type Api } from './route';
@@ -47,22 +48,28 @@ export function authRoutes(api: Api): void {
     (request) => setPassword(context, request.body),
   );
 
-  api.post('/auth/logout', route('account', 'End this sign-in', {}, emptySchema), async (request) => {
-    await signOut(context, callerOf(request));
-    return {};
-  });
+  api.post('/auth/logout', route('account', 'End this sign-in', {}, emptySchema), (request) =>
+    writeAsAccount(request, async (owner) => {
+      await signOut(owner, callerOf(request));
+      return {};
+    }),
+  );
 
   api.get('/me', route('account', 'The caller and their organisation', {}, meSchema), (request) =>
     showProfile(context, callerOf(request)),
   );
 
-  api.patch('/me', route('account', 'Change your name or push token', { body: profileInput }, meSchema), (request) =>
-    changeProfile(context, callerOf(request), request.body),
-  );
+  api.patch('/me', route('account', 'Change your name or push token', { body: profileInput }, meSchema), (request) => {
+    const { actor, accountId } = callerOf(request);
+    return actor
+      ? write(request, (work) => changeProfile(work, request.body))
+      : writeAsAccount(request, (owner) => changeSignUpName(owner, accountId, request.body));
+  });
 
   api.post(
     '/organisation',
     route('account', 'Create the organisation, and become its Admin', { body: organisationInput }, organisationSchema),
-    (request) => createOrganisation(context, callerOf(request), request.body),
+    (request) =>
+      writeAsAccount(request, (owner, nowMs) => createOrganisation(owner, callerOf(request), request.body, nowMs)),
   );
 }

@@ -12,6 +12,7 @@ import {
   waiverInput,
 } from '@lotkeeper/core';
 import { callOf } from '../http/access';
+import { write } from '../http/write';
 import { listBalances } from '../services/ledger/balances';
 import { listLedger } from '../services/ledger/history';
 import { reverse, settle, waive } from '../services/ledger/payments';
@@ -31,18 +32,18 @@ export function ledgerRoutes(api: Api): void {
   );
 
   api.post('/settlements', route('staff', 'Record a payment', { body: settlementInput }, paymentSchema), (request) =>
-    settle(callOf(request), request.body),
+    write(request, (work) => settle(work, request.body)),
   );
 
   api.post(
     '/assignments/:id/waivers',
     route('staff', 'Forgive part of a fee', { params: idParams, body: waiverInput }, entrySchema),
-    (request) => waive(callOf(request), request.params.id, request.body),
+    (request) => write(request, (work) => waive(work, request.params.id, request.body)),
   );
 
   api.post(
     '/ledger/:id/reverse',
     route('staff', 'Take back a payment or a waiver', { params: idParams, body: reversalInput }, reversalSchema),
-    (request) => reverse(callOf(request), request.params.id, request.body.reason),
+    (request) => write(request, (work) => reverse(work, request.params.id, request.body.reason)),
   );
 }

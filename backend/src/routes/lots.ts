@@ -15,6 +15,7 @@ import {
 } from '@lotkeeper/core';
 import * as z from 'zod';
 import { callerOf, callOf } from '../http/access';
+import { write } from '../http/write';
 import { changeCell, changeLot, createLot, listLots, showMap } from '../services/lots/lots';
 import { showSpace } from '../services/requests/space-detail';
 import { route, type Api } from './route';
@@ -37,13 +38,13 @@ export function lotRoutes(api: Api): void {
   );
 
   api.post('/lots', route('admin', 'Create a lot and its spaces', { body: lotInput }, lotSchema), (request) =>
-    createLot(callOf(request), request.body),
+    write(request, (work) => createLot(work, request.body)),
   );
 
   api.patch(
     '/lots/:id',
     route('admin', 'Rename or resize a lot, or set its terms', { params: idParams, body: lotChangeInput }, lotSchema),
-    (request) => changeLot(callOf(request), request.params.id, request.body),
+    (request) => write(request, (work) => changeLot(work, request.params.id, request.body)),
   );
 
   api.put(
@@ -54,10 +55,11 @@ export function lotRoutes(api: Api): void {
       { params: cellParams, body: cellInput },
       emptySchema,
     ),
-    async (request) => {
-      await changeCell(callOf(request), request.params, request.body);
-      return {};
-    },
+    (request) =>
+      write(request, async (work) => {
+        await changeCell(work, request.params, request.body);
+        return {};
+      }),
   );
 
   api.get(

@@ -8,6 +8,7 @@ import {
   pageQuery,
 } from '@lotkeeper/core';
 import { callOf } from '../http/access';
+import { write } from '../http/write';
 import { inviteMember } from '../services/accounts/invitations';
 import { changeMember, listMembers } from '../services/accounts/members';
 import { route, type Api } from './route';
@@ -20,7 +21,7 @@ export function memberRoutes(api: Api): void {
   api.post(
     '/members',
     route('admin', 'Invite someone, or send a new link', { body: inviteInput }, invitationSchema),
-    (request) => inviteMember(callOf(request), request.body),
+    (request) => write(request, (work) => inviteMember(work, request.body)),
   );
 
   api.patch(
@@ -31,6 +32,6 @@ export function memberRoutes(api: Api): void {
       { params: idParams, body: memberChangeInput },
       memberSchema,
     ),
-    (request) => changeMember(callOf(request), request.params.id, request.body),
+    (request) => write(request, (work) => changeMember(work, request.params.id, request.body)),
   );
 }

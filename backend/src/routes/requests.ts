@@ -1,5 +1,6 @@
 import { decisionInput, idParams, listOf, requestsQuery, spaceRequestInput, spaceRequestSchema } from '@lotkeeper/core';
 import { callOf } from '../http/access';
+import { write } from '../http/write';
 import { decideRequest, listRequests, requestSpace } from '../services/requests/requests';
 import { route, type Api } from './route';
 
@@ -9,7 +10,7 @@ export function requestRoutes(api: Api): void {
   api.post(
     '/requests',
     route('dealer', 'Request a space', { body: spaceRequestInput }, spaceRequestSchema),
-    (request) => requestSpace(callOf(request), request.body),
+    (request) => write(request, (work) => requestSpace(work, request.body)),
   );
 
   api.get(
@@ -21,16 +22,16 @@ export function requestRoutes(api: Api): void {
   api.post(
     '/requests/:id/approve',
     route('staff', 'Approve a request, which starts the clock', decision, spaceRequestSchema),
-    (request) => decideRequest(callOf(request), request.params.id, 'approved', request.body.reason),
+    (request) => write(request, (work) => decideRequest(work, request.params.id, 'approved', request.body.reason)),
   );
 
   api.post('/requests/:id/reject', route('staff', 'Reject a request', decision, spaceRequestSchema), (request) =>
-    decideRequest(callOf(request), request.params.id, 'rejected', request.body.reason),
+    write(request, (work) => decideRequest(work, request.params.id, 'rejected', request.body.reason)),
   );
 
   api.post(
     '/requests/:id/cancel',
     route('dealer', 'Cancel your own request', { params: idParams }, spaceRequestSchema),
-    (request) => decideRequest(callOf(request), request.params.id, 'cancelled'),
+    (request) => write(request, (work) => decideRequest(work, request.params.id, 'cancelled')),
   );
 }

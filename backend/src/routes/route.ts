@@ -32,3 +32,8 @@ export function route<Takes extends Inputs, Reply extends z.ZodType>(
 ) {
   return { config: { who }, schema: { summary, ...takes, response: { 200: reply } } };
 }
+
+/** The same for a route that replies with `sendDownload`. */
+export function downloadRoute<Takes extends Inputs>(who: Who, summary: string, takes: Takes) {
+  return { config: { who }, schema: { summary, ...takes } };
+}

@@ -9,8 +9,10 @@ import {
   vinParams,
 } from '@lotkeeper/core';
 import { callOf } from '../http/access';
+import { write } from '../http/write';
 import { checkIn, lookUpVin } from '../services/assignments/check-in';
-import { listVehicles, sellVehicle, showVehicle } from '../services/vehicles/vehicles';
+import { sellVehicle } from '../services/assignments/sale';
+import { listVehicles, showVehicle } from '../services/vehicles/vehicles';
 import { route, type Api } from './route';
 
 export function vehicleRoutes(api: Api): void {
@@ -21,7 +23,7 @@ export function vehicleRoutes(api: Api): void {
   api.post(
     '/vehicles',
     route('member', 'Save a vehicle, and link it', { body: vehicleInput }, vehicleRecordSchema),
-    (request) => checkIn(callOf(request), request.body),
+    (request) => write(request, (work) => checkIn(work, request.body)),
   );
 
   api.get(
@@ -42,6 +44,6 @@ export function vehicleRoutes(api: Api): void {
       { params: idParams, body: saleInput },
       vehicleRecordSchema,
     ),
-    (request) => sellVehicle(callOf(request), request.params.id, request.body),
+    (request) => write(request, (work) => sellVehicle(work, request.params.id, request.body)),
   );
 }

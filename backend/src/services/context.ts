@@ -1,19 +1,26 @@
 import { isStaff, type LotMap, type Role } from '@lotkeeper/core';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from '../clock';
+import type { Database, ReadingDb, WritingDb } from '../db/database';
+import type { Pool } from '../db/engine/pool';
 import type { Holdings } from '../db/holdings';
-import type { Database } from '../db/database';
-import { readAsMember, withOwnerRights, writeAsMember } from '../db/restricted';
+import { readAsMember, withOwnerRights } from '../db/restricted';
 import type { RevisionCache } from '../db/revision-cache';
 import type { RunningCopy } from '../db/running-copy';
+import type { Mailer } from '../mailer';
 import type { Settings } from '../settings';
 import type { Postbox } from './postbox';
-import { forbidden, notFound, signedOut } from './refusals';
+import { notFound } from './refusals';
 
 /** What one server holds. Its three copies are checked against the database on every use. */
 export interface Context {
+  /** With the owner's rights, so nothing that acts for a member is given a Context. */
   db: Database;
+  pool: Pool;
   clock: Clock;
   settings: Settings;
+  log: FastifyBaseLogger;
+  mailer: Mailer;
   postbox: Postbox;
   running: RunningCopy;
   mapsByLot: RevisionCache<{ revision: string; map: LotMap }>;
@@ -22,48 +29,68 @@ export interface Context {
 
 export interface Actor {
   id: string;
+  accountId: string;
   orgId: string;
   role: Role;
   displayName: string;
+  /** The business that a Dealer acts for. Null for staff. */
+  dealerId: string | null;
+  /** Changes with anything that the dealer holds or owes. */
   revision: string;
+  /** The organisation's, or UTC until it has chosen one. */
+  timeZone: string;
+  currency: string;
 }
 
-/** A member's request. */
-export interface Call extends Context {
+/** A member's request. It reaches the database only through `reading`, under their policies. */
+export interface Call extends Pick<Context, 'clock' | 'settings' | 'mapsByLot' | 'holdingsByDealer'> {
   actor: Actor;
+  inSnapshot<Result>(job: (work: Snapshot) => Promise<Result>): Promise<Result>;
 }
 
-/** A member's transaction. `db` obeys their policies, and everything in it happens at one instant. */
-export interface Work extends Call {
+/** The inside of a member's read or write. `db` obeys their policies, and everything in it happens at one instant. */
+export interface Reader {
+  db: ReadingDb;
+  actor: Actor;
+  settings: Settings;
   nowMs: number;
 }
 
-export function reading<Result>(call: Call, job: (work: Work) => Promise<Result>): Promise<Result> {
-  return readAsMember(call.db, call.actor.id, (db) => job({ ...call, db, nowMs: call.clock.now() }));
+/** A read that holds still, which the copy of running assignments needs. */
+export interface Snapshot extends Reader {
+  running: RunningCopy;
 }
 
-export function writing<Result>(call: Call, job: (work: Work) => Promise<Result>): Promise<Result> {
-  return writeAsMember(call.db, call.actor.id, async (db) => {
-    // The wait for the lock may have outlasted the member's role, or a step of the fee.
-    const member = await db
-      .selectFrom('members')
-      .select('role')
-      .where('id', '=', call.actor.id)
-      .where('active', '=', true)
-      .executeTakeFirst();
-    if (!member) throw signedOut();
-    if (member.role !== call.actor.role) throw forbidden();
-    return job({ ...call, db, nowMs: call.clock.now() });
-  });
+/** A member's write. Only a route opens one, and nothing in it can open another. */
+export interface Transaction extends Reader {
+  db: WritingDb;
+  /** It will be rolled back. */
+  dryRun: boolean;
+  /** Runs before the reply, once the write is safe: never after a refusal, a dry run or a repeated key. */
+  afterCommit(step: (context: Context) => unknown): void;
 }
+
+export function callAs({ db, clock, settings, running, mapsByLot, holdingsByDealer }: Context, actor: Actor): Call {
+  return {
+    clock,
+    settings,
+    mapsByLot,
+    holdingsByDealer,
+    actor,
+    inSnapshot: (job) =>
+      readAsMember(db, actor.id, (snapshot) => job({ db: snapshot, actor, settings, running, nowMs: clock.now() })),
+  };
+}
+
+export const reading = <Result>(call: Call, job: (work: Snapshot) => Promise<Result>) => call.inSnapshot(job);
 
 /**
- * The privileged path. In the database a Dealer can write nothing but their own profile, so their request, cancel,
- * vehicle and sale run here, and only on what is theirs. Staff write under their own policies.
+ * The privileged path. In the database a Dealer can write nothing but their own profile, so their cancel, vehicle and
+ * sale run here. `dealerId` is the owner of the stored record. Staff write under their own policies.
  */
-export function onBehalfOf<Result>(work: Work, dealerId: string, step: () => Promise<Result>): Promise<Result> {
+export function onBehalfOf<Result>(work: Transaction, dealerId: string, step: () => Promise<Result>): Promise<Result> {
   if (isStaff(work.actor.role)) return step();
-  if (dealerId !== work.actor.id) throw notFound('The dealer');
+  if (dealerId !== work.actor.dealerId) throw notFound('The dealer');
   return withOwnerRights(work.db, step);
 }
 
@@ -71,10 +98,10 @@ export function onBehalfOf<Result>(work: Work, dealerId: string, step: () => Pro
  * The dealer that a list is narrowed to. Policies hide the others from a Dealer anyway, but with the filter in the
  * query too it can use an index. A Dealer who names another finds nothing.
  */
-export const dealerScope = ({ actor }: Call, asked?: string) => asked ?? (isStaff(actor.role) ? undefined : actor.id);
+export const dealerScope = ({ actor }: { actor: Actor }, asked?: string) => asked ?? actor.dealerId ?? undefined;
 
 /** The columns that say who wrote a row, and when. */
-export const authorship = ({ actor, nowMs }: Work) => ({
+export const authorship = ({ actor, nowMs }: Transaction) => ({
   orgId: actor.orgId,
   createdBy: actor.id,
   createdByName: actor.displayName,

@@ -1,4 +1,4 @@
-import type { ErrorReply, Fee } from '@lotkeeper/core';
+import type { ErrorCode, ErrorReply, Fee } from '@lotkeeper/core';
 
 /** An answer of no, in the form that the caller gets. Thrown inside a write, it undoes the write. */
 export class Refusal extends Error {
@@ -18,7 +18,7 @@ export function invalid(fields: Record<string, string>): Refusal {
 
 export const signedOut = () => new Refusal(401, { code: 'signed_out', message: 'Sign in to continue' });
 
-export const forbidden = (code = 'forbidden', message = 'Your role cannot do this') =>
+export const forbidden = (code: ErrorCode = 'forbidden', message = 'Your role cannot do this') =>
   new Refusal(403, { code, message });
 
 export const notFound = (what: string) => new Refusal(404, { code: 'not_found', message: `${what} was not found` });
@@ -29,7 +29,9 @@ export function found<Row>(row: Row | null | undefined, what: string): Row {
   return row;
 }
 
-export const stateChanged = () => new Refusal(409, { code: 'state_changed', message: 'Space state changed' });
+/** `now` says what the state is now, as in "A1 is now available". */
+export const stateChanged = (now?: string) =>
+  new Refusal(409, { code: 'state_changed', message: now ? `Space state changed. ${now}` : 'Space state changed' });
 
 export const spaceUnavailable = () =>
   new Refusal(409, { code: 'space_unavailable', message: 'Space no longer available' });
@@ -38,5 +40,5 @@ export const feeChanged = (fee: Fee) =>
   new Refusal(409, { code: 'fee_changed', message: `The fee is now ${fee.amount}. Confirm the new amount`, fee });
 
 /** A rule says no. Where one field is at fault, the message is shown beside it. */
-export const ruleRefuses = (code: string, message: string, field?: string) =>
+export const ruleRefuses = (code: ErrorCode, message: string, field?: string) =>
   new Refusal(422, { code, message, ...(field && { fields: { [field]: message } }) });

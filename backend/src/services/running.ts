@@ -1,7 +1,7 @@
 import { DAY_MS, feeAt, isStaff, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
 import type { AssignmentRow } from '../db/assignment-rows';
 import { debtorWithId, runningOfDealer, type Holdings } from '../db/holdings';
-import { reading, type Call, type Work } from './context';
+import { reading, type Call, type Snapshot } from './context';
 
 export interface Place {
   lotId?: string;
@@ -20,7 +20,7 @@ function within(rows: readonly AssignmentRow[], { lotId, spaceId, dealerId }: Pl
 }
 
 /** The running assignments that the member may see. Staff get the server's copy; a Dealer's come through policies. */
-export async function runningAssignments(work: Work, place: Place): Promise<readonly AssignmentRow[]> {
+export async function runningAssignments(work: Snapshot, place: Place): Promise<readonly AssignmentRow[]> {
   const { db, actor } = work;
   const rows = isStaff(actor.role) ? await work.running.rowsIn(db, actor.orgId) : await runningOfDealer(db, actor.id);
   return within(rows, place);

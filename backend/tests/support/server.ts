@@ -18,7 +18,7 @@ export function fakeClock(start = '2027-01-06T10:00:00Z') {
 function holdToContract(app) {
   const breaches = [];
   app.addHook('preSerialization', async (request, reply, body) => {
-    const schema = reply.statusCode >= 400 ? errorSchema : request.routeOptions.schema?.response[reply.statusCode];
+    const schema = reply.statusCode >= 400 ? errorSchema : request.routeOptions.schema?.response?.[reply.statusCode];
     const sent = JSON.parse(JSON.stringify(body));
     if (schema && !isDeepStrictEqual(schema.safeParse(sent).data, sent)) breaches.push({ url: request.url, sent });
     return body;

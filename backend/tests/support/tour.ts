@@ -1,50 +1,73 @@
-import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@lotkeeper/core';
-import { PASSWORD } from './furnish';
-import { HONDA, TESLA } from './site';
+// Each subject's file in ../tour exports:
+// - allowed: who may call each route. It stands apart from the routes, so that a rule has to be agreed to twice.
+// - rights: what [Admin, Manager, Dealer] can do in each table. R reads every row and r only their own; I inserts;
+//   U updates; D deletes.
+// - fill(site, ids): gives both dealers a row in each table. It returns `ids` by a path's first part, `values` that are
+//   good for every route with that field, and `calls`: the `params`, `query` or `body` of a route that needs others.
+import * as assignments from '../tour/assignments';
+import * as imports from '../tour/imports';
+import * as ledger from '../tour/ledger';
+import * as lots from '../tour/lots';
+import * as mail from '../tour/mail';
+import * as people from '../tour/people';
+import * as reports from '../tour/reports';
+import * as site from '../tour/site';
+import * as statements from '../tour/statements';
+import * as vehicles from '../tour/vehicles';
+
+const SUBJECTS = [site, people, lots, assignments, vehicles, ledger, imports, statements, reports, mail];
+
+const ROLES_OF = {
+  anyone: ['visitor', 'dealer', 'manager', 'admin'],
+  members: ['dealer', 'manager', 'admin'],
+  staff: ['manager', 'admin'],
+  admin: ['admin'],
+  dealer: ['dealer'],
+};
+
+export const RULES = Object.fromEntries(
+  SUBJECTS.flatMap(({ allowed }) => Object.entries(allowed)).flatMap(([who, routes]) =>
+    routes.map((route) => [route, ROLES_OF[who]]),
+  ),
+);
+
+export const RIGHTS = Object.assign({}, ...SUBJECTS.map(({ rights }) => rights));
 
 /** Gives each dealer a row in every table, and returns a sound call for every route, aimed at the first dealer's. */
-export async function fillSite({ manager, dealer, rival, lot, spaces, clock, park, pay, release }) {
-  const made = [];
-  for (const [owner, row, vin] of [
-    [dealer, 'A', HONDA],
-    [rival, 'B', TESLA],
-  ]) {
-    await release(await park(`${row}1`, 218, owner));
-    const assignment = await park(`${row}2`, 218, owner);
-    const vehicle = await owner.post('/vehicles', { vin, assignmentId: assignment.id });
-    const request = await owner.post('/requests', { spaceId: spaces[`${row}3`] });
-    const { entries } = await pay('10.00', { dealerId: owner.id });
-    made.push({ assignments: assignment.id, vehicles: vehicle.id, requests: request.id, ledger: entries[0].id });
+export async function fillSite(furnished) {
+  const [ids, values, calls] = [{}, { reason: 'Because' }, {}];
+  for (const subject of SUBJECTS) {
+    const filled = await subject.fill?.(furnished, ids);
+    Object.assign(ids, filled?.ids);
+    Object.assign(values, filled?.values);
+    Object.assign(calls, filled?.calls);
   }
-  const ids = { ...made[0], lots: lot.id, spaces: spaces.A2, members: manager.id };
-  const terms = { includedDays: 7, graceHours: 24, rate: '15.00' };
-  // One value a field, good for every route that takes it.
-  const values = {
-    ...{ email: 'new@example.com', password: PASSWORD, displayName: 'New', token: 'none', setupCode: 'none' },
-    ...{ name: 'Annex', currency: 'USD', role: 'manager', active: true, pushToken: 'phone', rows: 3, cols: 4, terms },
-    ...{ isSpace: true, hasCharger: true, row: 3, col: 3, spaceId: spaces.C4, dealerId: dealer.id, lotId: lot.id },
-    ...{ note: 'Soon', reason: 'Because', reference: 'Cash', recharging: false, id: randomUUID(), amount: '1.00' },
-    ...{ startedAt: clock.ago(10 * DAY_MS), endedAt: clock.ago(0), at: clock.ago(0), expectedFee: '45.00', limit: 2 },
-    ...{ vin: '1HGCB7659LA900110', make: 'Honda', model: 'Accord', year: 1990, assignmentId: ids.assignments },
-  };
 
-  const { paths } = await manager.get('/openapi.json');
+  const { paths } = await furnished.manager.get('/openapi.json');
   return Object.entries(paths).flatMap(([template, methods]) =>
-    Object.entries(methods).map(([method, operation]) => {
-      const sound = (names) => Object.fromEntries(names.map((name) => [name, values[name]]));
-      const named = (place) => (operation.parameters ?? []).filter((one) => one.in === place).map(({ name }) => name);
-      const bodySchema = operation.requestBody?.content['application/json'].schema;
-      return {
-        name: `${method.toUpperCase()} ${template}`,
-        method: method.toUpperCase(),
-        template,
+    Object.entries(methods).map(([method, { parameters = [], requestBody }]) => {
+      const name = `${method.toUpperCase()} ${template}`;
+      const sound = (names) => Object.fromEntries(names.map((field) => [field, values[field]]));
+      const named = (place) => parameters.filter((one) => one.in === place).map((one) => one.name);
+      const bodySchema = requestBody?.content['application/json'].schema;
+      const call = {
         params: { ...sound(named('path')), ...(template.includes('{id}') && { id: ids[template.split('/')[1]] }) },
-        queryNames: named('query'),
-        body: bodySchema && sound(Object.keys(bodySchema.properties)),
+        query: {},
+        body: bodySchema && sound(Object.keys(bodySchema.properties ?? {})),
+        ...calls[name],
       };
+      const path = (query = {}, params = {}) => {
+        const search = String(new URLSearchParams({ ...call.query, ...query }));
+        const filledIn = template.replace(/\{(\w+)\}/g, (_, key) =>
+          encodeURIComponent({ ...call.params, ...params }[key]),
+        );
+        return search ? `${filledIn}?${search}` : filledIn;
+      };
+      const fields = { queryNames: named('query'), bodyNames: Object.keys(bodySchema?.properties ?? {}) };
+      return { name, method: method.toUpperCase(), path, ...fields, ...call };
     }),
   );
 }
 
-export const pathOf = (template: string, params) => template.replace(/\{(\w+)\}/g, (_, name) => params[name]);
+export const signOutLast = (routes) =>
+  routes.toSorted((a, b) => +a.name.includes('logout') - +b.name.includes('logout'));

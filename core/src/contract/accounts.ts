@@ -27,7 +27,8 @@ export const setupSchema = z.object({ open: z.boolean(), needsCode: z.boolean() 
 export const tokenSchema = z.object({ token: z.string() });
 export const resetReplySchema = z.object({ message: z.string() });
 
-export const invitationSchema = z.object({ member: memberSchema, inviteUrl: z.string() });
+/** A reply that is repeated for its Idempotency-Key has no link. */
+export const invitationSchema = z.object({ member: memberSchema, inviteUrl: z.string().optional() });
 export type Invitation = z.infer<typeof invitationSchema>;
 
 const email = z

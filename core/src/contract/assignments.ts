@@ -3,6 +3,7 @@ import { PHASES } from '../fee';
 import { LIMITS } from '../limits';
 import {
   amountInput,
+  calendarDate,
   decimal,
   id,
   idInput,
@@ -35,13 +36,21 @@ export type Fee = z.infer<typeof feeSchema>;
 export const assignmentSchema = z.object({
   id,
   lotId: id,
+  lotName: z.string(),
   spaceId: id,
   spaceLabel: z.string(),
   dealerId: id,
   dealerName: z.string(),
   vehicle: vehicleSchema.nullable(),
+  stockNumber: z.string().nullable(),
+  /** What is known of a car that has no good VIN. */
+  description: z.string().nullable(),
   startedAt: instant,
   endedAt: instant.nullable(),
+  voidedAt: instant.nullable(),
+  /** The last day that the lot had billed before it moved in, and the part of the fee that this covers. */
+  billedThrough: calendarDate.nullable(),
+  billedBefore: decimal,
   terms: termsSchema,
   fee: feeSchema,
   paid: decimal,

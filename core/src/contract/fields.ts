@@ -1,12 +1,17 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { readTypedAmount, toDecimal, type Cents, type Decimal } from '../money';
+import { isBlank } from '../text';
 
 // Fields of replies. The server wrote them, so they are checked for shape and never changed.
 
 export const id = z.string();
 export const instant = z.string().meta({ format: 'date-time' });
 export const decimal = z.string().regex(/^\d+\.\d\d$/) as z.ZodType<Decimal, Decimal>;
+
+export const signedDecimal = z.string().regex(/^-?\d+\.\d\d$/) as z.ZodType<Decimal, Decimal>;
+/** In the organisation's zone. */
+export const calendarDate = z.string().meta({ format: 'date' });
 
 export function listOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
@@ -27,13 +32,25 @@ export const instantInput = z.iso.datetime({
   error: 'Give a date and time with a zone, like 2027-01-06T10:00:00Z',
 });
 
+const DATE_HINT = 'Give a date like 2026-11-30';
+export const dateInput = z.iso.date(DATE_HINT).regex(/^(19|2\d)/, DATE_HINT);
+
+const MONTH_HINT = 'Give a month like 2026-11';
+export const monthInput = z.string(MONTH_HINT).regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, MONTH_HINT);
+
+export const flagInput = z.boolean('Send true or false');
+
+/** The values of fields as the user saw them. */
+export const expectedInput = z.record(z.string(), z.unknown(), 'Send the fields as you saw them').optional();
+export type Expected = Record<string, unknown>;
+
 // PostgreSQL cannot store NUL or half of a surrogate pair, and no name needs a control character.
 const UNPRINTABLE = /(?![\t\n\r])\p{Cc}|\p{Cs}/u;
 
 export function textInput(maxLength: number, missing = 'Enter some text') {
   return z
     .string(missing)
-    .trim()
+    .overwrite((text) => (isBlank(text) ? '' : text.trim()))
     .max(maxLength, `Use at most ${maxLength} characters`)
     .refine((text) => !UNPRINTABLE.test(text), 'Remove the characters that cannot be shown');
 }
@@ -49,7 +66,7 @@ export const reasonInput = textInput(LIMITS.noteLength, 'Give a reason').min(1, 
 /** Blank counts as not given, since that is what an untouched form field sends. */
 export function optional<Field extends z.ZodType>(field: Field) {
   const blankAsMissing = (value: unknown) =>
-    value === null || (typeof value === 'string' && value.trim() === '') ? undefined : value;
+    value === null || (typeof value === 'string' && isBlank(value)) ? undefined : value;
   return z.preprocess(blankAsMissing, field.optional()).optional() as unknown as z.ZodOptional<Field>;
 }
 

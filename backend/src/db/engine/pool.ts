@@ -17,6 +17,8 @@ const INT8_ARRAY = 1016 as typeof pg.types.builtins.INT8;
 const readTextArray: (text: string) => (string | null)[] = pg.types.getTypeParser(INT8_ARRAY);
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
+// A date has no zone, so it stays text: pg would make it midnight in this machine's.
+types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(INT8_ARRAY, (text) => readTextArray(text).map((item) => (item === null ? null : Number(item))));
 
 export const MAX_PREPARED_STATEMENTS = 500;

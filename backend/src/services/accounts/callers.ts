@@ -21,8 +21,10 @@ const FIND_CALLERS = `
     with ordinality as asked (token_hash, lot_id, place),
   lateral (
     select t.account_id, m.id, m.org_id, m.role, m.display_name, m.revision,
+      case when m.role = 'dealer' then m.id end as dealer_id, coalesce(o.time_zone, 'UTC') as time_zone, o.currency,
       (select revision from lots where id = asked.lot_id and org_id = m.org_id) as lot_revision
     from sign_ins t left join members m on m.account_id = t.account_id
+      left join organisations o on o.id = m.org_id
     where t.token_hash = asked.token_hash and t.expires_at > $3 and m.active is not false
     limit 1
   ) as holder`;

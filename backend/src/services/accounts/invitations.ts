@@ -1,7 +1,7 @@
 import type { Invitation, inviteInput } from '@lotkeeper/core';
 import type * as z from 'zod';
 import { withOwnerRights } from '../../db/restricted';
-import { writing, type Call, type Work } from '../context';
+import type { Transaction } from '../context';
 import { ruleRefuses } from '../refusals';
 import { invitationMail } from './mails';
 import { saveMember, selectMembers } from './members';
@@ -16,7 +16,7 @@ const MAIL_PATIENCE_MS = 500;
 const alreadyMember = () =>
   ruleRefuses('already_member', 'This address already has an account. They can reset a forgotten password', 'email');
 
-async function addMember({ db, actor }: Work, { email, role, displayName = email }: Invite): Promise<string> {
+async function addMember({ db, actor }: Transaction, { email, role, displayName = email }: Invite): Promise<string> {
   const account = await withOwnerRights(db, () =>
     db
       .insertInto('accounts')
@@ -33,28 +33,26 @@ async function addMember({ db, actor }: Work, { email, role, displayName = email
   return account.id;
 }
 
-export async function inviteMember(call: Call, invite: Invite): Promise<Invitation> {
-  const { mail, ...invitation } = await writing(call, async (work) => {
-    const byEmail = selectMembers(work).where('email', '=', invite.email);
-    const before = await byEmail.executeTakeFirst();
-    if (before?.accepted) throw alreadyMember();
-    const accountId = before
-      ? await saveMember(work, before, {
-          ...before,
-          role: invite.role,
-          displayName: invite.displayName ?? before.displayName,
-          active: true,
-        })
-      : await addMember(work, invite);
+export async function inviteMember(work: Transaction, invite: Invite): Promise<Invitation> {
+  const byEmail = selectMembers(work).where('email', '=', invite.email);
+  const before = await byEmail.executeTakeFirst();
+  if (before?.accepted) throw alreadyMember();
+  const accountId = before
+    ? await saveMember(work, before, {
+        ...before,
+        role: invite.role,
+        displayName: invite.displayName ?? before.displayName,
+        active: true,
+      })
+    : await addMember(work, invite);
 
-    const inviteUrl = await withOwnerRights(work.db, async () => {
-      await revokeAccess(work.db, accountId);
-      return issueLink(work, accountId, INVITE_LINK_MS);
-    });
-    const member = await byEmail.executeTakeFirstOrThrow();
-    const { name } = await organisationOf(work);
-    return { member, inviteUrl, mail: invitationMail(member, work.actor.displayName, name, inviteUrl) };
+  const inviteUrl = await withOwnerRights(work.db, async () => {
+    await revokeAccess(work.db, accountId);
+    return issueLink(work, accountId, INVITE_LINK_MS);
   });
-  await call.postbox.post(mail, MAIL_PATIENCE_MS);
-  return invitation;
+  const member = await byEmail.executeTakeFirstOrThrow();
+  const { name } = await organisationOf(work);
+  const mail = invitationMail(member, work.actor.displayName, name, inviteUrl);
+  work.afterCommit(({ postbox }) => postbox.post(mail, MAIL_PATIENCE_MS));
+  return { member, inviteUrl };
 }

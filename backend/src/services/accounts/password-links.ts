@@ -1,8 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS, type setPasswordInput } from '@lotkeeper/core';
 import type * as z from 'zod';
-import { writeAsOwner, type Database } from '../../db/database';
-import type { Context } from '../context';
+import type { WritingDb } from '../../db/database';
+import { writeAsOwner } from '../../db/transactions';
+import type { Context, Transaction } from '../context';
 import { ruleRefuses } from '../refusals';
 import { resetMail } from './mails';
 import { digest, hashPassword, newToken } from '../secrets';
@@ -16,17 +17,21 @@ const RESET_LINK_MS = HOUR_MS;
 const RESET_REPLY_MS = 250;
 
 /** `db` must have the owner's rights. */
-export async function issueLink({ db, clock, settings }: Context, accountId: string, lifeMs: number): Promise<string> {
+export async function issueLink(
+  { db, nowMs, settings }: Pick<Transaction, 'db' | 'nowMs' | 'settings'>,
+  accountId: string,
+  lifeMs: number,
+): Promise<string> {
   const token = newToken();
   await db
     .insertInto('passwordLinks')
-    .values({ tokenHash: digest(token), accountId, expiresAt: new Date(clock.now() + lifeMs) })
+    .values({ tokenHash: digest(token), accountId, expiresAt: new Date(nowMs + lifeMs) })
     .execute();
   return `${settings.publicUrl}/app/set-password?token=${token}`;
 }
 
 /** Ends every link and sign-in of an account. */
-export async function revokeAccess(owner: Database, accountId: string): Promise<void> {
+export async function revokeAccess(owner: WritingDb, accountId: string): Promise<void> {
   await owner.deleteFrom('passwordLinks').where('accountId', '=', accountId).execute();
   await owner.deleteFrom('signIns').where('accountId', '=', accountId).execute();
 }
@@ -39,14 +44,14 @@ export async function requestReset(context: Context, email: string): Promise<{ m
     const account = await findUsableAccount(db, email);
     if (!account || (await waitMs(db, limit, nowMs)) > 0) return null;
     await addStrike(db, limit, nowMs);
-    return issueLink({ ...context, db }, account.id, RESET_LINK_MS);
+    return issueLink({ db, nowMs, settings: context.settings }, account.id, RESET_LINK_MS);
   });
   if (link) void context.postbox.post(resetMail(email, link));
   await replyTime;
   return { message: 'If that address has an account, a link to choose a new password is on its way.' };
 }
 
-async function accountOfLink(owner: Database, token: string, nowMs: number): Promise<string> {
+async function accountOfLink(owner: WritingDb, token: string, nowMs: number): Promise<string> {
   const link = await owner
     .selectFrom('passwordLinks')
     .select('accountId')

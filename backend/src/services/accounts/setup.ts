@@ -1,6 +1,7 @@
 import type { Organisation, organisationInput, signUpInput } from '@lotkeeper/core';
 import type * as z from 'zod';
-import { writeAsOwner, type Database } from '../../db/database';
+import type { WritingDb } from '../../db/database';
+import { writeAsOwner } from '../../db/transactions';
 import type { Context } from '../context';
 import { forbidden, Refusal, ruleRefuses, signedOut } from '../refusals';
 import type { Caller } from './callers';
@@ -14,9 +15,10 @@ export interface Origin {
   local: boolean;
 }
 
-const isOpen = async (db: Database) => !(await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst());
+const isOpen = async (db: WritingDb) =>
+  !(await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst());
 
-async function requireOpen(db: Database): Promise<void> {
+async function requireOpen(db: WritingDb): Promise<void> {
   if (await isOpen(db)) return;
   throw forbidden('signup_closed', 'This server already has its organisation. Ask its Admin for an invitation');
 }
@@ -55,33 +57,32 @@ export async function signUp(context: Context, input: z.output<typeof signUpInpu
   });
 }
 
-export function createOrganisation(
-  { db, clock }: Context,
+export async function createOrganisation(
+  owner: WritingDb,
   { accountId }: Caller,
   input: z.output<typeof organisationInput>,
+  nowMs: number,
 ): Promise<Organisation> {
-  return writeAsOwner(db, async (owner) => {
-    await requireOpen(owner);
-    const account = await owner.selectFrom('accounts').selectAll().where('id', '=', accountId).executeTakeFirst();
-    if (!account) throw signedOut();
-    const organisation = await owner
-      .insertInto('organisations')
-      .values({ ...input, createdAt: new Date(clock.now()) })
-      .returning(['id', 'name', 'currency'])
-      .executeTakeFirstOrThrow();
-    const { email, signUpName } = account;
-    await owner
-      .insertInto('members')
-      .values({
-        orgId: organisation.id,
-        accountId,
-        email,
-        displayName: signUpName ?? email,
-        role: 'admin',
-        accepted: true,
-      })
-      .execute();
-    await owner.deleteFrom('accounts').where('id', '<>', accountId).execute();
-    return organisation;
-  });
+  await requireOpen(owner);
+  const account = await owner.selectFrom('accounts').selectAll().where('id', '=', accountId).executeTakeFirst();
+  if (!account) throw signedOut();
+  const organisation = await owner
+    .insertInto('organisations')
+    .values({ ...input, createdAt: new Date(nowMs) })
+    .returning(['id', 'name', 'currency'])
+    .executeTakeFirstOrThrow();
+  const { email, signUpName } = account;
+  await owner
+    .insertInto('members')
+    .values({
+      orgId: organisation.id,
+      accountId,
+      email,
+      displayName: signUpName ?? email,
+      role: 'admin',
+      accepted: true,
+    })
+    .execute();
+  await owner.deleteFrom('accounts').where('id', '<>', accountId).execute();
+  return organisation;
 }

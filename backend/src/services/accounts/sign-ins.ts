@@ -1,6 +1,7 @@
 import { DAY_MS, type signInInput } from '@lotkeeper/core';
 import type * as z from 'zod';
-import { writeAsOwner, type Database } from '../../db/database';
+import type { WritingDb } from '../../db/database';
+import { writeAsOwner } from '../../db/transactions';
 import type { Context } from '../context';
 import { Refusal } from '../refusals';
 import type { Caller } from './callers';
@@ -9,7 +10,7 @@ import { addStrike, failedSignIns, requireUnder } from './strikes';
 
 const SIGN_IN_MS = 90 * DAY_MS;
 
-export async function issueToken(owner: Database, accountId: string, nowMs: number): Promise<{ token: string }> {
+export async function issueToken(owner: WritingDb, accountId: string, nowMs: number): Promise<{ token: string }> {
   const token = newToken();
   await owner
     .deleteFrom('signIns')
@@ -24,7 +25,7 @@ export async function issueToken(owner: Database, accountId: string, nowMs: numb
 }
 
 /** The account of an e-mail address, unless its member is deactivated. */
-export function findUsableAccount(owner: Database, email: string) {
+export function findUsableAccount(owner: WritingDb, email: string) {
   return owner
     .selectFrom('accounts as a')
     .leftJoin('members as m', 'm.accountId', 'a.id')
@@ -56,6 +57,6 @@ export async function signIn(
   return signedIn;
 }
 
-export async function signOut({ db }: Context, { tokenHash }: Caller): Promise<void> {
-  await db.deleteFrom('signIns').where('tokenHash', '=', tokenHash).execute();
+export async function signOut(owner: WritingDb, { tokenHash }: Caller): Promise<void> {
+  await owner.deleteFrom('signIns').where('tokenHash', '=', tokenHash).execute();
 }

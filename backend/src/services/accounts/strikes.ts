@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@lotkeeper/core';
-import type { Database } from '../../db/database';
+import type { WritingDb } from '../../db/database';
 import { Refusal } from '../refusals';
 import { digest } from '../secrets';
 
@@ -22,7 +22,7 @@ export const wrongSetupCodes = (address: string) => limit(10, 15 * MINUTE_MS, 's
 export const resetMails = (email: string) => limit(5, HOUR_MS, 'reset', email);
 
 /** How long until the limit allows one more, or 0 if it does now. */
-export async function waitMs(db: Database, { keyHash, strikes }: Limit, nowMs: number): Promise<number> {
+export async function waitMs(db: WritingDb, { keyHash, strikes }: Limit, nowMs: number): Promise<number> {
   const blocking = await db
     .selectFrom('strikes')
     .select('expiresAt')
@@ -34,14 +34,14 @@ export async function waitMs(db: Database, { keyHash, strikes }: Limit, nowMs: n
   return blocking ? blocking.expiresAt.getTime() - nowMs : 0;
 }
 
-export async function requireUnder(db: Database, limit: Limit, nowMs: number): Promise<void> {
+export async function requireUnder(db: WritingDb, limit: Limit, nowMs: number): Promise<void> {
   const wait = await waitMs(db, limit, nowMs);
   if (wait === 0) return;
   const message = `Too many attempts. Try again in ${Math.ceil(wait / MINUTE_MS)} min`;
   throw new Refusal(429, { code: 'too_many_attempts', message }, wait);
 }
 
-export async function addStrike(db: Database, { keyHash, windowMs }: Limit, nowMs: number): Promise<void> {
+export async function addStrike(db: WritingDb, { keyHash, windowMs }: Limit, nowMs: number): Promise<void> {
   await db.deleteFrom('strikes').where('expiresAt', '<=', new Date(nowMs)).execute();
   await db
     .insertInto('strikes')

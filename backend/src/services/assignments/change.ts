@@ -1,7 +1,7 @@
 import { toInstant, type arrivalInput, type AssignmentDetail } from '@lotkeeper/core';
 import type * as z from 'zod';
 import type { AssignmentRow } from '../../db/assignment-rows';
-import { writing, type Call, type Work } from '../context';
+import type { Transaction } from '../context';
 import { ruleRefuses, stateChanged } from '../refusals';
 import { findSpace, isFree, setSpaceState } from '../lots/spaces';
 import { findDetail, findRunning } from './detail';
@@ -9,19 +9,17 @@ import { recordEvent } from './events';
 import { checkArrival, checkFeeCoversPayments } from './time-rules';
 
 /** One write on a running assignment, answered with the assignment as it then stands. */
-export function changeRunning(
-  call: Call,
+export async function changeRunning(
+  work: Transaction,
   id: string,
-  change: (work: Work, assignment: AssignmentRow) => Promise<void>,
+  change: (assignment: AssignmentRow) => Promise<void>,
 ): Promise<AssignmentDetail> {
-  return writing(call, async (work) => {
-    await change(work, await findRunning(work, id));
-    return findDetail(work, id);
-  });
+  await change(await findRunning(work, id));
+  return findDetail(work, id);
 }
 
-export function correctArrival(call: Call, id: string, { startedAt, reason }: z.output<typeof arrivalInput>) {
-  return changeRunning(call, id, async (work, assignment) => {
+export function correctArrival(work: Transaction, id: string, { startedAt, reason }: z.output<typeof arrivalInput>) {
+  return changeRunning(work, id, async (assignment) => {
     const startedAtMs = Date.parse(startedAt);
     // Sent twice, it is still one correction.
     if (startedAtMs === assignment.startedAtMs) return;
@@ -41,8 +39,8 @@ export function correctArrival(call: Call, id: string, { startedAt, reason }: z.
   });
 }
 
-export function moveAssignment(call: Call, id: string, spaceId: string) {
-  return changeRunning(call, id, async (work, assignment) => {
+export function moveAssignment(work: Transaction, id: string, spaceId: string) {
+  return changeRunning(work, id, async (assignment) => {
     const target = await findSpace(work, spaceId);
     if (target.lotId !== assignment.lotId) {
       throw ruleRefuses('other_lot', `${target.label} is in another lot. Choose a space in the same one`, 'spaceId');
@@ -60,8 +58,8 @@ export function moveAssignment(call: Call, id: string, spaceId: string) {
   });
 }
 
-export function setRecharging(call: Call, id: string, recharging: boolean) {
-  return changeRunning(call, id, async (work, { spaceId }) => {
+export function setRecharging(work: Transaction, id: string, recharging: boolean) {
+  return changeRunning(work, id, async ({ spaceId }) => {
     const space = await findSpace(work, spaceId);
     if (recharging && !space.hasCharger) {
       throw ruleRefuses('no_charger', `${space.label} has no charger. Move the car to a space that has one`);

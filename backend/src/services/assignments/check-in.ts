@@ -5,7 +5,7 @@ import type { AssignmentRow } from '../../db/assignment-rows';
 import { findRunning } from './detail';
 import { takeVehicleOffLot } from './end';
 import { recordEvent } from './events';
-import { onBehalfOf, writing, type Call, type Work } from '../context';
+import { onBehalfOf, type Call, type Reader, type Transaction } from '../context';
 import { requireActiveDealer } from '../dealers/dealers';
 import { invalid, Refusal, ruleRefuses } from '../refusals';
 import { findVehicle } from '../vehicles/vehicles';
@@ -33,7 +33,7 @@ function describe({ vin, make, model, year }: CheckIn, nowMs: number) {
   return { make: decoded.make, model: decoded.model, year: decoded.year, verified: decoded.checkDigitOk };
 }
 
-async function ownerOf(work: Work, { dealerId }: CheckIn, assignment: AssignmentRow | null): Promise<string> {
+async function ownerOf(work: Reader, { dealerId }: CheckIn, assignment: AssignmentRow | null): Promise<string> {
   if (assignment) {
     if (!dealerId || dealerId === assignment.dealerId) return assignment.dealerId;
     throw invalid({ dealerId: `${assignment.spaceLabel} is assigned to another dealer` });
@@ -44,7 +44,7 @@ async function ownerOf(work: Work, { dealerId }: CheckIn, assignment: Assignment
   return ownerId;
 }
 
-async function requireNotOnLot({ db, actor }: Work, vin: string): Promise<void> {
+async function requireNotOnLot({ db, actor }: Reader, vin: string): Promise<void> {
   const onLot = await db
     .selectFrom('vehicles')
     .select('id')
@@ -56,34 +56,32 @@ async function requireNotOnLot({ db, actor }: Work, vin: string): Promise<void> 
 }
 
 /** Saves a vehicle, and links it where an assignment is named. The dealer's unsold record of that VIN is reused. */
-export function checkIn(call: Call, input: CheckIn): Promise<VehicleRecord> {
+export async function checkIn(work: Transaction, input: CheckIn): Promise<VehicleRecord> {
   const { vin, assignmentId } = input;
-  return writing(call, async (work) => {
-    const assignment = assignmentId ? await findRunning(work, assignmentId) : null;
-    const dealerId = await ownerOf(work, input, assignment);
+  const assignment = assignmentId ? await findRunning(work, assignmentId) : null;
+  const dealerId = await ownerOf(work, input, assignment);
 
-    const vehicleId = await onBehalfOf(work, dealerId, async () => {
-      await requireNotOnLot(work, vin);
-      if (assignment?.vehicleId && !isStaff(work.actor.role)) {
-        const message = `${assignment.spaceLabel} already has a vehicle. Ask a Manager to replace it`;
-        throw ruleRefuses('has_vehicle', message, 'assignmentId');
-      }
-      const details = { ...describe(input, work.nowMs), status: assignment ? 'on_lot' : 'off_lot' } as const;
-      const { id } = await work.db
-        .insertInto('vehicles')
-        .values({ orgId: work.actor.orgId, dealerId, vin, ...details })
-        .onConflict((conflict) =>
-          conflict.columns(['dealerId', 'vin']).where('status', '<>', sql.lit('sold')).doUpdateSet(details),
-        )
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      if (assignment) {
-        await takeVehicleOffLot(work, assignment);
-        await work.db.updateTable('assignments').set({ vehicleId: id }).where('id', '=', assignment.id).execute();
-        await recordEvent(work, assignment, { kind: 'vehicle_linked', from: assignment.vin, to: vin });
-      }
-      return id;
-    });
-    return findVehicle(work, vehicleId);
+  const vehicleId = await onBehalfOf(work, dealerId, async () => {
+    await requireNotOnLot(work, vin);
+    if (assignment?.vehicleId && !isStaff(work.actor.role)) {
+      const message = `${assignment.spaceLabel} already has a vehicle. Ask a Manager to replace it`;
+      throw ruleRefuses('has_vehicle', message, 'assignmentId');
+    }
+    const details = { ...describe(input, work.nowMs), status: assignment ? 'on_lot' : 'off_lot' } as const;
+    const { id } = await work.db
+      .insertInto('vehicles')
+      .values({ orgId: work.actor.orgId, dealerId, vin, ...details })
+      .onConflict((conflict) =>
+        conflict.columns(['dealerId', 'vin']).where('status', '<>', sql.lit('sold')).doUpdateSet(details),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    if (assignment) {
+      await takeVehicleOffLot(work, assignment);
+      await work.db.updateTable('assignments').set({ vehicleId: id }).where('id', '=', assignment.id).execute();
+      await recordEvent(work, assignment, { kind: 'vehicle_linked', from: assignment.vin, to: vin });
+    }
+    return id;
   });
+  return findVehicle(work, vehicleId);
 }

@@ -1,22 +1,22 @@
 import type { AssignmentDetail } from '@lotkeeper/core';
 import { selectAssignments, type AssignmentRow } from '../../db/assignment-rows';
-import { reading, type Call, type Work } from '../context';
+import { reading, type Call, type Reader } from '../context';
 import { entriesWhere } from '../ledger/entries';
 import { found, stateChanged } from '../refusals';
 import { eventsOf } from './events';
 import { toAssignment } from './present';
 
-export async function findAssignment({ db }: Work, id: string): Promise<AssignmentRow> {
+export async function findAssignment({ db }: Reader, id: string): Promise<AssignmentRow> {
   return found(await selectAssignments(db).where('a.id', '=', id).executeTakeFirst(), 'The assignment');
 }
 
-export async function findRunning(work: Work, id: string): Promise<AssignmentRow> {
+export async function findRunning(work: Reader, id: string): Promise<AssignmentRow> {
   const assignment = await findAssignment(work, id);
   if (assignment.endedAtMs !== null) throw stateChanged();
   return assignment;
 }
 
-export async function detailOf(work: Work, row: AssignmentRow, atMs = work.nowMs): Promise<AssignmentDetail> {
+export async function detailOf(work: Reader, row: AssignmentRow, atMs = work.nowMs): Promise<AssignmentDetail> {
   return {
     ...toAssignment(row, atMs),
     events: await eventsOf(work, row.id),
@@ -24,7 +24,7 @@ export async function detailOf(work: Work, row: AssignmentRow, atMs = work.nowMs
   };
 }
 
-export async function findDetail(work: Work, id: string, atMs?: number): Promise<AssignmentDetail> {
+export async function findDetail(work: Reader, id: string, atMs?: number): Promise<AssignmentDetail> {
   return detailOf(work, await findAssignment(work, id), atMs);
 }
 

@@ -1,7 +1,7 @@
 import { departureProblem, feeAt, toCents, toFee, toInstant, type releaseInput } from '@lotkeeper/core';
 import type * as z from 'zod';
 import type { AssignmentRow } from '../../db/assignment-rows';
-import type { Call, Work } from '../context';
+import type { Transaction } from '../context';
 import { appendEntries } from '../ledger/entries';
 import { feeChanged } from '../refusals';
 import { setSpaceState } from '../lots/spaces';
@@ -13,7 +13,7 @@ type Departure = z.output<typeof releaseInput>;
 
 /** The one way that an assignment ends: its space is freed and its one charge is posted, also when that is 0.00. */
 export async function endAssignment(
-  work: Work,
+  work: Transaction,
   assignment: AssignmentRow,
   kind: 'released' | 'sold',
   { expectedFee, endedAt, reason }: Departure,
@@ -36,12 +36,12 @@ export async function endAssignment(
   await recordEvent(work, assignment, { kind, to: toInstant(fee.asOfMs), reason, left: { spaceId, atMs: fee.asOfMs } });
 }
 
-export async function takeVehicleOffLot({ db }: Work, { vehicleId }: AssignmentRow): Promise<void> {
+export async function takeVehicleOffLot({ db }: Transaction, { vehicleId }: AssignmentRow): Promise<void> {
   if (vehicleId) await db.updateTable('vehicles').set({ status: 'off_lot' }).where('id', '=', vehicleId).execute();
 }
 
-export function releaseAssignment(call: Call, id: string, departure: Departure) {
-  return changeRunning(call, id, async (work, assignment) => {
+export function releaseAssignment(work: Transaction, id: string, departure: Departure) {
+  return changeRunning(work, id, async (assignment) => {
     await endAssignment(work, assignment, 'released', departure);
     await takeVehicleOffLot(work, assignment);
   });

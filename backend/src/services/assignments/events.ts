@@ -1,6 +1,6 @@
 import type { AssignmentEvent, EventKind } from '@lotkeeper/core';
 import { byId } from '../../db/by-id';
-import { authorship, type Work } from '../context';
+import { authorship, type Reader, type Transaction } from '../context';
 
 interface Happening {
   kind: EventKind;
@@ -12,7 +12,7 @@ interface Happening {
 }
 
 export async function recordEvent(
-  work: Work,
+  work: Transaction,
   { id, dealerId }: { id: string; dealerId: string },
   { kind, from, to, reason, left }: Happening,
 ): Promise<void> {
@@ -40,13 +40,13 @@ const eventsOfAssignment = byId((db, id) =>
     .orderBy('seq'),
 );
 
-export async function eventsOf({ db }: Work, assignmentId: string): Promise<AssignmentEvent[]> {
+export async function eventsOf({ db }: Reader, assignmentId: string): Promise<AssignmentEvent[]> {
   const events = await eventsOfAssignment(db, assignmentId);
   return events.map(({ createdAt, ...event }) => ({ ...event, at: createdAt.toISOString() }));
 }
 
 /** When the car of any other dealer last left a space, by departure or by a move. */
-export async function lastLeftByOthers({ db }: Work, spaceId: string, dealerId: string): Promise<Date | null> {
+export async function lastLeftByOthers({ db }: Reader, spaceId: string, dealerId: string): Promise<Date | null> {
   const { leftAt } = await db
     .selectFrom('assignmentEvents')
     .select(({ fn }) => fn.max('leftAt').as('leftAt'))

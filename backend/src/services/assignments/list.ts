@@ -2,7 +2,7 @@ import { feeAt, type Assignment, type assignmentsQuery, type List } from '@lotke
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import { selectAssignments, type AssignmentRow } from '../../db/assignment-rows';
-import { dealerScope, reading, type Call, type Work } from '../context';
+import { dealerScope, reading, type Call, type Reader } from '../context';
 import { pageOf, readCursor, toCursor } from '../paging';
 import { toAssignment } from './present';
 import { firstRanked, NO_STEP_MS, ORDERS, type Rank } from './ranking';
@@ -29,7 +29,7 @@ const ENDED_VALUES = {
   fee: { column: sql.ref('a.chargedCents'), at: (cents: number) => sql`${cents}::bigint` },
 };
 
-function endedMatches(work: Work, query: Query, after: Rank | undefined): Promise<AssignmentRow[]> {
+function endedMatches(work: Reader, query: Query, after: Rank | undefined): Promise<AssignmentRow[]> {
   const sort = query.sort ?? 'newest';
   const { direction } = ORDERS[sort];
   const { column, at } = ENDED_VALUES[sort];

@@ -1,17 +1,14 @@
-import { dueCents, feeAt, toDecimal, toFee, toInstant, type Assignment, type Vehicle } from '@lotkeeper/core';
-import { hasVehicle, type AssignmentRow, type VehicleColumns } from '../../db/assignment-rows';
+import { dueCents, feeAt, toDecimal, toFee, toInstant, type Assignment } from '@lotkeeper/core';
+import { hasVehicle, type AssignmentRow } from '../../db/assignment-rows';
 import { toTerms } from '../terms';
-
-export function toVehicle(id: string, row: VehicleColumns): Vehicle {
-  const { dealerId, vin, make, model, year, verified, status, soldAt } = row;
-  return { id, dealerId, vin, make, model, year, verified, status, soldAt: soldAt && soldAt.toISOString() };
-}
+import { toVehicle } from '../vehicles/vehicles';
 
 export function toAssignment(row: AssignmentRow, atMs: number): Assignment {
   const fee = feeAt(row, atMs);
   return {
     id: row.id,
     lotId: row.lotId,
+    lotName: row.lotName,
     spaceId: row.spaceId,
     spaceLabel: row.spaceLabel,
     dealerId: row.dealerId,
@@ -19,6 +16,11 @@ export function toAssignment(row: AssignmentRow, atMs: number): Assignment {
     vehicle: hasVehicle(row) ? toVehicle(row.vehicleId, row) : null,
     startedAt: toInstant(row.startedAtMs),
     endedAt: row.endedAtMs === null ? null : toInstant(row.endedAtMs),
+    stockNumber: row.stockNumber,
+    description: row.description,
+    voidedAt: row.voidedAtMs === null ? null : toInstant(row.voidedAtMs),
+    billedThrough: row.billedThrough,
+    billedBefore: toDecimal(row.billedBeforeCents),
     terms: toTerms(row),
     fee: toFee(fee),
     paid: toDecimal(row.paidCents),

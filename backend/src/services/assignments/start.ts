@@ -1,6 +1,6 @@
 import { toInstant, type AssignmentDetail, type assignmentInput } from '@lotkeeper/core';
 import type * as z from 'zod';
-import { writing, type Call, type Work } from '../context';
+import type { Transaction } from '../context';
 import { requireActiveDealer } from '../dealers/dealers';
 import { findLot } from '../lots/lots';
 import { stateChanged } from '../refusals';
@@ -11,7 +11,7 @@ import { checkArrival } from './time-rules';
 
 /** Starts the clock under the lot's present terms, which the assignment keeps for good. Returns its id. */
 export async function startAssignment(
-  work: Work,
+  work: Transaction,
   space: SpaceRow,
   dealerId: string,
   arrivalMs: number,
@@ -40,15 +40,13 @@ export async function startAssignment(
   return id;
 }
 
-export function assignSpace(
-  call: Call,
+export async function assignSpace(
+  work: Transaction,
   { spaceId, dealerId, startedAt }: z.output<typeof assignmentInput>,
 ): Promise<AssignmentDetail> {
-  return writing(call, async (work) => {
-    const space = await findSpace(work, spaceId);
-    await requireActiveDealer(work, dealerId);
-    if (!isFree(space)) throw stateChanged();
-    const arrivalMs = startedAt === undefined ? work.nowMs : Date.parse(startedAt);
-    return findDetail(work, await startAssignment(work, space, dealerId, arrivalMs, 'assigned'));
-  });
+  const space = await findSpace(work, spaceId);
+  await requireActiveDealer(work, dealerId);
+  if (!isFree(space)) throw stateChanged();
+  const arrivalMs = startedAt === undefined ? work.nowMs : Date.parse(startedAt);
+  return findDetail(work, await startAssignment(work, space, dealerId, arrivalMs, 'assigned'));
 }

@@ -1,9 +1,9 @@
 import { digest } from '../secrets';
-import type { Work } from '../context';
+import type { Transaction } from '../context';
 import { ruleRefuses } from '../refusals';
 
 /** Claims a client's id for one body. False means that this very body was recorded before, and must not be again. */
-export async function claimId({ db, actor }: Work, id: string, body: (string | undefined)[]): Promise<boolean> {
+export async function claimId({ db, actor }: Transaction, id: string, body: (string | undefined)[]): Promise<boolean> {
   const bodyHash = digest(JSON.stringify(body));
   const receipt = await db.selectFrom('receipts').select('bodyHash').where('id', '=', id).executeTakeFirst();
   if (receipt?.bodyHash === bodyHash) return false;

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { toDecimal, type Cents, type Entry, type EntryKind } from '@lotkeeper/core';
 import { sql, type InferResult } from 'kysely';
 import { byId } from '../../db/by-id';
-import type { Database } from '../../db/database';
-import { authorship, type Work } from '../context';
+import type { ReadingDb } from '../../db/database';
+import { authorship, type Reader, type Transaction } from '../context';
 
 /** An entry is shown under the space that its assignment is now or was last in, so the money follows the car. */
-export const selectEntries = (db: Database) =>
+export const selectEntries = (db: ReadingDb) =>
   db
     .selectFrom('ledgerEntries as e')
     .innerJoin('assignments as a', 'a.id', 'e.assignmentId')
@@ -50,9 +50,9 @@ const ENTRIES_BY = {
 };
 
 /** Oldest first. */
-export const entryRowsWhere = ({ db }: Work, key: EntryKey, id: string) => ENTRIES_BY[key](db, id);
+export const entryRowsWhere = ({ db }: Reader, key: EntryKey, id: string) => ENTRIES_BY[key](db, id);
 
-export async function entriesWhere(work: Work, key: EntryKey, id: string): Promise<Entry[]> {
+export async function entriesWhere(work: Reader, key: EntryKey, id: string): Promise<Entry[]> {
   return (await entryRowsWhere(work, key, id)).map(toEntry);
 }
 
@@ -71,7 +71,7 @@ export interface NewEntry {
 const ROWS_A_STATEMENT = 1000;
 
 /** The only way into the ledger. Its triggers keep the totals of each assignment and dealer. */
-export async function appendEntries(work: Work, entries: NewEntry[]): Promise<void> {
+export async function appendEntries(work: Transaction, entries: NewEntry[]): Promise<void> {
   const rows = entries.map(({ id = randomUUID(), on, ...entry }) => ({
     ...authorship(work),
     ...entry,

@@ -3,12 +3,12 @@ import type * as z from 'zod';
 import { toAssignment } from '../assignments/present';
 import { firstRanked, ORDERS } from '../assignments/ranking';
 import { runningAssignments, type Place } from '../running';
-import { dealerScope, reading, type Call, type Work } from '../context';
+import { dealerScope, reading, type Call, type Snapshot } from '../context';
 import { pageBySeq } from '../paging';
 import { selectEntries, toEntry } from './entries';
 
 /** Highest first. A dealer's are all there; a whole site's can be thousands, so those stop at a page's worth. */
-async function accruingIn(work: Work, place: Place): Promise<Pick<LedgerPage, 'accruing' | 'accruingCount'>> {
+async function accruingIn(work: Snapshot, place: Place): Promise<Pick<LedgerPage, 'accruing' | 'accruingCount'>> {
   const { nowMs } = work;
   const rows = (await runningAssignments(work, place)).filter((row) => feeAt(row, nowMs).amountCents > 0);
   const shown = firstRanked(rows, ORDERS.fee, nowMs, place.dealerId ? Infinity : LIMITS.pageMax);

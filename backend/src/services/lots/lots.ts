@@ -14,7 +14,7 @@ import { sql, type Selectable } from 'kysely';
 import type * as z from 'zod';
 import { byId } from '../../db/by-id';
 import type { Tables } from '../../db/tables';
-import { reading, writing, type Call, type Work } from '../context';
+import { reading, type Call, type Reader, type Transaction } from '../context';
 import { pageBySeq, type PageQuery } from '../paging';
 import { found, notFound, ruleRefuses } from '../refusals';
 import { SPACE_COLUMNS } from './spaces';
@@ -32,7 +32,7 @@ export const toLot = (row: LotRow): Lot => ({
 
 const lotWithId = byId((db, id) => db.selectFrom('lots').selectAll().where('id', '=', id));
 
-export async function findLot({ db }: Work, id: string): Promise<LotRow> {
+export async function findLot({ db }: Reader, id: string): Promise<LotRow> {
   return found((await lotWithId(db, id))[0], 'The lot');
 }
 
@@ -43,7 +43,7 @@ export function listLots(call: Call, query: PageQuery): Promise<List<Lot>> {
   });
 }
 
-async function readMap(work: Work, id: string): Promise<{ revision: string; map: LotMap }> {
+async function readMap(work: Reader, id: string): Promise<{ revision: string; map: LotMap }> {
   const lot = await findLot(work, id);
   const spaces = await work.db
     .selectFrom('spaces')
@@ -63,7 +63,7 @@ export async function showMap(call: Call, id: string, revision: string | null) {
 }
 
 /** Makes a real space of every cell outside the former size. One that was archived comes back with its history. */
-async function addSpaces({ db }: Work, lot: LotRow, former: { rows: number; cols: number }): Promise<void> {
+async function addSpaces({ db }: Transaction, lot: LotRow, former: { rows: number; cols: number }): Promise<void> {
   const cells = Array.from({ length: lot.rows * lot.cols }, (_, index) => ({
     row: Math.floor(index / lot.cols) + 1,
     col: (index % lot.cols) + 1,
@@ -92,7 +92,7 @@ const inUse = ({ label, state }: { label: string; state: string }) =>
       : `${label} is assigned. Release it or move its car before removing the space`,
   );
 
-async function archiveSpacesOutside({ db }: Work, lot: LotRow): Promise<void> {
+async function archiveSpacesOutside({ db }: Transaction, lot: LotRow): Promise<void> {
   const outside = sql<boolean>`lot_id = ${lot.id} and not archived and ("row" > ${lot.rows} or col > ${lot.cols})`;
   const taken = await db
     .selectFrom('spaces')
@@ -104,51 +104,48 @@ async function archiveSpacesOutside({ db }: Work, lot: LotRow): Promise<void> {
   await db.updateTable('spaces').set({ archived: true }).where(outside).execute();
 }
 
-export function createLot(call: Call, { terms = DEFAULT_TERMS, ...size }: z.output<typeof lotInput>): Promise<Lot> {
-  return writing(call, async (work) => {
-    const lot = await work.db
-      .insertInto('lots')
-      .values({ orgId: work.actor.orgId, ...size, labelDigits: labelDigits(size.cols), ...toTermsColumns(terms) })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await addSpaces(work, lot, { rows: 0, cols: 0 });
-    return toLot(lot);
-  });
+export async function createLot(
+  work: Transaction,
+  { terms = DEFAULT_TERMS, ...size }: z.output<typeof lotInput>,
+): Promise<Lot> {
+  const lot = await work.db
+    .insertInto('lots')
+    .values({ orgId: work.actor.orgId, ...size, labelDigits: labelDigits(size.cols), ...toTermsColumns(terms) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await addSpaces(work, lot, { rows: 0, cols: 0 });
+  return toLot(lot);
 }
 
-export function changeLot(call: Call, id: string, change: z.output<typeof lotChangeInput>): Promise<Lot> {
-  return writing(call, async (work) => {
-    const before = await findLot(work, id);
-    const { name, rows, cols, terms } = { ...toLot(before), ...change };
-    const lot = await work.db
-      .updateTable('lots')
-      .set({ name, rows, cols, ...toTermsColumns(terms) })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    if (rows < before.rows || cols < before.cols) await archiveSpacesOutside(work, lot);
-    await addSpaces(work, lot, before);
-    return toLot(lot);
-  });
+export async function changeLot(work: Transaction, id: string, change: z.output<typeof lotChangeInput>): Promise<Lot> {
+  const before = await findLot(work, id);
+  const { name, rows, cols, terms } = { ...toLot(before), ...change };
+  const lot = await work.db
+    .updateTable('lots')
+    .set({ name, rows, cols, ...toTermsColumns(terms) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (rows < before.rows || cols < before.cols) await archiveSpacesOutside(work, lot);
+  await addSpaces(work, lot, before);
+  return toLot(lot);
 }
 
-export function changeCell(
-  call: Call,
+export async function changeCell(
+  work: Transaction,
   { id, row, col }: z.output<typeof cellParams>,
   { isSpace, hasCharger }: z.output<typeof cellInput>,
 ): Promise<void> {
-  return writing(call, async (work) => {
-    const lot = await findLot(work, id);
-    if (row > lot.rows || col > lot.cols) throw notFound('The cell');
-    const space = await work.db
-      .selectFrom('spaces')
-      .select(SPACE_COLUMNS)
-      .where((where) => where.and({ lotId: id, row, col }))
-      .executeTakeFirstOrThrow();
-    if (!isSpace && space.state !== 'available') throw inUse(space);
-    if (!hasCharger && space.state === 'recharging') {
-      throw ruleRefuses('space_in_use', `${space.label} is recharging. Stop that before removing the charger`);
-    }
-    await work.db.updateTable('spaces').set({ archived: !isSpace, hasCharger }).where('id', '=', space.id).execute();
-  });
+  const lot = await findLot(work, id);
+  if (row > lot.rows || col > lot.cols) throw notFound('The cell');
+  const space = await work.db
+    .selectFrom('spaces')
+    .select(SPACE_COLUMNS)
+    .where((where) => where.and({ lotId: id, row, col }))
+    .executeTakeFirstOrThrow();
+  if (!isSpace && space.state !== 'available') throw inUse(space);
+  if (!hasCharger && space.state === 'recharging') {
+    throw ruleRefuses('space_in_use', `${space.label} is recharging. Stop that before removing the charger`);
+  }
+  await work.db.updateTable('spaces').set({ archived: !isSpace, hasCharger }).where('id', '=', space.id).execute();
 }

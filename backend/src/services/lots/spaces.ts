@@ -1,6 +1,6 @@
 import type { SpaceState } from '@lotkeeper/core';
 import { byId } from '../../db/by-id';
-import type { Work } from '../context';
+import type { Reader, Transaction } from '../context';
 import { found } from '../refusals';
 
 export const SPACE_COLUMNS = ['id', 'label', 'row', 'col', 'hasCharger', 'state'] as const;
@@ -12,13 +12,13 @@ const spaceWithId = byId((db, id) =>
     .where('id', '=', id),
 );
 
-export async function findSpace({ db }: Work, id: string) {
+export async function findSpace({ db }: Reader, id: string) {
   return found((await spaceWithId(db, id))[0], 'The space');
 }
 export type SpaceRow = Awaited<ReturnType<typeof findSpace>>;
 
 export const isFree = (space: SpaceRow) => space.state === 'available' && !space.archived;
 
-export async function setSpaceState({ db }: Work, id: string, state: SpaceState): Promise<void> {
+export async function setSpaceState({ db }: Transaction, id: string, state: SpaceState): Promise<void> {
   await db.updateTable('spaces').set({ state }).where('id', '=', id).execute();
 }

@@ -9,12 +9,12 @@ import {
 import type { InferResult } from 'kysely';
 import type * as z from 'zod';
 import { startAssignment } from '../assignments/start';
-import { dealerScope, onBehalfOf, reading, writing, type Call, type Work } from '../context';
+import { dealerScope, onBehalfOf, reading, type Call, type Reader, type Transaction } from '../context';
 import { pageBySeq } from '../paging';
 import { found, ruleRefuses, spaceUnavailable, stateChanged } from '../refusals';
 import { findSpace, isFree, setSpaceState } from '../lots/spaces';
 
-const selectRequests = ({ db }: Work) =>
+const selectRequests = ({ db }: Reader) =>
   db
     .selectFrom('spaceRequests as r')
     .innerJoin('spaces as s', 's.id', 'r.spaceId')
@@ -31,18 +31,18 @@ const toRequest = ({ seq: _seq, createdAt, ...request }: RequestRow): SpaceReque
   createdAt: createdAt.toISOString(),
 });
 
-async function findRequest(work: Work, id: string): Promise<SpaceRequest> {
+async function findRequest(work: Reader, id: string): Promise<SpaceRequest> {
   return toRequest(found(await selectRequests(work).where('r.id', '=', id).executeTakeFirst(), 'The request'));
 }
 
-const selectPending = (work: Work) => selectRequests(work).where('r.status', '=', 'pending');
+const selectPending = (work: Reader) => selectRequests(work).where('r.status', '=', 'pending');
 
-export async function pendingRequestFor(work: Work, spaceId: string): Promise<SpaceRequest | null> {
+export async function pendingRequestFor(work: Reader, spaceId: string): Promise<SpaceRequest | null> {
   const row = await selectPending(work).where('r.spaceId', '=', spaceId).executeTakeFirst();
   return row ? toRequest(row) : null;
 }
 
-const pendingRequestsOf = async (work: Work, dealerId: string) =>
+const pendingRequestsOf = async (work: Reader, dealerId: string) =>
   (await selectPending(work).where('r.dealerId', '=', dealerId).execute()).map(toRequest);
 
 export function listRequests(call: Call, query: z.output<typeof requestsQuery>): Promise<List<SpaceRequest>> {
@@ -62,29 +62,35 @@ export function listRequests(call: Call, query: z.output<typeof requestsQuery>):
   });
 }
 
-export function requestSpace(call: Call, { spaceId, note }: z.output<typeof spaceRequestInput>): Promise<SpaceRequest> {
-  return writing(call, async (work) => {
-    const { id: dealerId, orgId } = work.actor;
-    if (!isFree(await findSpace(work, spaceId))) throw spaceUnavailable();
-    if ((await pendingRequestsOf(work, dealerId)).length >= LIMITS.pendingRequests) {
-      const message = `You have ${LIMITS.pendingRequests} requests waiting. Cancel one, or wait for an answer`;
-      throw ruleRefuses('too_many_requests', message);
-    }
-    const { id } = await onBehalfOf(work, dealerId, async () => {
-      await setSpaceState(work, spaceId, 'requested');
-      return work.db
-        .insertInto('spaceRequests')
-        .values({ orgId, spaceId, dealerId, note, createdAt: new Date(work.nowMs) })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-    });
-    return findRequest(work, id);
+export async function requestSpace(
+  work: Transaction,
+  { spaceId, note }: z.output<typeof spaceRequestInput>,
+): Promise<SpaceRequest> {
+  const { id: dealerId, orgId } = work.actor;
+  if (!isFree(await findSpace(work, spaceId))) throw spaceUnavailable();
+  if ((await pendingRequestsOf(work, dealerId)).length >= LIMITS.pendingRequests) {
+    const message = `You have ${LIMITS.pendingRequests} requests waiting. Cancel one, or wait for an answer`;
+    throw ruleRefuses('too_many_requests', message);
+  }
+  const { id } = await onBehalfOf(work, dealerId, async () => {
+    await setSpaceState(work, spaceId, 'requested');
+    return work.db
+      .insertInto('spaceRequests')
+      .values({ orgId, spaceId, dealerId, note, createdAt: new Date(work.nowMs) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
   });
+  return findRequest(work, id);
 }
 
 type Outcome = Exclude<RequestStatus, 'pending'>;
 
-async function close(work: Work, request: SpaceRequest, status: Outcome, reason: string | null): Promise<SpaceRequest> {
+async function close(
+  work: Transaction,
+  request: SpaceRequest,
+  status: Outcome,
+  reason: string | null,
+): Promise<SpaceRequest> {
   const { id, spaceId, dealerId } = request;
   let assignmentId = null;
   if (status === 'approved') {
@@ -101,14 +107,17 @@ async function close(work: Work, request: SpaceRequest, status: Outcome, reason:
 }
 
 /** Routes let staff approve or reject, and a Dealer cancel. */
-export function decideRequest(call: Call, id: string, outcome: Outcome, reason?: string): Promise<SpaceRequest> {
-  return writing(call, async (work) => {
-    const request = await findRequest(work, id);
-    if (request.status !== 'pending') throw stateChanged();
-    return onBehalfOf(work, request.dealerId, () => close(work, request, outcome, reason ?? null));
-  });
+export async function decideRequest(
+  work: Transaction,
+  id: string,
+  outcome: Outcome,
+  reason?: string,
+): Promise<SpaceRequest> {
+  const request = await findRequest(work, id);
+  if (request.status !== 'pending') throw stateChanged();
+  return onBehalfOf(work, request.dealerId, () => close(work, request, outcome, reason ?? null));
 }
 
-export async function cancelRequestsOf(work: Work, dealerId: string): Promise<void> {
+export async function cancelRequestsOf(work: Transaction, dealerId: string): Promise<void> {
   for (const request of await pendingRequestsOf(work, dealerId)) await close(work, request, 'cancelled', null);
 }

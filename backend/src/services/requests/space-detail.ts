@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { selectAssignments } from '../../db/assignment-rows';
 import { byId } from '../../db/by-id';
 import { detailOf } from '../assignments/detail';
-import { reading, type Call, type Work } from '../context';
+import { reading, type Call, type Reader } from '../context';
 import { findLot, toLot } from '../lots/lots';
 import { notFound } from '../refusals';
 import { pendingRequestFor } from './requests';
@@ -27,12 +27,12 @@ const movesOutOfSpace = byId((db, id) =>
     .$narrowType<{ toValue: string }>(),
 );
 
-async function runningIn(work: Work, spaceId: string) {
+async function runningIn(work: Reader, spaceId: string) {
   const [row] = await runningInSpace(work.db, spaceId);
   return row ? detailOf(work, row) : null;
 }
 
-async function movesOutOf({ db }: Work, spaceId: string): Promise<SpaceDetail['moves']> {
+async function movesOutOf({ db }: Reader, spaceId: string): Promise<SpaceDetail['moves']> {
   const moves = await movesOutOfSpace(db, spaceId);
   return moves.map(({ createdAt, toValue, ...move }) => ({ ...move, at: createdAt.toISOString(), to: toValue }));
 }

@@ -1,14 +1,12 @@
-import { toCents, type List, type saleInput, type VehicleRecord, type vehiclesQuery } from '@lotkeeper/core';
+import type { List, Vehicle, VehicleRecord, vehiclesQuery } from '@lotkeeper/core';
 import { sql, type InferResult } from 'kysely';
 import type * as z from 'zod';
-import { findRunning } from '../assignments/detail';
-import { endAssignment } from '../assignments/end';
-import { toVehicle } from '../assignments/present';
-import { dealerScope, onBehalfOf, reading, writing, type Call, type Work } from '../context';
+import type { VehicleColumns } from '../../db/assignment-rows';
+import { dealerScope, reading, type Call, type Reader } from '../context';
 import { pageBySeq } from '../paging';
-import { found, stateChanged } from '../refusals';
+import { found } from '../refusals';
 
-const selectVehicles = ({ db }: Work) =>
+const selectVehicles = ({ db }: Reader) =>
   db
     .selectFrom('vehicles as v')
     .innerJoin('members as d', 'd.id', 'v.dealerId')
@@ -27,6 +25,11 @@ const selectVehicles = ({ db }: Work) =>
     .select(['v.id', 'v.seq', 'v.dealerId', 'v.vin', 'v.make', 'v.model', 'v.year', 'v.verified', 'v.status'])
     .select(['v.soldAt', 'd.displayName as dealerName', 'latest.id as assignmentId', 'latest.label as spaceLabel']);
 
+export function toVehicle(id: string, row: VehicleColumns): Vehicle {
+  const { dealerId, vin, make, model, year, verified, status, soldAt } = row;
+  return { id, dealerId, vin, make, model, year, verified, status, soldAt: soldAt && soldAt.toISOString() };
+}
+
 const toRecord = (row: InferResult<ReturnType<typeof selectVehicles>>[number]): VehicleRecord => ({
   ...toVehicle(row.id, row),
   dealerName: row.dealerName,
@@ -34,7 +37,7 @@ const toRecord = (row: InferResult<ReturnType<typeof selectVehicles>>[number]): 
   spaceLabel: row.spaceLabel,
 });
 
-export async function findVehicle(work: Work, id: string): Promise<VehicleRecord> {
+export async function findVehicle(work: Reader, id: string): Promise<VehicleRecord> {
   return toRecord(found(await selectVehicles(work).where('v.id', '=', id).executeTakeFirst(), 'The vehicle'));
 }
 
@@ -56,25 +59,5 @@ export function listVehicles(call: Call, query: z.output<typeof vehiclesQuery>):
         (before === undefined ? vehicles : vehicles.where('v.seq', '<', before)).limit(count).execute(),
       toRecord,
     );
-  });
-}
-
-/** Selling a vehicle on the lot ends its assignment and posts the fee. Selling any other frees no space. */
-export function sellVehicle(call: Call, id: string, { expectedFee }: z.output<typeof saleInput>) {
-  return writing(call, async (work): Promise<VehicleRecord> => {
-    const { status, dealerId, assignmentId } = await findVehicle(work, id);
-    if (status === 'sold') throw stateChanged();
-    const assignment = status === 'on_lot' && assignmentId ? await findRunning(work, assignmentId) : null;
-    // A fee was confirmed, so the seller expects a clock to stop. This sale would stop none.
-    if (!assignment && expectedFee !== undefined && toCents(expectedFee) > 0) throw stateChanged();
-    await onBehalfOf(work, dealerId, async () => {
-      if (assignment) await endAssignment(work, assignment, 'sold', { expectedFee });
-      await work.db
-        .updateTable('vehicles')
-        .set({ status: 'sold', soldAt: new Date(work.nowMs) })
-        .where('id', '=', id)
-        .execute();
-    });
-    return findVehicle(work, id);
   });
 }

@@ -1,0 +1,4 @@
+import { script } from './script';
+
+export const mail = script(`
+`);

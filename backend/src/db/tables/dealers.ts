@@ -1,0 +1,3 @@
+export interface DealerTables {}
+
+export const DEALER_PRIVILEGES = {};

@@ -1,0 +1,3 @@
+export interface ImportTables {}
+
+export const IMPORT_PRIVILEGES = {};

@@ -1,0 +1,3 @@
+export interface MailTables {}
+
+export const MAIL_PRIVILEGES = {};

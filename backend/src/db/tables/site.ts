@@ -1,0 +1,5 @@
+export interface SiteTables {
+  migrations: { name: string };
+}
+
+export const SITE_PRIVILEGES = {};

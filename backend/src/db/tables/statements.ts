@@ -1,0 +1,3 @@
+export interface StatementTables {}
+
+export const STATEMENT_PRIVILEGES = {};

@@ -1,0 +1,19 @@
+import type { VehicleStatus } from '@lotkeeper/core';
+import type { Ordered } from './columns';
+
+export interface VehicleTables {
+  vehicles: Ordered & {
+    dealerId: string;
+    vin: string;
+    make: string;
+    model: string;
+    year: number;
+    verified: boolean;
+    status: VehicleStatus;
+    soldAt: Date | null;
+  };
+}
+
+export const VEHICLE_PRIVILEGES = {
+  vehicles: 'select, insert, update (make, model, year, verified, status, sold_at)',
+};

@@ -1,0 +1,3 @@
+import type { Api } from './route';
+
+export function importRoutes(_api: Api): void {}

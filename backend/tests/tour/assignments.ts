@@ -1,0 +1,30 @@
+import { DAY_MS } from '@lotkeeper/core';
+
+export const allowed = {
+  members: ['GET /assignments', 'GET /assignments/summary', 'GET /assignments/{id}'],
+  staff: [
+    'POST /assignments',
+    'PATCH /assignments/{id}',
+    'POST /assignments/{id}/move',
+    'PUT /assignments/{id}/recharging',
+    'POST /assignments/{id}/release',
+  ],
+};
+
+export const rights = {
+  assignment_events: ['RI', 'RI', 'r'],
+  assignments: ['RIU', 'RIU', 'r'],
+};
+
+export async function fill({ rival, clock, park, release }) {
+  await release(await park('A1', 218));
+  await release(await park('B1', 218, rival));
+  const { id } = await park('A2', 218);
+  return {
+    ids: { assignments: id, rivalAssignment: (await park('B2', 218, rival)).id },
+    values: {
+      ...{ startedAt: clock.ago(10 * DAY_MS), endedAt: clock.ago(0), at: clock.ago(0) },
+      ...{ expectedFee: '45.00', recharging: false, assignmentId: id },
+    },
+  };
+}

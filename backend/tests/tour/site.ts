@@ -1,0 +1,8 @@
+export const allowed = {
+  anyone: ['GET /health', 'GET /openapi.json'],
+};
+
+export const rights = {
+  migration_lock: ['', '', ''],
+  migrations: ['', '', ''],
+};

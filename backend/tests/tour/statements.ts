@@ -1,0 +1,3 @@
+export const allowed = {};
+
+export const rights = {};
