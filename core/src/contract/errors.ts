@@ -65,7 +65,10 @@ export const errorSchema = z.object({
   terms: termsSchema.optional(),
   /** The stay that is in the way, where the caller may see it. */
   assignmentId: id.optional(),
-  /** With `bad_file`: the headings that were found. */
+  /** With `bad_file` and `date_order`: what was found in the file. */
   headings: z.array(z.string()).optional(),
+  columns: z.record(z.string(), z.number()).optional(),
+  sheets: z.array(z.string()).optional(),
+  sheet: z.string().nullable().optional(),
 });
 export type ErrorReply = z.infer<typeof errorSchema>;

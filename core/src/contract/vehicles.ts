@@ -1,6 +1,18 @@
 import * as z from 'zod';
-import { tidyVin, vinProblem } from '../vin';
-import { amountInput, id, idInput, instant, nameInput, optional, pageQuery, wholeNumberInput } from './fields';
+import { LIMITS } from '../limits';
+import { readVin } from '../vin';
+import {
+  amountInput,
+  expectedInput,
+  id,
+  idInput,
+  instant,
+  nameInput,
+  optional,
+  pageQuery,
+  textInput,
+  wholeNumberInput,
+} from './fields';
 
 export const VEHICLE_STATUSES = ['on_lot', 'sold', 'off_lot'] as const;
 export type VehicleStatus = (typeof VEHICLE_STATUSES)[number];
@@ -37,10 +49,11 @@ export type DecodedVin = z.infer<typeof decodedVinSchema>;
 
 export const vinInput = z
   .string('Enter a VIN')
-  .overwrite(tidyVin)
-  .superRefine((vin, context) => {
-    const message = vinProblem(vin);
-    if (message) context.addIssue({ code: 'custom', message });
+  .max(LIMITS.tokenLength, 'A VIN has 17 characters')
+  .transform((given, context) => {
+    const { vin, problem } = readVin(given);
+    if (vin === undefined) context.addIssue({ code: 'custom', message: problem });
+    return vin ?? z.NEVER;
   });
 
 export const vinParams = z.object({ vin: vinInput });
@@ -51,12 +64,30 @@ export const typedVehicleInput = z.object({
   year: wholeNumberInput(1900, 2100),
 });
 
-export const vehicleInput = z.object({
-  vin: vinInput,
+/** Without a make, model and year, the VIN is decoded. */
+export const newVehicleInput = z.object(
+  { vin: vinInput, ...typedVehicleInput.partial().shape },
+  'Send the vehicle with its vin',
+);
+export type NewVehicle = z.output<typeof newVehicleInput>;
+
+export const vehicleInput = newVehicleInput.extend({
   assignmentId: optional(idInput()),
   dealerId: optional(idInput()),
-  ...typedVehicleInput.partial().shape,
+  /** The vehicle that the user saw on that assignment, or null for none. */
+  expectedVehicleId: idInput().nullable().optional(),
 });
 
-export const saleInput = z.object({ expectedFee: amountInput(0).optional() });
-export const vehiclesQuery = pageQuery.extend({ status: optional(z.enum(VEHICLE_STATUSES)) });
+export const vehicleChangeInput = newVehicleInput.partial().extend({ expected: expectedInput });
+
+export const saleInput = z.object({
+  expectedFee: amountInput(0).optional(),
+  /** The running assignment that the seller saw, or null for none. */
+  assignmentId: idInput().nullable().optional(),
+});
+
+export const vehiclesQuery = pageQuery.extend({
+  status: optional(z.enum(VEHICLE_STATUSES)),
+  q: optional(textInput(LIMITS.nameLength)),
+  vin: optional(vinInput),
+});

@@ -1,4 +1,12 @@
-import { isStaff, type DecodedVin, type vehicleInput, type VehicleRecord } from '@lotkeeper/core';
+import {
+  isolate,
+  isStaff,
+  type DecodedVin,
+  type NewVehicle,
+  type vehicleInput,
+  type VehicleRecord,
+  type VehicleStatus,
+} from '@lotkeeper/core';
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import type { AssignmentRow } from '../../db/assignment-rows';
@@ -7,7 +15,7 @@ import { takeVehicleOffLot } from './end';
 import { recordEvent } from './events';
 import { onBehalfOf, type Call, type Reader, type Transaction } from '../context';
 import { requireActiveDealer } from '../dealers/dealers';
-import { invalid, Refusal, ruleRefuses } from '../refusals';
+import { invalid, Refusal, ruleRefuses, stateChanged } from '../refusals';
 import { findVehicle } from '../vehicles/vehicles';
 import { decodeVin } from '../vehicles/vin-decoder';
 
@@ -22,7 +30,7 @@ export function lookUpVin({ clock }: Call, vin: string): DecodedVin {
 }
 
 /** Only the server's own decode, with a good check digit, is verified. */
-function describe({ vin, make, model, year }: CheckIn, nowMs: number) {
+function describe({ vin, make, model, year }: NewVehicle, nowMs: number) {
   if (make && model && year) return { make, model, year, verified: false };
   if (make || model || year) {
     const missing = Object.entries({ make, model, year }).filter(([, value]) => !value);
@@ -55,33 +63,52 @@ async function requireNotOnLot({ db, actor }: Reader, vin: string): Promise<void
   throw ruleRefuses('duplicate_vin', 'A vehicle with this VIN is already on the lot. Check the VIN', 'vin');
 }
 
-/** Saves a vehicle, and links it where an assignment is named. The dealer's unsold record of that VIN is reused. */
-export async function checkIn(work: Transaction, input: CheckIn): Promise<VehicleRecord> {
-  const { vin, assignmentId } = input;
-  const assignment = assignmentId ? await findRunning(work, assignmentId) : null;
-  const dealerId = await ownerOf(work, input, assignment);
+/** The dealer's unsold record of that VIN is reused. */
+async function saveVehicle(work: Transaction, dealerId: string, vehicle: NewVehicle, status: VehicleStatus) {
+  await requireNotOnLot(work, vehicle.vin);
+  const details = { ...describe(vehicle, work.nowMs), status };
+  const { id } = await work.db
+    .insertInto('vehicles')
+    .values({ orgId: work.actor.orgId, dealerId, vin: vehicle.vin, ...details })
+    .onConflict((conflict) =>
+      conflict.columns(['dealerId', 'vin']).where('status', '<>', sql.lit('sold')).doUpdateSet(details),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
 
+/** Saves a vehicle as the one on a running assignment, in place of any other. Returns its id. */
+export async function linkVehicle(work: Transaction, assignment: AssignmentRow, vehicle: NewVehicle): Promise<string> {
+  const vehicleId = await saveVehicle(work, assignment.dealerId, vehicle, 'on_lot');
+  await takeVehicleOffLot(work, assignment);
+  await work.db.updateTable('assignments').set({ vehicleId }).where('id', '=', assignment.id).execute();
+  await recordEvent(work, assignment, { kind: 'vehicle_linked', from: assignment.vin, to: vehicle.vin });
+  return vehicleId;
+}
+
+function requireRoomFor({ actor }: Reader, { expectedVehicleId }: CheckIn, row: AssignmentRow): void {
+  if (row.vehicleId && !isStaff(actor.role)) {
+    throw ruleRefuses(
+      'has_vehicle',
+      `${row.spaceLabel} already has a vehicle. Ask a Manager to replace it`,
+      'assignmentId',
+    );
+  }
+  if (expectedVehicleId === undefined || expectedVehicleId === row.vehicleId) return;
+  const held = row.vehicleId ? `a ${isolate(`${row.year} ${row.make} ${row.model}`)}` : 'no vehicle';
+  throw stateChanged(`${row.spaceLabel} now has ${held}`);
+}
+
+/** Saves a vehicle, and links it where an assignment is named. */
+export async function checkIn(work: Transaction, input: CheckIn): Promise<VehicleRecord> {
+  const assignment = input.assignmentId ? await findRunning(work, input.assignmentId) : null;
+  const dealerId = await ownerOf(work, input, assignment);
   const vehicleId = await onBehalfOf(work, dealerId, async () => {
-    await requireNotOnLot(work, vin);
-    if (assignment?.vehicleId && !isStaff(work.actor.role)) {
-      const message = `${assignment.spaceLabel} already has a vehicle. Ask a Manager to replace it`;
-      throw ruleRefuses('has_vehicle', message, 'assignmentId');
-    }
-    const details = { ...describe(input, work.nowMs), status: assignment ? 'on_lot' : 'off_lot' } as const;
-    const { id } = await work.db
-      .insertInto('vehicles')
-      .values({ orgId: work.actor.orgId, dealerId, vin, ...details })
-      .onConflict((conflict) =>
-        conflict.columns(['dealerId', 'vin']).where('status', '<>', sql.lit('sold')).doUpdateSet(details),
-      )
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    if (assignment) {
-      await takeVehicleOffLot(work, assignment);
-      await work.db.updateTable('assignments').set({ vehicleId: id }).where('id', '=', assignment.id).execute();
-      await recordEvent(work, assignment, { kind: 'vehicle_linked', from: assignment.vin, to: vin });
-    }
-    return id;
+    if (!assignment) return saveVehicle(work, dealerId, input, 'off_lot');
+    // The same car again is a duplicate, and is refused as one.
+    if (assignment.vin !== input.vin) requireRoomFor(work, input, assignment);
+    return linkVehicle(work, assignment, input);
   });
   return findVehicle(work, vehicleId);
 }

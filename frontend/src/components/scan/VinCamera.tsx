@@ -1,4 +1,4 @@
-import { vinFromScan } from '@lotkeeper/core';
+import { readVin } from '@lotkeeper/core';
 import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
@@ -62,7 +62,7 @@ export function VinCamera({ onVin }: { onVin: (vin: string) => void }) {
   const report = useRef<typeof onVin | null>(onVin);
 
   function read({ data }: { data: string }) {
-    const vin = vinFromScan(data);
+    const { vin } = readVin(data);
     if (!vin) return;
     report.current?.(vin);
     report.current = null;
