@@ -1,1 +1,3 @@
-export {};
+export * from './allocation';
+export * from './kinds';
+export * from './stay-money';
