@@ -5,10 +5,16 @@ import { VIN_TABLE_FILE } from '../../backend/src/services/vehicles/vin-table';
 import { dependencies } from '../../package.json';
 import { inProject } from './project';
 
-/** Writes the `lotkeeper` command as cli.js, with the core inlined. It finds its packages from inside the project. */
+/**
+ * Writes the `lotkeeper` command as cli.js and its PDF thread beside it, with the core inlined. They find their
+ * packages from inside the project.
+ */
 export function bundleServer(outdir: string): void {
   buildSync({
-    entryPoints: [inProject('backend/src/cli.ts')],
+    entryPoints: {
+      cli: inProject('backend/src/cli.ts'),
+      'pdf-worker': inProject('backend/src/services/statements/pdf/thread.ts'),
+    },
     outdir,
     bundle: true,
     platform: 'node',

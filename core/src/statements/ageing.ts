@@ -1,5 +1,5 @@
+import { daysBetween } from '../dates';
 import type { Cents } from '../money';
-import { DAY_MS } from '../time';
 
 export const AGES = ['notBilled', 'notDue', 'overdue1to30', 'overdue31to60', 'overdueOver60'] as const;
 export type Age = (typeof AGES)[number];
@@ -18,13 +18,13 @@ export interface Debt {
   /** The charges since the last statement. */
   newChargesCents: Cents;
   /** Newest first. */
-  statements: Bill[];
+  statements: (Bill & { number: number })[];
   /** Newest first. */
   openingCharges: Bill[];
 }
 
 function ageOf({ dueOn }: Bill, today: string): Age {
-  const daysLate = (Date.parse(today) - Date.parse(dueOn)) / DAY_MS;
+  const daysLate = daysBetween(dueOn, today);
   if (daysLate <= 0) return 'notDue';
   if (daysLate <= 30) return 'overdue1to30';
   return daysLate <= OLDEST_AGE_DAYS ? 'overdue31to60' : 'overdueOver60';
@@ -48,6 +48,9 @@ export function ageDebt(debt: Debt, today: string): Record<Age, Cents> {
 }
 
 /** What is still to pay of a statement's closing balance, once all that was charged after it is set aside. */
-export function unpaidOfClosing(closingCents: Cents, outstandingCents: Cents, laterChargesCents: Cents): Cents {
-  return Math.max(0, Math.min(closingCents, outstandingCents - laterChargesCents));
+export function unpaidOf({ number, closingCents }: { number: number; closingCents: Cents }, debt: Debt): Cents {
+  const olderCents = debt.statements
+    .filter((later) => later.number > number)
+    .reduce((cents, { chargesCents }) => cents - chargesCents, debt.outstandingCents - debt.newChargesCents);
+  return Math.max(0, Math.min(closingCents, olderCents));
 }

@@ -1,1 +1,5 @@
-export {};
+export * from './ageing';
+export * from './lines';
+export * from './plan';
+export * from './totals';
+export * from './words';

@@ -3,12 +3,11 @@ import type { Cents } from '../money';
 
 export interface BillableStay extends Stay {
   billedBeforeCents: Cents;
-  voided: boolean;
 }
 
 /** What this lot may bill for a stay up to an instant: its fee, less what was billed before the lot moved in. */
 export function billableAt(stay: BillableStay, atMs: number): Cents {
-  return stay.voided ? 0 : Math.max(0, feeAt(stay, atMs).amountCents - stay.billedBeforeCents);
+  return Math.max(0, feeAt(stay, atMs).amountCents - stay.billedBeforeCents);
 }
 
 /** The sums of all that statements have said of a stay. */
