@@ -37,16 +37,24 @@ export async function pageBySeq<Row extends { seq: number }, Item>(
   return pageOf(await fetch(seq, limit + 1), limit, present, (row) => toCursor(row.seq));
 }
 
+/** Pages a list that is whole and in order. */
+export function pageByPlace<Item>({ limit, cursor }: PageQuery, items: Item[]): List<Item> {
+  const start = Math.max(0, readCursor(cursor, 1)[0] ?? 0);
+  const end = start + limit;
+  return { items: items.slice(start, end), nextCursor: end < items.length ? toCursor(end) : null };
+}
+
 // Sorted here, since the two engines and their locales would each give another order.
 const names = new Intl.Collator('en', { numeric: true });
 
 export function pageByName<Item extends { displayName: string }>(
-  { limit, cursor }: PageQuery,
+  query: PageQuery,
   items: Item[],
   idOf: (item: Item) => string,
+  first: (a: Item, b: Item) => number = () => 0,
 ): List<Item> {
-  const start = Math.max(0, readCursor(cursor, 1)[0] ?? 0);
-  const sorted = items.toSorted((a, b) => names.compare(a.displayName, b.displayName) || (idOf(a) < idOf(b) ? -1 : 1));
-  const end = start + limit;
-  return { items: sorted.slice(start, end), nextCursor: end < sorted.length ? toCursor(end) : null };
+  const sorted = items.toSorted(
+    (a, b) => first(a, b) || names.compare(a.displayName, b.displayName) || (idOf(a) < idOf(b) ? -1 : 1),
+  );
+  return pageByPlace(query, sorted);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decodeVin } from '../../src/services/vehicles/vin-decoder';
+import { decodeVin, makeAndYearOf } from '../../src/services/vehicles/vin-decoder';
 import { vinTable } from '../../src/services/vehicles/vin-table';
 
 const NOW = Date.parse('2027-01-06T10:00:00Z');
@@ -9,6 +9,7 @@ test.each([
   ['a car of the first 30-year cycle', '1HGCM82633A004352', 'Honda', 'Accord', 2003],
   ['year code L with a letter at position 7', '5YJYGDEE2LF900107', 'Tesla', 'Model Y', 2020],
   ['year code L with a digit at position 7', '1HGCB7659LA900110', 'Honda', 'Accord', 1990],
+  ["a code that its year's filing leaves out", '5TDGSKFC9RS900315', 'Toyota', 'Sienna', 2024],
   ['a heavy truck, whose position 7 says nothing of the year', '1FUJGLDR69LZZ9108', 'Freightliner', 'Cascadia', 2009],
 ])('decodes %s', (_, vin, make, model, year) => {
   expect(decodeVin(vin, NOW)).toEqual({ vin, make, model, year, checkDigitOk: true });
@@ -25,6 +26,15 @@ test.each([
   ['a recent VIN that fits only a model of 30 years before', '1HGCB7A59LA900110'],
 ])('does not guess at %s', (_, vin) => {
   expect(decodeVin(vin, NOW)).toBeNull();
+});
+
+test.each([
+  ['WVGZZZ5NZEW900112', 'Volkswagen', 2014],
+  ['5TDZZZZZ9RS900315', 'Toyota', 2024],
+  ['1HGCM8263UA004352', 'Honda', null],
+  ['00000000000000000', null, null],
+])('tells what it can of %s, whose model is unknown', (vin, make, year) => {
+  expect([decodeVin(vin, NOW), makeAndYearOf(vin, NOW)]).toEqual([null, { make, year }]);
 });
 
 test('knows next year’s models, and none beyond', () => {

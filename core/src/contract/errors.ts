@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { feeSchema } from './assignments';
 import { id } from './fields';
 import { termsSchema } from './lots';
+import { partlyDecodedVinSchema } from './vehicles';
 
 export const ERROR_CODES = [
   'already_closed',
@@ -65,6 +66,8 @@ export const errorSchema = z.object({
   terms: termsSchema.optional(),
   /** The stay that is in the way, where the caller may see it. */
   assignmentId: id.optional(),
+  /** With `vin_unknown`: what the VIN does tell. */
+  known: partlyDecodedVinSchema.optional(),
   /** With `bad_file` and `date_order`: what was found in the file. */
   headings: z.array(z.string()).optional(),
   columns: z.record(z.string(), z.number()).optional(),

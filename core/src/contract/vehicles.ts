@@ -34,7 +34,11 @@ export type Vehicle = z.infer<typeof vehicleSchema>;
 export const vehicleRecordSchema = vehicleSchema.extend({
   dealerName: z.string(),
   assignmentId: id.nullable(),
+  spaceId: id.nullable(),
   spaceLabel: z.string().nullable(),
+  lotName: z.string().nullable(),
+  stockNumber: z.string().nullable(),
+  leftAt: instant.nullable(),
 });
 export type VehicleRecord = z.infer<typeof vehicleRecordSchema>;
 
@@ -46,6 +50,9 @@ export const decodedVinSchema = z.object({
   checkDigitOk: z.boolean(),
 });
 export type DecodedVin = z.infer<typeof decodedVinSchema>;
+
+export const partlyDecodedVinSchema = z.object({ make: z.string().nullable(), year: z.number().nullable() });
+export type PartlyDecodedVin = z.infer<typeof partlyDecodedVinSchema>;
 
 export const vinInput = z
   .string('Enter a VIN')

@@ -17,7 +17,7 @@ import { onBehalfOf, type Call, type Reader, type Transaction } from '../context
 import { requireActiveDealer } from '../dealers/dealers';
 import { invalid, Refusal, ruleRefuses, stateChanged } from '../refusals';
 import { findVehicle } from '../vehicles/vehicles';
-import { decodeVin } from '../vehicles/vin-decoder';
+import { decodeVin, makeAndYearOf } from '../vehicles/vin-decoder';
 
 type CheckIn = z.output<typeof vehicleInput>;
 
@@ -25,8 +25,8 @@ const UNKNOWN_VIN = 'This VIN is not in the vehicle table. Type the make, model 
 
 export function lookUpVin({ clock }: Call, vin: string): DecodedVin {
   const decoded = decodeVin(vin, clock.now());
-  if (!decoded) throw new Refusal(404, { code: 'vin_unknown', message: UNKNOWN_VIN });
-  return decoded;
+  if (decoded) return decoded;
+  throw new Refusal(404, { code: 'vin_unknown', message: UNKNOWN_VIN, known: makeAndYearOf(vin, clock.now()) });
 }
 
 /** Only the server's own decode, with a good check digit, is verified. */
@@ -46,8 +46,8 @@ async function ownerOf(work: Reader, { dealerId }: CheckIn, assignment: Assignme
     if (!dealerId || dealerId === assignment.dealerId) return assignment.dealerId;
     throw invalid({ dealerId: `${assignment.spaceLabel} is assigned to another dealer` });
   }
-  if (!dealerId && isStaff(work.actor.role)) throw invalid({ dealerId: 'Choose a space or a dealer' });
-  const ownerId = dealerId ?? work.actor.id;
+  const ownerId = dealerId ?? work.actor.dealerId;
+  if (!ownerId) throw invalid({ dealerId: 'Choose a space or a dealer' });
   await requireActiveDealer(work, ownerId);
   return ownerId;
 }

@@ -14,7 +14,9 @@ const selectVehicles = ({ db }: Reader) =>
       ({ selectFrom }) =>
         selectFrom('assignments as a')
           .innerJoin('spaces as s', 's.id', 'a.spaceId')
-          .select(['a.id', 's.label'])
+          .innerJoin('lots as l', 'l.id', 'a.lotId')
+          .select(['a.id', 'a.spaceId', 'a.stockNumber', 'a.endedAt', 's.label', 'l.name'])
+          .where('a.voidedAt', 'is', null)
           .whereRef('a.vehicleId', '=', 'v.id')
           .orderBy('a.endedAt', (order) => order.desc().nullsFirst())
           .orderBy('a.seq', 'desc')
@@ -23,7 +25,8 @@ const selectVehicles = ({ db }: Reader) =>
       (join) => join.onTrue(),
     )
     .select(['v.id', 'v.seq', 'v.dealerId', 'v.vin', 'v.make', 'v.model', 'v.year', 'v.verified', 'v.status'])
-    .select(['v.soldAt', 'd.displayName as dealerName', 'latest.id as assignmentId', 'latest.label as spaceLabel']);
+    .select(['v.soldAt', 'd.displayName as dealerName', 'latest.id as assignmentId', 'latest.label as spaceLabel'])
+    .select(['latest.spaceId', 'latest.name as lotName', 'latest.stockNumber', 'latest.endedAt']);
 
 export function toVehicle(id: string, row: VehicleColumns): Vehicle {
   const { dealerId, vin, make, model, year, verified, status, soldAt } = row;
@@ -34,7 +37,11 @@ const toRecord = (row: InferResult<ReturnType<typeof selectVehicles>>[number]): 
   ...toVehicle(row.id, row),
   dealerName: row.dealerName,
   assignmentId: row.assignmentId,
+  spaceId: row.spaceId,
   spaceLabel: row.spaceLabel,
+  lotName: row.lotName,
+  stockNumber: row.stockNumber,
+  leftAt: row.endedAt?.toISOString() ?? null,
 });
 
 export async function findVehicle(work: Reader, id: string): Promise<VehicleRecord> {
