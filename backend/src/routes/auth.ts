@@ -1,6 +1,9 @@
 import {
   emptySchema,
+  linkInput,
+  linkOwnerSchema,
   meSchema,
+  organisationChangeInput,
   organisationInput,
   organisationSchema,
   profileInput,
@@ -10,15 +13,18 @@ import {
   setupSchema,
   signInInput,
   signUpInput,
+  timeZonesSchema,
   tokenSchema,
 } from '@lotkeeper/core';
 import { callerOf } from '../http/access';
 import { originOf } from '../http/origin';
 import { write, writeAsAccount } from '../http/write';
-import { requestReset, setPassword } from '../services/accounts/password-links';
+import { changeOrganisation } from '../services/accounts/organisation-changes';
+import { ownerOfLink, requestReset, setPassword } from '../services/accounts/password-links';
 import { changeProfile, changeSignUpName, showProfile } from '../services/accounts/profile';
 import { createOrganisation, setupState, signUp } from '../services/accounts/setup';
 import { signIn, signOut } from '../services/accounts/sign-ins';
+import { listTimeZones } from '../services/accounts/time-zones';
 import { route, type Api } from './route';
 
 export function authRoutes(api: Api): void {
@@ -43,6 +49,12 @@ export function authRoutes(api: Api): void {
   );
 
   api.post(
+    '/auth/link',
+    route('anyone', 'Whose a link is, without using it up', { body: linkInput }, linkOwnerSchema),
+    (request) => ownerOfLink(context, request.body.token),
+  );
+
+  api.post(
     '/auth/set-password',
     route('anyone', 'Use an invite or reset link', { body: setPasswordInput }, tokenSchema),
     (request) => setPassword(context, request.body),
@@ -59,12 +71,16 @@ export function authRoutes(api: Api): void {
     showProfile(context, callerOf(request)),
   );
 
-  api.patch('/me', route('account', 'Change your name or push token', { body: profileInput }, meSchema), (request) => {
-    const { actor, accountId } = callerOf(request);
-    return actor
-      ? write(request, (work) => changeProfile(work, request.body))
-      : writeAsAccount(request, (owner) => changeSignUpName(owner, accountId, request.body));
-  });
+  api.patch(
+    '/me',
+    route('account', 'Change your name, mail switch or push token', { body: profileInput }, meSchema),
+    (request) => {
+      const { actor, accountId } = callerOf(request);
+      return actor
+        ? write(request, (work) => changeProfile(work, request.body))
+        : writeAsAccount(request, (owner) => changeSignUpName(owner, accountId, request.body));
+    },
+  );
 
   api.post(
     '/organisation',
@@ -72,4 +88,12 @@ export function authRoutes(api: Api): void {
     (request) =>
       writeAsAccount(request, (owner, nowMs) => createOrganisation(owner, callerOf(request), request.body, nowMs)),
   );
+
+  api.patch(
+    '/organisation',
+    route('admin', 'Change the organisation', { body: organisationChangeInput }, organisationSchema),
+    (request) => write(request, (work) => changeOrganisation(work, request.body)),
+  );
+
+  api.get('/time-zones', route('member', 'The time zones to choose from', {}, timeZonesSchema), listTimeZones);
 }

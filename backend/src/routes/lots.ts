@@ -9,14 +9,16 @@ import {
   lotInput,
   lotMapSchema,
   lotSchema,
-  pageQuery,
+  lotsQuery,
   spaceDetailSchema,
   type LotMap,
 } from '@lotkeeper/core';
 import * as z from 'zod';
 import { callerOf, callOf } from '../http/access';
 import { write } from '../http/write';
-import { changeCell, changeLot, createLot, listLots, showMap } from '../services/lots/lots';
+import { changeCell } from '../services/lots/grid';
+import { changeLot, createLot, findLot, listLots, showMap } from '../services/lots/lots';
+import { cancellingOutdatedRequests } from '../services/requests/outdated';
 import { showSpace } from '../services/requests/space-detail';
 import { route, type Api } from './route';
 
@@ -33,7 +35,7 @@ function gzipped(map: LotMap): Buffer {
 }
 
 export function lotRoutes(api: Api): void {
-  api.get('/lots', route('member', 'Lots, oldest first', { querystring: pageQuery }, listOf(lotSchema)), (request) =>
+  api.get('/lots', route('member', 'Lots, oldest first', { querystring: lotsQuery }, listOf(lotSchema)), (request) =>
     listLots(callOf(request), request.query),
   );
 
@@ -43,8 +45,16 @@ export function lotRoutes(api: Api): void {
 
   api.patch(
     '/lots/:id',
-    route('admin', 'Rename or resize a lot, or set its terms', { params: idParams, body: lotChangeInput }, lotSchema),
-    (request) => write(request, (work) => changeLot(work, request.params.id, request.body)),
+    route(
+      'admin',
+      'Rename, resize or archive a lot, or set its terms',
+      { params: idParams, body: lotChangeInput },
+      lotSchema,
+    ),
+    (request) =>
+      write(request, (work) =>
+        cancellingOutdatedRequests(work, () => changeLot(work, request.params.id, request.body)),
+      ),
   );
 
   api.put(
@@ -57,7 +67,7 @@ export function lotRoutes(api: Api): void {
     ),
     (request) =>
       write(request, async (work) => {
-        await changeCell(work, request.params, request.body);
+        await changeCell(work, await findLot(work, request.params.id), request.params, request.body);
         return {};
       }),
   );

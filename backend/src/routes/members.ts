@@ -6,11 +6,13 @@ import {
   memberChangeInput,
   memberSchema,
   pageQuery,
+  passwordLinkSchema,
 } from '@lotkeeper/core';
 import { callOf } from '../http/access';
 import { write } from '../http/write';
-import { inviteMember } from '../services/accounts/invitations';
-import { changeMember, listMembers } from '../services/accounts/members';
+import { inviteMember, makePasswordLink } from '../services/accounts/invitations';
+import { changeMember } from '../services/accounts/member-changes';
+import { listMembers } from '../services/accounts/members';
 import { route, type Api } from './route';
 
 export function memberRoutes(api: Api): void {
@@ -28,10 +30,16 @@ export function memberRoutes(api: Api): void {
     '/members/:id',
     route(
       'admin',
-      'Change a role, deactivate or reactivate',
+      'Change a person, deactivate or reactivate',
       { params: idParams, body: memberChangeInput },
       memberSchema,
     ),
     (request) => write(request, (work) => changeMember(work, request.params.id, request.body)),
+  );
+
+  api.post(
+    '/members/:id/link',
+    route('admin', 'Make a password link for a Manager or a Dealer', { params: idParams }, passwordLinkSchema),
+    (request) => write(request, (work) => makePasswordLink(work, request.params.id)),
   );
 }

@@ -1,7 +1,8 @@
 import { decisionInput, idParams, listOf, requestsQuery, spaceRequestInput, spaceRequestSchema } from '@lotkeeper/core';
 import { callOf } from '../http/access';
 import { write } from '../http/write';
-import { decideRequest, listRequests, requestSpace } from '../services/requests/requests';
+import { decideRequest, dismissRequest } from '../services/requests/decisions';
+import { listRequests, requestSpace } from '../services/requests/requests';
 import { route, type Api } from './route';
 
 const decision = { params: idParams, body: decisionInput };
@@ -33,5 +34,11 @@ export function requestRoutes(api: Api): void {
     '/requests/:id/cancel',
     route('dealer', 'Cancel your own request', { params: idParams }, spaceRequestSchema),
     (request) => write(request, (work) => decideRequest(work, request.params.id, 'cancelled')),
+  );
+
+  api.post(
+    '/requests/:id/dismiss',
+    route('dealer', 'Put a rejected or cancelled request out of sight', { params: idParams }, spaceRequestSchema),
+    (request) => write(request, (work) => dismissRequest(work, request.params.id)),
   );
 }

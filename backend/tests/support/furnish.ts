@@ -18,11 +18,15 @@ export async function furnishSite({ as, clock, settings: { setupCode } }, option
 
   const signUp = { email: 'admin@example.com', password: PASSWORD, displayName: 'Office', setupCode };
   const { token } = await visitor.post('/auth/signup', signUp);
-  await as(token).post('/organisation', { name: 'North Yard', currency: options.currency ?? 'USD' });
+  await as(token).post('/organisation', {
+    name: 'North Yard',
+    currency: options.currency ?? 'USD',
+    timeZone: options.timeZone,
+  });
   const admin = await signedIn(token);
 
-  async function join(role: string, displayName: string, email = `${randomUUID()}@example.com`) {
-    const { inviteUrl } = await admin.post('/members', { email, role, displayName });
+  async function join(role: string, displayName: string, email = `${randomUUID()}@example.com`, dealerId?: string) {
+    const { inviteUrl } = await admin.post('/members', { email, role, displayName, dealerId });
     return signedIn(
       (await visitor.post('/auth/set-password', { token: tokenIn(inviteUrl), password: PASSWORD })).token,
     );

@@ -2,12 +2,12 @@ export const allowed = {
   members: ['GET /lots', 'GET /lots/{id}/map', 'GET /spaces/{id}', 'GET /requests'],
   staff: ['POST /requests/{id}/approve', 'POST /requests/{id}/reject'],
   admin: ['POST /lots', 'PATCH /lots/{id}', 'PUT /lots/{id}/cells/{row}/{col}'],
-  dealer: ['POST /requests', 'POST /requests/{id}/cancel'],
+  dealer: ['POST /requests', 'POST /requests/{id}/cancel', 'POST /requests/{id}/dismiss'],
 };
 
 export const rights = {
   lots: ['RIU', 'R', 'R'],
-  space_requests: ['RU', 'RU', 'r'],
+  space_requests: ['RU', 'RU', 'rI'],
   spaces: ['RIU', 'RU', 'R'],
 };
 

@@ -1,6 +1,10 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { id, nameInput, optional, textInput } from './fields';
+import { emailInput, knownEmailInput } from './email';
+import { expectedInput, flagInput, id, idInput, instant, nameInput, optional, textInput } from './fields';
+import { organisationSchema } from './organisation';
+
+export * from './organisation';
 
 export const ROLES = ['admin', 'manager', 'dealer'] as const;
 export type Role = (typeof ROLES)[number];
@@ -14,30 +18,33 @@ export const memberSchema = z.object({
   role: z.enum(ROLES),
   active: z.boolean(),
   accepted: z.boolean(),
+  /** Null for staff. */
+  dealerId: id.nullable(),
+  mailOn: z.boolean(),
+  /** Null once the invitation is accepted or ended. */
+  inviteExpiresAt: instant.nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
-
-export const organisationSchema = z.object({ id, name: z.string(), currency: z.string() });
-export type Organisation = z.infer<typeof organisationSchema>;
 
 export const meSchema = z.object({ member: memberSchema.nullable(), organisation: organisationSchema.nullable() });
 export type Me = z.infer<typeof meSchema>;
 
 export const setupSchema = z.object({ open: z.boolean(), needsCode: z.boolean() });
 export const tokenSchema = z.object({ token: z.string() });
+export const linkOwnerSchema = z.object({ email: z.string() });
 export const resetReplySchema = z.object({ message: z.string() });
 
 /** A reply that is repeated for its Idempotency-Key has no link. */
-export const invitationSchema = z.object({ member: memberSchema, inviteUrl: z.string().optional() });
-export type Invitation = z.infer<typeof invitationSchema>;
+// A reply that comes again, for the same Idempotency-Key, has neither the link nor its mail.
+export const passwordLinkSchema = z.object({ url: z.string().optional(), mailId: id.optional() });
+export type PasswordLink = z.infer<typeof passwordLinkSchema>;
 
-const email = z
-  .string('Enter an e-mail address')
-  .trim()
-  .toLowerCase()
-  .min(1, 'Enter an e-mail address')
-  .max(LIMITS.emailLength, `Use at most ${LIMITS.emailLength} characters`)
-  .pipe(z.email({ pattern: z.regexes.html5Email, error: 'Enter an e-mail address like name@example.com' }));
+export const invitationSchema = z.object({
+  member: memberSchema,
+  inviteUrl: z.string().optional(),
+  mailId: id.optional(),
+});
+export type Invitation = z.infer<typeof invitationSchema>;
 
 const password = z.string('Enter a password').max(LIMITS.passwordMax, `Use at most ${LIMITS.passwordMax} characters`);
 const newPassword = password.min(LIMITS.passwordMin, `Use at least ${LIMITS.passwordMin} characters`);
@@ -45,35 +52,33 @@ const displayName = nameInput('Enter a name');
 const role = z.enum(ROLES, 'Choose admin, manager or dealer');
 
 export const signUpInput = z.object({
-  email,
+  email: emailInput,
   password: newPassword,
   displayName,
   setupCode: optional(textInput(LIMITS.nameLength)),
 });
-export const signInInput = z.object({ email, password: password.min(1, 'Enter a password') });
-export const resetInput = z.object({ email });
-export const setPasswordInput = z.object({
+export const signInInput = z.object({ email: knownEmailInput, password: password.min(1, 'Enter a password') });
+export const resetInput = z.object({ email: knownEmailInput });
+export const linkInput = z.object({
   token: textInput(LIMITS.tokenLength, 'This link is incomplete').min(1, 'This link is incomplete'),
-  password: newPassword,
 });
+export const setPasswordInput = linkInput.extend({ password: newPassword });
 
 export const profileInput = z.object({
   displayName: displayName.optional(),
   pushToken: textInput(LIMITS.tokenLength).nullable().optional(),
+  mailOn: flagInput.optional(),
+  expected: expectedInput,
 });
 
-const CURRENCY_HINT = 'Enter a three-letter currency code, like USD';
-export const organisationInput = z.object({
-  name: nameInput('Enter the name of the organisation'),
-  currency: z
-    .string(CURRENCY_HINT)
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, CURRENCY_HINT),
-});
+const dealerId = optional(idInput('Choose a dealer'));
 
-export const inviteInput = z.object({ email, role, displayName: optional(displayName) });
+export const inviteInput = z.object({ email: emailInput, role, displayName: optional(displayName), dealerId });
 export const memberChangeInput = z.object({
+  email: emailInput.optional(),
+  displayName: displayName.optional(),
   role: role.optional(),
-  active: z.boolean('Send true or false').optional(),
+  dealerId,
+  active: flagInput.optional(),
+  expected: expectedInput,
 });

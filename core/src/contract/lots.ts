@@ -1,13 +1,34 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { amountInput, decimal, id, idParams, nameInput, wholeNumberInput } from './fields';
+import {
+  amountInput,
+  decimal,
+  expectedInput,
+  flagInput,
+  id,
+  idParams,
+  nameInput,
+  optional,
+  pageQuery,
+  wholeNumberInput,
+} from './fields';
 
 export const termsSchema = z.object({ includedDays: z.number(), graceHours: z.number(), rate: decimal });
 export type Terms = z.infer<typeof termsSchema>;
 
 export const DEFAULT_TERMS: Terms = { includedDays: 7, graceHours: 24, rate: '15.00' };
 
-export const lotSchema = z.object({ id, name: z.string(), rows: z.number(), cols: z.number(), terms: termsSchema });
+export const sameTerms = (one: Terms, other: Terms) =>
+  one.includedDays === other.includedDays && one.graceHours === other.graceHours && one.rate === other.rate;
+
+export const lotSchema = z.object({
+  id,
+  name: z.string(),
+  rows: z.number(),
+  cols: z.number(),
+  terms: termsSchema,
+  archived: z.boolean(),
+});
 export type Lot = z.infer<typeof lotSchema>;
 
 export const SPACE_STATES = ['available', 'requested', 'occupied', 'recharging'] as const;
@@ -43,10 +64,8 @@ export const lotInput = z.object({
   cols: side,
   terms: termsInput.optional(),
 });
-export const lotChangeInput = lotInput.partial();
+export const lotChangeInput = lotInput.partial().extend({ archived: flagInput.optional(), expected: expectedInput });
+export const lotsQuery = pageQuery.extend({ archived: optional(z.stringbool('Send true or false')) });
 
 export const cellParams = idParams.extend({ row: side, col: side });
-export const cellInput = z.object({
-  isSpace: z.boolean('Send true or false'),
-  hasCharger: z.boolean('Send true or false'),
-});
+export const cellInput = z.object({ isSpace: flagInput, hasCharger: flagInput });

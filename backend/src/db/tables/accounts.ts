@@ -9,11 +9,19 @@ interface Token {
 }
 
 export interface AccountTables {
-  organisations: { id: Generated<string>; name: string; currency: string; timeZone: string | null; createdAt: Date };
+  organisations: {
+    id: Generated<string>;
+    name: string;
+    currency: string;
+    timeZone: string | null;
+    paymentDays: Generated<number>;
+    details: string | null;
+    createdAt: Date;
+  };
   accounts: { id: Generated<string>; email: string; passwordHash: string | null; signUpName: string | null };
   signIns: Token;
   passwordLinks: Token;
-  strikes: { keyHash: string; expiresAt: Date };
+  strikes: { id: Generated<string>; keyHash: string; emailHash: string | null; expiresAt: Date };
   idempotencyKeys: { accountId: string; key: string; requestHash: string; reply: string; expiresAt: Date };
   members: InOrganisation & {
     accountId: string;
@@ -22,12 +30,17 @@ export interface AccountTables {
     role: Role;
     active: Generated<boolean>;
     accepted: Generated<boolean>;
+    dealerId: string | null;
+    mailOn: Generated<boolean>;
+    inviteExpiresAt: Date | null;
     pushToken: string | null;
   };
 }
 
 export const ACCOUNT_PRIVILEGES = {
-  organisations: 'select',
-  members: `select (id, org_id, account_id, email, display_name, role, active, accepted),
-    insert (org_id, account_id, email, display_name, role), update (display_name, role, active, push_token)`,
+  organisations: 'select, update (name, currency, time_zone, payment_days, details)',
+  members: `select (id, org_id, account_id, email, display_name, role, active, accepted, dealer_id, mail_on,
+      invite_expires_at),
+    insert (org_id, account_id, email, display_name, role, id, dealer_id),
+    update (email, display_name, role, active, dealer_id, mail_on, invite_expires_at, push_token)`,
 };

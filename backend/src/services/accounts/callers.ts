@@ -1,6 +1,7 @@
 import { CompiledQuery } from 'kysely';
 import { batched } from '../../db/batched';
 import type { Actor, Context } from '../context';
+import { Refusal } from '../refusals';
 import { digest } from '../secrets';
 
 export interface Caller {
@@ -12,7 +13,12 @@ export interface Caller {
   lotRevision: string | null;
 }
 
-type CallerRow = { place: number; accountId: string; lotRevision: string | null } & ({ id: null } | Actor);
+export const deactivated = (code: 'signed_out' | 'deactivated') =>
+  new Refusal(401, { code, message: 'Your account was deactivated. Ask an Admin to reactivate it' });
+
+type CallerRow = { place: number; accountId: string; active: boolean | null; lotRevision: string | null } & (
+  { id: null } | Actor
+);
 
 // Every request runs this, so it is written out and not built each time. The arrays are in selects to hide their
 // length from the planner, which would otherwise plan anew for each batch.
@@ -20,12 +26,13 @@ const FIND_CALLERS = `
   select asked.place, holder.* from unnest((select $1::text[]), (select $2::uuid[]))
     with ordinality as asked (token_hash, lot_id, place),
   lateral (
-    select t.account_id, m.id, m.org_id, m.role, m.display_name, m.revision,
-      case when m.role = 'dealer' then m.id end as dealer_id, coalesce(o.time_zone, 'UTC') as time_zone, o.currency,
+    select t.account_id, m.id, m.org_id, m.role, m.display_name, m.active, m.dealer_id,
+      coalesce((select revision::text from dealers where id = m.dealer_id), '') as revision,
+      coalesce(o.time_zone, 'UTC') as time_zone, o.currency,
       (select revision from lots where id = asked.lot_id and org_id = m.org_id) as lot_revision
     from sign_ins t left join members m on m.account_id = t.account_id
       left join organisations o on o.id = m.org_id
-    where t.token_hash = asked.token_hash and t.expires_at > $3 and m.active is not false
+    where t.token_hash = asked.token_hash and t.expires_at > $3
     limit 1
   ) as holder`;
 
@@ -42,6 +49,7 @@ export function callerFinder({ db, clock }: Context) {
     const tokenHash = digest(token);
     const row = await rowFor({ tokenHash, lotId });
     if (!row) return null;
+    if (row.active === false) throw deactivated('signed_out');
     return { accountId: row.accountId, tokenHash, actor: row.id === null ? null : row, lotRevision: row.lotRevision };
   };
 }

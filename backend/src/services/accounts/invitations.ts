@@ -1,22 +1,20 @@
-import type { Invitation, inviteInput } from '@lotkeeper/core';
+import { randomUUID } from 'node:crypto';
+import { isolate, type Invitation, type inviteInput, type PasswordLink } from '@lotkeeper/core';
 import type * as z from 'zod';
 import { withOwnerRights } from '../../db/restricted';
 import type { Transaction } from '../context';
-import { ruleRefuses } from '../refusals';
-import { invitationMail } from './mails';
-import { saveMember, selectMembers } from './members';
-import { INVITE_LINK_MS, issueLink, revokeAccess } from './password-links';
-import { organisationOf } from './profile';
+import { spelledEmail } from '../email';
+import { organisationOf } from '../organisation';
+import { forbidden, ruleRefuses } from '../refusals';
+import { AS_ROLE, invitationMail, resetMail } from './mails';
+import { alreadyMember, changeMember, dealerIdFor } from './member-changes';
+import { findMemberRow, selectMembers, toMember, type MemberRow } from './members';
+import { endLinks, INVITE_LINK_MS, issueLink, RESET_LINK_MS } from './password-links';
 
 type Invite = z.output<typeof inviteInput>;
 
-// Long enough for the outbox or a nearby mail server. The Admin gets the link either way.
-const MAIL_PATIENCE_MS = 500;
-
-const alreadyMember = () =>
-  ruleRefuses('already_member', 'This address already has an account. They can reset a forgotten password', 'email');
-
-async function addMember({ db, actor }: Transaction, { email, role, displayName = email }: Invite): Promise<string> {
+async function addMember(work: Transaction, { email, role, displayName = email, ...invite }: Invite): Promise<string> {
+  const { db, actor } = work;
   const account = await withOwnerRights(db, () =>
     db
       .insertInto('accounts')
@@ -26,33 +24,58 @@ async function addMember({ db, actor }: Transaction, { email, role, displayName 
       .executeTakeFirst(),
   );
   if (!account) throw alreadyMember();
+  const person = { id: randomUUID(), role, displayName };
+  const dealerId = await dealerIdFor(work, person, invite.dealerId);
   await db
     .insertInto('members')
-    .values({ orgId: actor.orgId, accountId: account.id, email, displayName, role })
+    .values({ ...person, orgId: actor.orgId, accountId: account.id, email, dealerId })
     .execute();
-  return account.id;
+  return person.id;
 }
 
-export async function inviteMember(work: Transaction, invite: Invite): Promise<Invitation> {
-  const byEmail = selectMembers(work).where('email', '=', invite.email);
-  const before = await byEmail.executeTakeFirst();
-  if (before?.accepted) throw alreadyMember();
-  const accountId = before
-    ? await saveMember(work, before, {
-        ...before,
-        role: invite.role,
-        displayName: invite.displayName ?? before.displayName,
-        active: true,
-      })
-    : await addMember(work, invite);
+/** What someone may see is changed on purpose, and never by inviting them again. */
+async function inviteAgain(work: Transaction, before: MemberRow, { role, dealerId, displayName }: Invite) {
+  if (before.accepted) throw alreadyMember();
+  if (role !== before.role || (dealerId && dealerId !== before.dealerId)) {
+    const how = role === before.role && before.dealerId ? 'for another dealer' : `as ${AS_ROLE[before.role]}`;
+    throw ruleRefuses('already_member', `This address is already invited ${how}. Change that under Users`, 'email');
+  }
+  return (await changeMember(work, before.id, { displayName, active: true })).id;
+}
 
-  const inviteUrl = await withOwnerRights(work.db, async () => {
-    await revokeAccess(work.db, accountId);
-    return issueLink(work, accountId, INVITE_LINK_MS);
+/** A link that ends their others. */
+function freshLink(work: Transaction, { accountId }: MemberRow, lifeMs: number): Promise<string> {
+  return withOwnerRights(work.db, async () => {
+    await endLinks(work.db, accountId);
+    return issueLink(work, accountId, lifeMs);
   });
-  const member = await byEmail.executeTakeFirstOrThrow();
+}
+
+async function invitationFor(work: Transaction, row: MemberRow) {
+  const url = await freshLink(work, row, INVITE_LINK_MS);
+  const inviteExpiresAt = new Date(work.nowMs + INVITE_LINK_MS);
+  await work.db.updateTable('members').set({ inviteExpiresAt }).where('id', '=', row.id).execute();
+  const member = toMember({ ...row, inviteExpiresAt });
   const { name } = await organisationOf(work);
-  const mail = invitationMail(member, work.actor.displayName, name, inviteUrl);
-  work.afterCommit(({ postbox }) => postbox.post(mail, MAIL_PATIENCE_MS));
-  return { member, inviteUrl };
+  return { member, url, letter: invitationMail(member, work.actor.displayName, name, url) };
+}
+
+export async function inviteMember(work: Transaction, typed: Invite): Promise<Invitation> {
+  const invite = { ...typed, email: spelledEmail(typed.email) };
+  const before = await selectMembers(work).where('email', '=', invite.email).executeTakeFirst();
+  const id = before ? await inviteAgain(work, before, invite) : await addMember(work, invite);
+  const { member, url, letter } = await invitationFor(work, await findMemberRow(work, id));
+  work.afterCommit(({ postbox }) => postbox.post(letter, 500));
+  return { member, inviteUrl: url };
+}
+
+/** A link that an Admin can pass on. None is made for an Admin, whose account no other may take over. */
+export async function makePasswordLink(work: Transaction, id: string): Promise<PasswordLink> {
+  const row = await findMemberRow(work, id);
+  if (row.role === 'admin') throw forbidden('forbidden', 'An Admin resets their own password, with Forgot password');
+  if (!row.active)
+    throw ruleRefuses('deactivated', `${isolate(row.displayName)} is deactivated. Reactivate them first`);
+  const url = await freshLink(work, row, RESET_LINK_MS);
+  work.afterCommit(({ postbox }) => postbox.post(resetMail(row.email, url), 500));
+  return { url };
 }

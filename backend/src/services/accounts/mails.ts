@@ -3,7 +3,7 @@ import type { Mail } from '../../mailer';
 
 // Mail is plain text, so a name that looks like markup stays as it was typed.
 
-const AS_ROLE: Record<Role, string> = { admin: 'an Admin', manager: 'a Manager', dealer: 'a Dealer' };
+export const AS_ROLE: Record<Role, string> = { admin: 'an Admin', manager: 'a Manager', dealer: 'a Dealer' };
 
 export function invitationMail(invitee: Member, inviter: string, organisation: string, link: string): Mail {
   return {

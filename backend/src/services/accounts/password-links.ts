@@ -1,17 +1,18 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { DAY_MS, HOUR_MS, type setPasswordInput } from '@lotkeeper/core';
+import { DAY_MS, HOUR_MS, resetInput, type setPasswordInput } from '@lotkeeper/core';
 import type * as z from 'zod';
 import type { WritingDb } from '../../db/database';
 import { writeAsOwner } from '../../db/transactions';
 import type { Context, Transaction } from '../context';
+import { spelledEmail } from '../email';
 import { ruleRefuses } from '../refusals';
 import { resetMail } from './mails';
 import { digest, hashPassword, newToken } from '../secrets';
-import { findUsableAccount, issueToken } from './sign-ins';
-import { addStrike, resetMails, waitMs } from './strikes';
+import { findAccount, issueToken } from './sign-ins';
+import { addStrike, liftLockouts, resetMails, waitMs } from './strikes';
 
 export const INVITE_LINK_MS = 7 * DAY_MS;
-const RESET_LINK_MS = HOUR_MS;
+export const RESET_LINK_MS = HOUR_MS;
 
 /** Every reset takes this long, so the time does not tell who has an account. */
 const RESET_REPLY_MS = 250;
@@ -30,19 +31,24 @@ export async function issueLink(
   return `${settings.publicUrl}/app/set-password?token=${token}`;
 }
 
+export async function endLinks(owner: WritingDb, accountId: string): Promise<void> {
+  await owner.deleteFrom('passwordLinks').where('accountId', '=', accountId).execute();
+}
+
 /** Ends every link and sign-in of an account. */
 export async function revokeAccess(owner: WritingDb, accountId: string): Promise<void> {
-  await owner.deleteFrom('passwordLinks').where('accountId', '=', accountId).execute();
+  await endLinks(owner, accountId);
   await owner.deleteFrom('signIns').where('accountId', '=', accountId).execute();
 }
 
-export async function requestReset(context: Context, email: string): Promise<{ message: string }> {
+export async function requestReset(context: Context, typed: string): Promise<{ message: string }> {
+  const email = spelledEmail(typed);
   const replyTime = pause(RESET_REPLY_MS);
   const link = await writeAsOwner(context.db, async (db) => {
     const limit = resetMails(email);
     const nowMs = context.clock.now();
-    const account = await findUsableAccount(db, email);
-    if (!account || (await waitMs(db, limit, nowMs)) > 0) return null;
+    const account = await findAccount(db, email);
+    if (!account || account.active === false || (await waitMs(db, limit, nowMs)) > 0) return null;
     await addStrike(db, limit, nowMs);
     return issueLink({ db, nowMs, settings: context.settings }, account.id, RESET_LINK_MS);
   });
@@ -51,15 +57,34 @@ export async function requestReset(context: Context, email: string): Promise<{ m
   return { message: 'If that address has an account, a link to choose a new password is on its way.' };
 }
 
-async function accountOfLink(owner: WritingDb, token: string, nowMs: number): Promise<string> {
+/** For whoever runs the server, who needs no mail and has no limit. Null where nobody can sign in with the address. */
+export function passwordLinkFor(
+  { db, clock, settings }: Pick<Context, 'db' | 'clock' | 'settings'>,
+  typed: string,
+): Promise<string | null> {
+  const email = spelledEmail(resetInput.safeParse({ email: typed }).data?.email ?? '');
+  return writeAsOwner(db, async (owner) => {
+    const account = await findAccount(owner, email);
+    if (!account || account.active === false) return null;
+    return issueLink({ db: owner, nowMs: clock.now(), settings }, account.id, RESET_LINK_MS);
+  });
+}
+
+async function accountOfLink(owner: WritingDb, token: string, nowMs: number) {
   const link = await owner
     .selectFrom('passwordLinks')
-    .select('accountId')
+    .innerJoin('accounts', 'accounts.id', 'accountId')
+    .select(['accountId', 'email'])
     .where('tokenHash', '=', digest(token))
     .where('expiresAt', '>', new Date(nowMs))
     .executeTakeFirst();
   if (!link) throw ruleRefuses('bad_link', 'This link has expired or was already used. Ask for a new one');
-  return link.accountId;
+  return link;
+}
+
+export async function ownerOfLink({ db, clock }: Context, token: string): Promise<{ email: string }> {
+  const { email } = await accountOfLink(db, token, clock.now());
+  return { email };
 }
 
 export async function setPassword(
@@ -70,10 +95,15 @@ export async function setPassword(
   await accountOfLink(db, token, clock.now());
   const passwordHash = await hashPassword(password);
   return writeAsOwner(db, async (owner) => {
-    const accountId = await accountOfLink(owner, token, clock.now());
+    const { accountId, email } = await accountOfLink(owner, token, clock.now());
     await owner.updateTable('accounts').set({ passwordHash }).where('id', '=', accountId).execute();
-    await owner.updateTable('members').set({ accepted: true }).where('accountId', '=', accountId).execute();
+    await owner
+      .updateTable('members')
+      .set({ accepted: true, inviteExpiresAt: null })
+      .where('accountId', '=', accountId)
+      .execute();
     await revokeAccess(owner, accountId);
+    await liftLockouts(owner, email);
     return issueToken(owner, accountId, clock.now());
   });
 }

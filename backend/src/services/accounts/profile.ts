@@ -2,18 +2,12 @@ import type { Me, profileInput } from '@lotkeeper/core';
 import type * as z from 'zod';
 import type { WritingDb } from '../../db/database';
 import { callAs, reading, type Context, type Reader, type Transaction } from '../context';
+import { requireExpected } from '../expected';
+import { organisationOf } from '../organisation';
 import type { Caller } from './callers';
 import { findMember } from './members';
 
 const NOBODY_YET: Me = { member: null, organisation: null };
-
-export function organisationOf({ db, actor }: Reader) {
-  return db
-    .selectFrom('organisations')
-    .select(['id', 'name', 'currency'])
-    .where('id', '=', actor.orgId)
-    .executeTakeFirstOrThrow();
-}
 
 const meIn = async (work: Reader): Promise<Me> => ({
   member: await findMember(work, work.actor.id),
@@ -33,9 +27,9 @@ export async function changeSignUpName(owner: WritingDb, accountId: string, { di
   return NOBODY_YET;
 }
 
-export async function changeProfile(work: Transaction, { displayName, pushToken }: ProfileChange): Promise<Me> {
-  if (displayName !== undefined || pushToken !== undefined) {
-    await work.db.updateTable('members').set({ displayName, pushToken }).where('id', '=', work.actor.id).execute();
-  }
+export async function changeProfile(work: Transaction, { expected, ...change }: ProfileChange): Promise<Me> {
+  const { db, actor } = work;
+  if (expected) requireExpected(expected, await findMember(work, actor.id));
+  if (Object.keys(change).length > 0) await db.updateTable('members').set(change).where('id', '=', actor.id).execute();
   return meIn(work);
 }

@@ -3,6 +3,8 @@ import type * as z from 'zod';
 import type { WritingDb } from '../../db/database';
 import { writeAsOwner } from '../../db/transactions';
 import type { Context } from '../context';
+import { spelledEmail } from '../email';
+import { toOrganisation } from '../organisation';
 import { forbidden, Refusal, ruleRefuses, signedOut } from '../refusals';
 import type { Caller } from './callers';
 import { hashPassword, sameSecret } from '../secrets';
@@ -48,7 +50,7 @@ export async function signUp(context: Context, input: z.output<typeof signUpInpu
     await requireOpen(owner);
     const account = await owner
       .insertInto('accounts')
-      .values({ email: input.email, passwordHash, signUpName: input.displayName })
+      .values({ email: spelledEmail(input.email), passwordHash, signUpName: input.displayName })
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -69,7 +71,7 @@ export async function createOrganisation(
   const organisation = await owner
     .insertInto('organisations')
     .values({ ...input, createdAt: new Date(nowMs) })
-    .returning(['id', 'name', 'currency'])
+    .returningAll()
     .executeTakeFirstOrThrow();
   const { email, signUpName } = account;
   await owner
@@ -84,5 +86,5 @@ export async function createOrganisation(
     })
     .execute();
   await owner.deleteFrom('accounts').where('id', '<>', accountId).execute();
-  return organisation;
+  return toOrganisation(organisation);
 }

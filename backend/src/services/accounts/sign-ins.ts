@@ -3,8 +3,9 @@ import type * as z from 'zod';
 import type { WritingDb } from '../../db/database';
 import { writeAsOwner } from '../../db/transactions';
 import type { Context } from '../context';
+import { spelledEmail } from '../email';
 import { Refusal } from '../refusals';
-import type { Caller } from './callers';
+import { deactivated, type Caller } from './callers';
 import { digest, newToken, passwordMatches } from '../secrets';
 import { addStrike, failedSignIns, requireUnder } from './strikes';
 
@@ -24,32 +25,36 @@ export async function issueToken(owner: WritingDb, accountId: string, nowMs: num
   return { token };
 }
 
-/** The account of an e-mail address, unless its member is deactivated. */
-export function findUsableAccount(owner: WritingDb, email: string) {
+/** `active` is null until the account has a member. */
+export function findAccount(owner: WritingDb, email: string) {
   return owner
     .selectFrom('accounts as a')
     .leftJoin('members as m', 'm.accountId', 'a.id')
-    .select(['a.id', 'a.passwordHash'])
+    .select(['a.id', 'a.passwordHash', 'm.active'])
     .where('a.email', '=', email)
-    .where('m.active', 'is not', false)
     .executeTakeFirst();
 }
 
 export async function signIn(
   { db, clock }: Context,
-  { email, password }: z.output<typeof signInInput>,
+  { email: typed, password }: z.output<typeof signInInput>,
   address: string,
 ): Promise<{ token: string }> {
+  const email = spelledEmail(typed);
   const limit = failedSignIns(email, address);
   await requireUnder(db, limit, clock.now());
-  const checkedHash = (await findUsableAccount(db, email))?.passwordHash;
+  const checkedHash = (await findAccount(db, email))?.passwordHash;
   const matches = await passwordMatches(checkedHash, password);
 
   // Hashing is slow, so it runs outside the lock, and what it rested on is read again inside.
   const signedIn = await writeAsOwner(db, async (owner) => {
     await requireUnder(owner, limit, clock.now());
-    const account = await findUsableAccount(owner, email);
-    if (matches && account && account.passwordHash === checkedHash) return issueToken(owner, account.id, clock.now());
+    const account = await findAccount(owner, email);
+    if (matches && account && account.passwordHash === checkedHash) {
+      // Only someone who knows the password learns this.
+      if (account.active === false) throw deactivated('deactivated');
+      return issueToken(owner, account.id, clock.now());
+    }
     await addStrike(owner, limit, clock.now());
     return null;
   });

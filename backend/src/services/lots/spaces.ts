@@ -1,7 +1,7 @@
 import type { SpaceState } from '@lotkeeper/core';
 import { byId } from '../../db/by-id';
 import type { Reader, Transaction } from '../context';
-import { found } from '../refusals';
+import { found, stateChanged } from '../refusals';
 
 export const SPACE_COLUMNS = ['id', 'label', 'row', 'col', 'hasCharger', 'state'] as const;
 
@@ -18,6 +18,9 @@ export async function findSpace({ db }: Reader, id: string) {
 export type SpaceRow = Awaited<ReturnType<typeof findSpace>>;
 
 export const isFree = (space: SpaceRow) => space.state === 'available' && !space.archived;
+
+export const spaceChanged = ({ label, state, archived }: SpaceRow) =>
+  stateChanged(`${label} is now ${archived ? 'removed' : state}`);
 
 export async function setSpaceState({ db }: Transaction, id: string, state: SpaceState): Promise<void> {
   await db.updateTable('spaces').set({ state }).where('id', '=', id).execute();

@@ -1,28 +1,30 @@
 import {
   LIMITS,
+  sameTerms,
+  termsFor,
   type List,
   type requestsQuery,
-  type RequestStatus,
   type SpaceRequest,
   type spaceRequestInput,
 } from '@lotkeeper/core';
 import type { InferResult } from 'kysely';
 import type * as z from 'zod';
-import { startAssignment } from '../assignments/start';
-import { dealerScope, onBehalfOf, reading, type Call, type Reader, type Transaction } from '../context';
+import { dealerScope, reading, type Call, type Reader, type Transaction } from '../context';
+import { requireActiveDealer } from '../dealers/dealers';
+import { findLot, toLot } from '../lots/lots';
+import { findSpace, isFree } from '../lots/spaces';
 import { pageBySeq } from '../paging';
-import { found, ruleRefuses, spaceUnavailable, stateChanged } from '../refusals';
-import { findSpace, isFree, setSpaceState } from '../lots/spaces';
+import { forbidden, found, Refusal, ruleRefuses, spaceUnavailable } from '../refusals';
 
 const selectRequests = ({ db }: Reader) =>
   db
     .selectFrom('spaceRequests as r')
     .innerJoin('spaces as s', 's.id', 'r.spaceId')
     .innerJoin('lots as l', 'l.id', 's.lotId')
-    .innerJoin('members as d', 'd.id', 'r.dealerId')
-    .select(['r.id', 'r.seq', 'r.spaceId', 's.label as spaceLabel', 'l.name as lotName'])
-    .select(['r.dealerId', 'd.displayName as dealerName', 'r.note', 'r.status', 'r.reason'])
-    .select(['r.createdAt', 'r.assignmentId']);
+    .innerJoin('dealers as d', 'd.id', 'r.dealerId')
+    .select(['r.id', 'r.seq', 'r.spaceId', 's.label as spaceLabel', 's.lotId', 'l.name as lotName'])
+    .select(['r.dealerId', 'd.name as dealerName', 'r.note', 'r.status', 'r.reason'])
+    .select(['r.createdAt', 'r.assignmentId', 'r.awaitsDismissal']);
 
 type RequestRow = InferResult<ReturnType<typeof selectRequests>>[number];
 
@@ -31,7 +33,7 @@ const toRequest = ({ seq: _seq, createdAt, ...request }: RequestRow): SpaceReque
   createdAt: createdAt.toISOString(),
 });
 
-async function findRequest(work: Reader, id: string): Promise<SpaceRequest> {
+export async function findRequest(work: Reader, id: string): Promise<SpaceRequest> {
   return toRequest(found(await selectRequests(work).where('r.id', '=', id).executeTakeFirst(), 'The request'));
 }
 
@@ -42,8 +44,10 @@ export async function pendingRequestFor(work: Reader, spaceId: string): Promise<
   return row ? toRequest(row) : null;
 }
 
-const pendingRequestsOf = async (work: Reader, dealerId: string) =>
-  (await selectPending(work).where('r.dealerId', '=', dealerId).execute()).map(toRequest);
+export async function pendingRequests(work: Reader, dealerId?: string): Promise<SpaceRequest[]> {
+  const pending = selectPending(work).where('r.orgId', '=', work.actor.orgId).orderBy('r.seq');
+  return (await (dealerId ? pending.where('r.dealerId', '=', dealerId) : pending).execute()).map(toRequest);
+}
 
 export function listRequests(call: Call, query: z.output<typeof requestsQuery>): Promise<List<SpaceRequest>> {
   return reading(call, (work) => {
@@ -53,6 +57,7 @@ export function listRequests(call: Call, query: z.output<typeof requestsQuery>):
       ? requests.where('r.dealerId', '=', dealerId)
       : requests.where('r.orgId', '=', work.actor.orgId);
     if (query.status) requests = requests.where('r.status', '=', query.status);
+    if (query.open) requests = requests.where((is) => is('r.status', '=', 'pending').or(is.ref('r.awaitsDismissal')));
     if (query.decidedSince) requests = requests.where('r.decidedAt', '>=', new Date(query.decidedSince));
     return pageBySeq(
       query,
@@ -64,60 +69,26 @@ export function listRequests(call: Call, query: z.output<typeof requestsQuery>):
 
 export async function requestSpace(
   work: Transaction,
-  { spaceId, note }: z.output<typeof spaceRequestInput>,
+  { spaceId, note, expectedTerms }: z.output<typeof spaceRequestInput>,
 ): Promise<SpaceRequest> {
-  const { id: dealerId, orgId } = work.actor;
-  if (!isFree(await findSpace(work, spaceId))) throw spaceUnavailable();
-  if ((await pendingRequestsOf(work, dealerId)).length >= LIMITS.pendingRequests) {
+  const { dealerId, orgId } = work.actor;
+  if (dealerId === null) throw forbidden();
+  const space = await findSpace(work, spaceId);
+  const dealer = await requireActiveDealer(work, dealerId);
+  if (!isFree(space)) throw spaceUnavailable();
+  if ((await pendingRequests(work, dealerId)).length >= LIMITS.pendingRequests) {
     const message = `You have ${LIMITS.pendingRequests} requests waiting. Cancel one, or wait for an answer`;
     throw ruleRefuses('too_many_requests', message);
   }
-  const { id } = await onBehalfOf(work, dealerId, async () => {
-    await setSpaceState(work, spaceId, 'requested');
-    return work.db
-      .insertInto('spaceRequests')
-      .values({ orgId, spaceId, dealerId, note, createdAt: new Date(work.nowMs) })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-  });
-  return findRequest(work, id);
-}
-
-type Outcome = Exclude<RequestStatus, 'pending'>;
-
-async function close(
-  work: Transaction,
-  request: SpaceRequest,
-  status: Outcome,
-  reason: string | null,
-): Promise<SpaceRequest> {
-  const { id, spaceId, dealerId } = request;
-  let assignmentId = null;
-  if (status === 'approved') {
-    assignmentId = await startAssignment(work, await findSpace(work, spaceId), dealerId, work.nowMs, 'approved');
-  } else {
-    await setSpaceState(work, spaceId, 'available');
+  const terms = termsFor(dealer, toLot(await findLot(work, space.lotId)));
+  if (expectedTerms && !sameTerms(expectedTerms, terms)) {
+    const message = 'The terms have just changed. Read the new ones, then send the request again';
+    throw new Refusal(409, { code: 'terms_changed', message, terms });
   }
-  await work.db
-    .updateTable('spaceRequests')
-    .set({ status, reason, assignmentId, decidedBy: work.actor.id, decidedAt: new Date(work.nowMs) })
-    .where('id', '=', id)
-    .execute();
-  return { ...request, status, reason, assignmentId };
-}
-
-/** Routes let staff approve or reject, and a Dealer cancel. */
-export async function decideRequest(
-  work: Transaction,
-  id: string,
-  outcome: Outcome,
-  reason?: string,
-): Promise<SpaceRequest> {
-  const request = await findRequest(work, id);
-  if (request.status !== 'pending') throw stateChanged();
-  return onBehalfOf(work, request.dealerId, () => close(work, request, outcome, reason ?? null));
-}
-
-export async function cancelRequestsOf(work: Transaction, dealerId: string): Promise<void> {
-  for (const request of await pendingRequestsOf(work, dealerId)) await close(work, request, 'cancelled', null);
+  const { id } = await work.db
+    .insertInto('spaceRequests')
+    .values({ orgId, spaceId, dealerId, note, createdAt: new Date(work.nowMs) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return findRequest(work, id);
 }

@@ -18,8 +18,8 @@ const runningInSpace = byId((db, id) =>
 const movesOutOfSpace = byId((db, id) =>
   db
     .selectFrom('assignmentEvents as e')
-    .innerJoin('members as d', 'd.id', 'e.dealerId')
-    .select(['e.assignmentId', 'd.displayName as dealerName', 'e.createdAt', 'e.toValue'])
+    .innerJoin('dealers as d', 'd.id', 'e.dealerId')
+    .select(['e.assignmentId', 'd.name as dealerName', 'e.createdAt', 'e.toValue'])
     .where('e.leftSpaceId', '=', id)
     .where('e.kind', '=', 'moved')
     .orderBy('e.seq', 'desc')
