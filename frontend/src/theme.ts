@@ -56,6 +56,14 @@ export const typography = {
 
 export const spacing = { tight: 4, small: 8, gap: 12, gutter: 16, large: 24 } as const;
 export const radii = { badge: 8, card: 12, hero: 16, round: 20 } as const;
-export const sizes = { target: 44, control: 48, content: 800, form: 480, wideScreen: 900 } as const;
+export const sizes = {
+  target: 44,
+  control: 48,
+  content: 800,
+  form: 480,
+  wideScreen: 900,
+  desk: 1024,
+  table: 1200,
+} as const;
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 export const pulse = { faintest: 0.4, fadeMs: 700 } as const;

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense } from 'react';
 import { useMemberRefresh } from '@/api/session';
+import { guardPresses } from '@/store/pressGuard';
 import { identityOf, useSession } from '@/store/session';
 import { colors } from '@/theme';
 import { linking, type EntryRoutes } from '../routes';
@@ -34,7 +35,12 @@ export function EntryNavigator() {
   useMemberRefresh();
 
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{ formatter: () => 'Lotkeeper' }}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      onStateChange={guardPresses}
+      documentTitle={{ formatter: () => 'Lotkeeper' }}
+    >
       {/* A link that needed a sign-in first is followed after it. */}
       <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
         {identity ? (

@@ -1,93 +1,44 @@
-import { errorSchema, SECOND_MS, type ErrorReply } from '@lotkeeper/core';
-import { create, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { SECOND_MS } from '@lotkeeper/core';
 import type * as z from 'zod';
-import { serverAddress } from '@/services/serverAddress';
-import { learnServerTime, readClocks, serverNow } from '@/services/serverClock';
-import { useConnection } from '@/store/connection';
-import { useSession } from '@/store/session';
+import { ApiError, exchange, readReply, type Call } from './exchange';
+import { refreshAfterRefusal, refreshAfterWrite } from './refresh';
+import { sendUntilKnown } from './sendUntilKnown';
 
-const READ_TIMEOUT_MS = 8 * SECOND_MS;
+export { ApiError, exchange, hasCode, isServerFault, readReply, type Call } from './exchange';
+
 const WRITE_TIMEOUT_MS = 20 * SECOND_MS;
+/** A preview is not sent again, so it gets the time that the longest one needs. */
+const PREVIEW_TIMEOUT_MS = 90 * SECOND_MS;
+/** A file gets the time that it takes on a weak signal. */
+const SLOWEST_BYTES_PER_MS = 25;
 
-export class ApiError extends Error {
-  constructor(
-    /** 0 where the server gave no answer. */
-    readonly status: number,
-    readonly reply: ErrorReply,
-  ) {
-    super(reply.message);
-  }
-}
-
-export const hasCode = (error: unknown, code: string) => error instanceof ApiError && error.reply.code === code;
-
-const NO_ANSWER = { code: 'offline', message: 'The server cannot be reached. Try again when it is back.' };
-const UNREADABLE = { code: 'unreadable', message: 'The server sent an answer that this app cannot read.' };
-
-const http = create({ baseURL: serverAddress ?? undefined, validateStatus: null });
-
-export interface Call extends AxiosRequestConfig {
-  /** Null for a call that is not made as the signed-in member. */
-  token?: string | null;
-  /** The app works without this call, so its failure does not mean that the server is away. */
-  dispensable?: boolean;
-}
-
-/** Gateways answer 502 to 504 for a server that is away, and a Wi-Fi sign-in page answers with HTML. */
-function cameFromServer({ status, data }: AxiosResponse<unknown>): boolean {
-  return status === 304 || (status < 502 && typeof data === 'object');
-}
-
-function noteReachable(reachable: boolean): void {
-  const wasReachable = useConnection.getState().offlineSinceMs === null;
-  if (reachable !== wasReachable) useConnection.setState({ offlineSinceMs: reachable ? null : serverNow() });
-}
-
-/** Every call goes through here: the token, the server's time, reachability and refusals. */
-export async function exchange({ token, dispensable, ...config }: Call): Promise<AxiosResponse<unknown>> {
-  const bearer = token === undefined ? useSession.getState().session?.token : token;
-  const sent = readClocks();
-  const response = await http
-    .request<unknown>({
-      timeout: config.method ? WRITE_TIMEOUT_MS : READ_TIMEOUT_MS,
-      ...config,
-      headers: { ...config.headers, ...(bearer && { Authorization: `Bearer ${bearer}` }) },
-    })
-    .catch((error: unknown) => {
-      if (isCancel(error)) throw error;
-      return null;
-    });
-
-  if (!response || !cameFromServer(response)) {
-    if (!dispensable) noteReachable(false);
-    throw new ApiError(0, NO_ANSWER);
-  }
-
-  const stampMs = Date.parse(String(response.headers['server-time']));
-  if (!Number.isNaN(stampMs)) learnServerTime(stampMs, sent);
-  noteReachable(true);
-  if (response.status < 400) return response;
-
-  // A late 401 for an earlier token must not end the sign-in that came after it.
-  if (response.status === 401 && bearer && bearer === useSession.getState().session?.token) {
-    useSession.setState({ session: null });
-  }
-  throw new ApiError(response.status, errorSchema.safeParse(response.data).data ?? UNREADABLE);
-}
-
-export function readReply<Schema extends z.ZodType>(schema: Schema, response: AxiosResponse<unknown>) {
-  const parsed = schema.safeParse(response.data);
-  if (!parsed.success) throw new ApiError(response.status, UNREADABLE);
-  return parsed.data;
-}
+const SAVED_UNREADABLE = { code: 'saved_unreadable', message: 'This is saved, but the app is too old to show it.' };
 
 export async function get<Schema extends z.ZodType>(url: string, schema: Schema, call: Call = {}) {
   return readReply(schema, await exchange({ url, ...call }));
 }
 
+/** Each call is one intent. It settles only when the outcome is known, and then refreshes what it touched. */
 function writer(method: 'post' | 'put' | 'patch') {
-  return async <Schema extends z.ZodType>(url: string, schema: Schema, data: object = {}, call: Call = {}) =>
-    readReply(schema, await exchange({ method, url, data, ...call }));
+  return async <Schema extends z.ZodType>(url: string, schema: Schema, data: object = {}, call: Call = {}) => {
+    const isPreview = 'dryRun' in data && data.dryRun === true;
+    const body = JSON.stringify(data);
+    const timeout =
+      (isPreview ? PREVIEW_TIMEOUT_MS : WRITE_TIMEOUT_MS) + Math.round(body.length / SLOWEST_BYTES_PER_MS);
+    const request = { method, url, data, timeout, ...call };
+    if (isPreview || call.token === null || call.dispensable) return readReply(schema, await exchange(request));
+
+    const response = await sendUntilKnown(request, `${method} ${url} ${body}`).catch((error: unknown) => {
+      refreshAfterRefusal(url, error);
+      throw error;
+    });
+    refreshAfterWrite(url);
+    try {
+      return readReply(schema, response);
+    } catch {
+      throw new ApiError(response.status, SAVED_UNREADABLE);
+    }
+  };
 }
 
 export const post = writer('post');

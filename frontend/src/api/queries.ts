@@ -30,9 +30,12 @@ export function useScreenQuery<Data>(options: UseQueryOptions<Data>) {
   return useQuery({ refetchInterval: POLL_MS, subscribed: useIsFocused(), ...options });
 }
 
-export interface RemoteList<Page extends List<unknown>> extends Remote<Page> {
+export interface Paging {
   loadMore(): void;
+  noteInView?(rows: { first: number; last: number; count: number }): void;
 }
+
+export interface RemoteList<Page extends List<unknown>> extends Remote<Page>, Paging {}
 
 /** The first page, with the items of all. An item that moved between two pages' loads shows once. */
 function joinPages<Page extends List<object>>({ pages }: InfiniteData<Page>): Page {

@@ -1,6 +1,5 @@
 import { DAY_MS } from '@lotkeeper/core';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { hasCode } from './client';
+import { QueryClient } from '@tanstack/react-query';
 
 export const CACHE_LIFETIME_MS = 14 * DAY_MS;
 
@@ -20,10 +19,4 @@ export const queryClient: QueryClient = new QueryClient({
     // Nothing is queued for later, and a finished write keeps no password in memory.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
-  mutationCache: new MutationCache({
-    // A refusal reloads too: a 409 means that the screen was out of date.
-    onSettled: (_data, error) => {
-      if (!hasCode(error, 'invalid') && !hasCode(error, 'offline')) reloadEverything();
-    },
-  }),
 });

@@ -1,17 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { get, useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type * as z from 'zod';
-import { ApiError } from '@/api/client';
+import { ApiError, hasCode } from '@/api/client';
+import { usePressGuard } from '@/store/pressGuard';
+import { newId } from '@/utils/newId';
+import { useWrite, type Telling } from './useWrite';
 
-interface Options<Typed extends FieldValues, Clean extends FieldValues, Result> {
+export interface ServerFormOptions<
+  Typed extends FieldValues,
+  Clean extends FieldValues,
+  Result,
+> extends Telling<Result> {
   /** The same schema that the server checks the call with. */
   schema: z.ZodType<Clean, Typed>;
   defaultValues: DefaultValues<Typed>;
-  send: (values: Clean) => Promise<Result>;
+  /** `id` is for a record whose id the app makes, such as a payment. It is the same for every try at saving it. */
+  send: (values: Clean, intent: { id: string }) => Promise<Result>;
   /** What the fields hold after a save, for a form that is used again. */
   nextValues?: (result: Result, typed: Typed) => Typed;
+  /** Runs only while the form's screen is in front, so it may navigate. */
   onDone?: (result: Result) => void;
 }
 
@@ -21,40 +29,51 @@ export function useServerForm<Typed extends FieldValues, Clean extends FieldValu
   defaultValues,
   send,
   nextValues,
-  onDone,
-}: Options<Typed, Clean, Result>) {
+  ...reactions
+}: ServerFormOptions<Typed, Clean, Result>) {
   const form = useForm<Typed, unknown, Clean>({ resolver: zodResolver(schema), defaultValues });
-  const { mutateAsync, isPending, data: result, error: refusal } = useMutation({ mutationFn: send });
+  const { isDirty, errors } = form.formState;
   // A ref, because a second tap can come before the button is redrawn as busy.
   const saving = useRef(false);
+  const recordId = useRef<string>(null);
 
-  function showRefusal(error: Error) {
+  async function sendAndReset(values: Clean) {
+    const saved = await send(values, { id: (recordId.current ??= newId()) });
+    recordId.current = null;
+    const typed = form.getValues();
+    form.reset(nextValues?.(saved, typed) ?? typed);
+    return saved;
+  }
+
+  function onRefused(error: Error) {
+    if (hasCode(error, 'id_reused')) recordId.current = null;
     const fields = Object.entries((error instanceof ApiError && error.reply.fields) || {});
     const onForm = fields.filter(([name]) => get(form.getValues(), name) !== undefined);
     onForm.forEach(([name, message]) => form.setError(name as Path<Typed>, { message }));
     if (onForm.length === 0) form.setError('root', { message: fields[0]?.[1] ?? error.message });
   }
 
+  const { write, ...state } = useWrite(sendAndReset, { ...reactions, onRefused });
+
   async function save(values: Clean) {
     if (saving.current) return;
     saving.current = true;
-    await mutateAsync(values).then((saved) => {
-      const typed = form.getValues();
-      form.reset(nextValues?.(saved, typed) ?? typed);
-      onDone?.(saved);
-    }, showRefusal);
-    saving.current = false;
+    await write(values).finally(() => (saving.current = false));
+  }
+
+  function submit() {
+    // Enter, pressed twice, passes no button's guard.
+    const justSaved = state.result !== undefined && !isDirty && usePressGuard.getState().up;
+    if (!justSaved) void form.handleSubmit(save)();
   }
 
   return {
     ...form,
-    result,
-    refusal,
-    busy: isPending,
-    problem: form.formState.errors.root?.message,
-    submit: () => void form.handleSubmit(save)(),
+    ...state,
+    problem: errors.root?.message,
+    submit,
     /** Whether leaving now would throw away something typed. */
-    unsaved: form.formState.isDirty && !isPending,
+    unsaved: isDirty && !state.busy,
     isSaving: () => saving.current,
   };
 }

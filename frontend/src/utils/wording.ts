@@ -1,34 +1,41 @@
 import type { Member, Phase, Role, Space, SpaceState, Terms, Vehicle, VehicleStatus } from '@lotkeeper/core';
 import type { Tone } from '@/theme';
 import type { MoneyFormat } from './formatMoney';
+import { kindInWords, orUnknown } from './unknownKinds';
 
 export interface Marking {
   label: string;
   tone: Tone;
 }
 
-export const PHASE_MARKINGS: Record<Phase, Marking> = {
+export const plainMarking = (kind: string): Marking => ({ label: kindInWords(kind), tone: 'grey' });
+
+export const PHASE_MARKINGS = orUnknown<Phase, Marking>(plainMarking, {
   included: { label: 'Included', tone: 'green' },
   grace: { label: 'Grace', tone: 'amber' },
   overtime: { label: 'Overtime', tone: 'red' },
-};
+});
 
 export const ENDED_MARKING: Marking = { label: 'Ended', tone: 'grey' };
 
-export const SPACE_MARKINGS: Record<SpaceState, Marking> = {
+export const SPACE_MARKINGS = orUnknown<SpaceState, Marking>(plainMarking, {
   available: { label: 'Available', tone: 'green' },
   requested: { label: 'Requested', tone: 'amber' },
   occupied: { label: 'Occupied', tone: 'grey' },
   recharging: { label: 'Recharging', tone: 'blue' },
-};
+});
 
-export const VEHICLE_MARKINGS: Record<VehicleStatus, Marking> = {
+export const VEHICLE_MARKINGS = orUnknown<VehicleStatus, Marking>(plainMarking, {
   on_lot: { label: 'On lot', tone: 'green' },
   sold: { label: 'Sold', tone: 'blue' },
   off_lot: { label: 'Off lot', tone: 'grey' },
-};
+});
 
-export const ROLE_NAMES: Record<Role, string> = { admin: 'Admin', manager: 'Manager', dealer: 'Dealer' };
+export const ROLE_NAMES = orUnknown<Role, string>(kindInWords, {
+  admin: 'Admin',
+  manager: 'Manager',
+  dealer: 'Dealer',
+});
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

@@ -52,13 +52,15 @@ export const expectScreen = (name, params) =>
     expect(screen.queryAllByLabelText('Loading').length).toBe(0);
   });
 
-export const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+/** Waits until the control takes presses: one that writes ignores them for a moment after another. */
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 export async function signInAs({ email }) {
   startApp();
   fireEvent.changeText(await screen.findByTestId('sign-in-email'), email);
   fireEvent.changeText(screen.getByTestId('sign-in-password'), PASSWORD);
-  fireEvent.press(screen.getByTestId('sign-in-submit'));
+  await press('Sign in');
   await expectScreen('Dashboard');
 }
 

@@ -1,12 +1,13 @@
 import type * as z from 'zod';
 import { useServerForm } from '@/hooks/useServerForm';
+import type { Telling } from '@/hooks/useWrite';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { SaveButton } from './SaveButton';
 import { TextField } from './TextField';
 
-interface ReasonDialogProps<Clean> {
+interface ReasonDialogProps<Clean> extends Telling<unknown> {
   title: string;
   message: string;
   reasonLabel: string;
@@ -18,8 +19,8 @@ interface ReasonDialogProps<Clean> {
 
 /** Confirms an action that is put on record with its reason. */
 export function ReasonDialog<Clean extends { reason?: string }>(props: ReasonDialogProps<Clean>) {
-  const { title, message, reasonLabel, confirmLabel, schema, send, onClose } = props;
-  const form = useServerForm({ schema, defaultValues: { reason: '' }, send, onDone: onClose });
+  const { title, message, reasonLabel, confirmLabel, schema, send, onClose, ...telling } = props;
+  const form = useServerForm({ schema, defaultValues: { reason: '' }, send, onDone: onClose, ...telling });
   return (
     <Dialog title={title} onClose={onClose}>
       <Text>{message}</Text>

@@ -14,8 +14,10 @@ export interface ButtonProps {
   danger?: boolean;
   busy?: boolean;
   disabled?: boolean;
-  /** It changes something on the server, or leads to a form that does, so it is disabled offline. */
+  /** It changes something on the server, or leads to a form that does, so it is guarded, and disabled offline. */
   writes?: boolean;
+  /** It ignores the second tap of a double tap. */
+  guarded?: boolean;
   grow?: boolean;
   /** For a screen reader, where the label alone is not enough. */
   description?: string;
@@ -34,9 +36,10 @@ export function Button({ label, variant = 'filled', icon, danger, busy, writes, 
     <Touchable
       testID={props.testID}
       aria-label={props.description ?? label}
-      aria-busy={busy}
       onPress={props.onPress}
-      disabled={props.disabled || busy || (writes && offline)}
+      guarded={props.guarded ?? writes}
+      busy={busy}
+      disabled={!busy && (props.disabled || (writes && offline))}
       style={[styles.button, variant === 'text' && styles.text, look, props.grow && layout.grow]}
     >
       {busy ? <ActivityIndicator aria-hidden color={inks[ink]} /> : icon && <Icon name={icon} ink={ink} />}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { KeyboardAvoidingView } from './Keyboard';
 import { Column } from './Layout';
+import { UnconfirmedNotice } from './Notices';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -23,6 +24,7 @@ export function Dialog({ title, onClose, children }: DialogProps) {
             {title}
           </Text>
           {children}
+          <UnconfirmedNotice />
         </Column>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,23 +1,44 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Remote } from '@/api/queries';
+import type { Paging, Remote } from '@/api/queries';
 import { spacing } from '@/theme';
 import { Column } from './Layout';
-import { NotLoaded } from './Loaded';
+import { LoadingBlocks, NotLoaded } from './Loaded';
 import { LongList } from './LongList';
 import { FixedScreen, page, useBottomRoom, type ScreenProps } from './Screen';
 
+export type ListSource = Remote & Partial<Paging>;
+
 interface CardListProps<Item> {
-  source: Remote & { loadMore?: () => void };
+  source?: ListSource;
   items: Item[] | undefined;
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   empty?: ReactNode;
   /** Scrolls with the list, above it. */
   children?: ReactNode;
+  footer?: ReactNode;
 }
 
-function CardList<Item>({ source, items, keyOf, renderItem, empty, children }: CardListProps<Item>) {
+export function NoRows({ loaded, source, empty }: { loaded: boolean; source?: Remote; empty?: ReactNode }) {
+  if (loaded) return empty;
+  return source ? <NotLoaded source={source} /> : <LoadingBlocks />;
+}
+
+/** Tells the source which rows are on show. A list refuses a new listener once it has one. */
+function useViewListener(source: ListSource | undefined, count: number) {
+  const latest = useRef({ source, count });
+  useEffect(() => void (latest.current = { source, count }));
+  return useCallback(({ viewableItems }: { viewableItems: { index: number | null }[] }) => {
+    const rows = viewableItems.flatMap(({ index }) => index ?? []);
+    if (rows.length === 0) return;
+    const view = { first: Math.min(...rows), last: Math.max(...rows), count: latest.current.count };
+    latest.current.source?.noteInView?.(view);
+  }, []);
+}
+
+function CardList<Item>({ source, items, keyOf, renderItem, empty, children, footer }: CardListProps<Item>) {
+  const onView = useViewListener(source, items?.length ?? 0);
   return (
     <LongList
       data={items}
@@ -25,11 +46,17 @@ function CardList<Item>({ source, items, keyOf, renderItem, empty, children }: C
       renderItem={({ item }) => <View style={[page.width, styles.item]}>{renderItem(item)}</View>}
       ListHeaderComponent={<Column style={[page.width, styles.header, !!children && styles.item]}>{children}</Column>}
       ListEmptyComponent={
-        <View style={[page.width, styles.item]}>{items ? empty : <NotLoaded source={source} />}</View>
+        <View style={[page.width, styles.item]}>
+          <NoRows loaded={!!items} source={source} empty={empty} />
+        </View>
       }
+      ListFooterComponent={footer ? <Column style={[page.width, styles.item]}>{footer}</Column> : null}
       contentContainerStyle={useBottomRoom()}
-      onEndReached={source.loadMore}
+      onEndReached={source?.loadMore}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={onView}
+      // At the top, what is above the list can fill the screen, with no row in view.
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y <= 0 && onView({ viewableItems: [{ index: 0 }] })}
       // These lists are re-sorted as fees step, and holding on to a row would drag the page along with it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

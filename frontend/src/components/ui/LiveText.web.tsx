@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useScreenTicker } from '@/hooks/useTick';
 import { tickNow } from '@/services/ticker';
+import { keepInOrder } from '@/utils/keepInOrder';
 import { Text, type StyledTextProps } from './Text';
 
 // Digits are all one width, so the same words with zeros hold the room, and a tick lays out nothing around them.
@@ -18,7 +19,7 @@ export function LiveText({ at, ...props }: StyledTextProps & { at: (nowMs: numbe
 
   useLayoutEffect(() => {
     function write() {
-      const words = at(tickNow());
+      const words = keepInOrder(at(tickNow()));
       if (!room.current || !holder.current || words === holder.current.textContent) return;
       holder.current.textContent = words;
       const shape = words.replace(/\d/g, '0');

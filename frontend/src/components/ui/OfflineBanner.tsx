@@ -1,4 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { isServerFault } from '@/api/client';
+import { reloadEverything } from '@/api/queryClient';
 import { probeServer } from '@/api/staySynced';
 import { serverNow, toServerTime } from '@/services/serverClock';
 import { useIsOffline } from '@/store/connection';
@@ -6,21 +8,36 @@ import { sizes, spacing, tones } from '@/theme';
 import { recentTime } from '@/utils/formatTime';
 import { dotted } from '@/utils/wording';
 import { Icon } from './Icon';
-import { layout, Row } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `updatedAt` is when the screen's data was loaded, by the device's clock. */
-export function OfflineBanner({ updatedAt }: { updatedAt?: number }) {
-  if (!useIsOffline()) return null;
+export interface BannerSource {
+  /** When the screen's data was loaded, by the device's clock. */
+  dataUpdatedAt: number;
+  error?: Error | null;
+}
+
+const OFFLINE = { testID: 'offline-banner', icon: 'cloud-offline-outline', tone: 'amber', retry: probeServer } as const;
+const FAULT = { testID: 'fault-banner', icon: 'server-outline', tone: 'red', retry: reloadEverything } as const;
+
+/** Says why what the screen holds is not being kept current, and how old it is. */
+export function OfflineBanner({ source }: { source?: BannerSource }) {
+  const offline = useIsOffline();
+  const updatedAt = source?.dataUpdatedAt;
+  const fault = !!updatedAt && isServerFault(source.error) && source.error.message;
+  if (!offline && !fault) return null;
+
+  const { testID, icon, tone, retry } = offline ? OFFLINE : FAULT;
+  const age = !!updatedAt && `last updated ${recentTime(toServerTime(updatedAt), serverNow())}`;
   return (
-    <Row testID="offline-banner" role="alert" style={styles.banner}>
-      <Icon name="cloud-offline-outline" ink="amber" />
-      <Text variant="strong" ink="amber" style={layout.grow}>
-        {dotted('Offline', !!updatedAt && `last updated ${recentTime(toServerTime(updatedAt), serverNow())}`)}
+    <Row testID={testID} role="alert" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
+      <Icon name={icon} ink={tone} />
+      <Text variant="strong" ink={tone} style={styles.words}>
+        {dotted(offline ? 'Offline' : fault, age)}
       </Text>
-      <Touchable onPress={() => void probeServer()} style={styles.retry}>
-        <Text variant="strong" ink="amber">
+      <Touchable onPress={() => void retry()} style={styles.retry}>
+        <Text variant="strong" ink={tone}>
           Retry
         </Text>
       </Touchable>
@@ -29,6 +46,7 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingLeft: spacing.gutter, backgroundColor: tones.amber.tint },
+  banner: { paddingLeft: spacing.gutter },
+  words: { flex: 1, paddingVertical: spacing.small },
   retry: { minHeight: sizes.target, justifyContent: 'center', paddingHorizontal: spacing.gutter },
 });

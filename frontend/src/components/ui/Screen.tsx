@@ -6,7 +6,7 @@ import { colors, sizes, spacing } from '@/theme';
 import { IconButton } from './Button';
 import { ScrollAboveKeyboard } from './Keyboard';
 import { Column, layout, Row } from './Layout';
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineBanner, type BannerSource } from './OfflineBanner';
 import { Text } from './Text';
 
 export interface ScreenProps {
@@ -14,17 +14,19 @@ export interface ScreenProps {
   subtitle?: string;
   /** At the right of the header. */
   accessory?: ReactNode;
-  /** Dates the offline banner. */
-  source?: { dataUpdatedAt: number };
+  /** What the screen shows, for the banner that says how old it is and why. */
+  source?: BannerSource;
+  /** As wide as a table, for office work. */
+  wide?: boolean;
   children: ReactNode;
 }
 
-function Header({ title, subtitle, accessory }: Omit<ScreenProps, 'children'>) {
+function Header({ title, subtitle, accessory, wide }: Omit<ScreenProps, 'children'>) {
   const navigation = useNavigation();
   const isTab = navigation.getState()?.type === 'tab';
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
-      <Row gap="tight" style={[page.width, styles.bar, isTab ? styles.tabBar : styles.stackBar]}>
+      <Row gap="tight" style={[page.width, wide && page.wide, styles.bar, isTab ? styles.tabBar : styles.stackBar]}>
         {!isTab && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
         <Column gap="none" grow>
           <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
@@ -56,7 +58,7 @@ export function FixedScreen({ source, children, ...header }: ScreenProps) {
   return (
     <View role="main" style={styles.screen}>
       <Header {...header} />
-      {focused && <OfflineBanner updatedAt={source?.dataUpdatedAt} />}
+      {focused && <OfflineBanner source={source} />}
       {children}
     </View>
   );
@@ -71,7 +73,7 @@ export function Screen({ children, overlay, ...screen }: ScreenProps & { overlay
     <View style={layout.grow}>
       <FixedScreen {...screen}>
         <ScrollAboveKeyboard keyboardShouldPersistTaps="handled" tabIndex={0}>
-          <Column style={[page.width, page.padding, bottomRoom]}>{children}</Column>
+          <Column style={[page.width, screen.wide && page.wide, page.padding, bottomRoom]}>{children}</Column>
         </ScrollAboveKeyboard>
       </FixedScreen>
       {overlay}
@@ -81,6 +83,7 @@ export function Screen({ children, overlay, ...screen }: ScreenProps & { overlay
 
 export const page = StyleSheet.create({
   width: { width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
+  wide: { maxWidth: sizes.table + 2 * spacing.gutter },
   padding: { padding: spacing.gutter },
 });
 
