@@ -81,12 +81,13 @@ export async function exchange({ token, dispensable, ...config }: Call): Promise
   noteReachable(true);
   if (response.status < 400) return response;
 
-  // A late 401 for an earlier token must not end the sign-in that came after it.
-  if (response.status === 401 && bearer && bearer === useSession.getState().session?.token) {
-    useSession.setState({ session: null });
-  }
   const { status, data } = response;
-  throw new ApiError(status, readLeniently(errorSchema, data) ?? PROXY_REFUSALS[status] ?? UNREADABLE);
+  const refusal = readLeniently(errorSchema, data) ?? PROXY_REFUSALS[status] ?? UNREADABLE;
+  // A late 401 for an earlier token must not end the sign-in that came after it.
+  if (status === 401 && bearer && bearer === useSession.getState().session?.token) {
+    useSession.setState({ session: null, signedOutBecause: refusal.message });
+  }
+  throw new ApiError(status, refusal);
 }
 
 export function readReply<Schema extends z.ZodType>(schema: Schema, response: AxiosResponse<unknown>) {

@@ -3,19 +3,32 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { identityOf, useSession } from '@/store/session';
+import type { Filters } from './held';
 import { CACHE_LIFETIME_MS } from './queryClient';
 import { OFFLINE_CACHE_KEY } from './session';
 
 /** Android cannot read back a stored value of over 2 MB. */
 const MOST_CHARACTERS = 900_000;
 
-/** Keeps the most recently loaded answers that fit, each marked as in need of checking. */
+/** Raise this when replies gain a field that screens rely on: an older copy is then dropped, not drawn. */
+const SHAPES = 2;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** What leaves the copy last: the dashboard's totals and a Dealer's fee warning, and before those the parked cars. */
+function worth({ queryKey: [name, filters, whole] }: StoredQuery): number {
+  if (name === 'summary' || name === '/balances' || name === '/lots') return 3;
+  if (name !== '/assignments' || (filters as Filters).status !== 'active') return 0;
+  return whole ? 2 : 1;
+}
+
+/** Keeps the answers that fit, by worth and then the newest, each marked as in need of checking. */
 function serialize({ clientState, ...stamp }: PersistedClient): string {
-  const newestFirst = [...clientState.queries].sort(
-    (one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt,
+  const dearestFirst = [...clientState.queries].sort(
+    (one, other) => worth(other) - worth(one) || other.state.dataUpdatedAt - one.state.dataUpdatedAt,
   );
   let room = MOST_CHARACTERS;
-  const kept = newestFirst.flatMap(({ state, ...query }) => {
+  const kept = dearestFirst.flatMap(({ state, ...query }) => {
     const settled = { ...state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
     const json = JSON.stringify({ ...query, state: settled });
     if (json.length > room) return [];
@@ -29,7 +42,7 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
 export function offlineCacheFor(identity: string): Omit<PersistQueryClientOptions, 'queryClient'> {
   const stillSignedIn = () => identityOf(useSession.getState().session) === identity;
   return {
-    buster: identity,
+    buster: `${SHAPES}:${identity}`,
     maxAge: CACHE_LIFETIME_MS,
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,

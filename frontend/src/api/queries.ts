@@ -1,14 +1,13 @@
 import { LIMITS, listOf, MINUTE_MS, SECOND_MS, type List } from '@lotkeeper/core';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
+import { hashKey, keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import type * as z from 'zod';
+import { useIsOffline } from '@/store/connection';
 import { get } from './client';
+import { searchHeld, type Filters } from './held';
+import { endAlike, itemsOf, reloadInView, type Dated, type Pages, type PagesInView } from './pages';
+import { queryClient } from './queryClient';
 
 export const POLL_MS = 10 * SECOND_MS;
 /** For what rarely changes, or is not on show. */
@@ -32,41 +31,95 @@ export function useScreenQuery<Data>(options: UseQueryOptions<Data>) {
 
 export interface Paging {
   loadMore(): void;
-  noteInView?(rows: { first: number; last: number; count: number }): void;
+  /** The rows on show, of `count` in all. Any rows of the screen's own must come before the list's. */
+  noteInView(rows: { first: number; last: number; count: number }): void;
 }
 
-export interface RemoteList<Page extends List<unknown>> extends Remote<Page>, Paging {}
-
-/** The first page, with the items of all. An item that moved between two pages' loads shows once. */
-function joinPages<Page extends List<object>>({ pages }: InfiniteData<Page>): Page {
-  const byId = new Map(pages.flatMap(({ items }) => items).map((item) => ['id' in item ? item.id : item, item]));
-  return { ...pages[0], items: [...byId.values()] } as Page;
+export interface RemoteList<Page extends List<unknown>> extends Remote<Page>, Paging {
+  /** The items that the latest poll checked, or that were loaded since. */
+  checked: Page['items'];
 }
 
-type Filters = Record<string, string | undefined>;
+const TOP: PagesInView = [0, 0];
 
-/** A screen's list, loaded a page at a time as it is scrolled. */
+/** A screen's list, loaded a page at a time as it is scrolled. Offline, it is picked out of the lists that are held. */
 export function useScreenList<Page extends List<object>>(
   url: string,
   schema: z.ZodType<Page>,
   filters: Filters,
   { holdWhileLoading = false, pollMs = POLL_MS } = {},
 ): RemoteList<Page> {
-  const query = useInfiniteQuery({
-    queryKey: [url, filters],
-    queryFn: ({ pageParam, signal }) =>
-      get(url, schema, { params: { ...filters, limit: PAGE_SIZE, cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
-    select: joinPages<Page>,
+  const queryKey = [url, filters];
+  const name = hashKey(queryKey);
+  const scroll = useRef({ name, inView: TOP, wantsMore: false, loadingMore: false });
+  useEffect(() => {
+    if (scroll.current.name !== name) scroll.current = { name, inView: TOP, wantsMore: false, loadingMore: false };
+  }, [name]);
+
+  const held = () => queryClient.getQueryData<Pages<Page>>(queryKey)?.pages ?? [];
+  async function load(cursor?: string, signal?: AbortSignal): Promise<Dated<Page>> {
+    const page = await get(url, schema, { params: { ...filters, limit: PAGE_SIZE, cursor }, signal });
+    return { ...page, loadedAt: Date.now() };
+  }
+
+  const { data, error, dataUpdatedAt, isStale, refetch } = useScreenQuery<Pages<Page>>({
+    queryKey,
+    queryFn({ signal }) {
+      const doubted = queryClient.getQueryState(queryKey)?.isInvalidated;
+      return reloadInView(held, scroll.current.inView, (cursor) => load(cursor, signal), !doubted);
+    },
     placeholderData: holdWhileLoading ? keepPreviousData : undefined,
     refetchInterval: pollMs,
-    subscribed: useIsFocused(),
     // A search is not worth keeping, in memory or for offline use.
     ...(filters.q && { gcTime: 0 }),
   });
-  const { data, error, dataUpdatedAt, isStale, refetch, fetchNextPage } = query;
-  return { data, error, dataUpdatedAt, isStale, refetch, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
+
+  const joined = useMemo(
+    () => data && ({ ...data.pages[0], items: itemsOf(data.pages), nextCursor: data.pages.at(-1)?.nextCursor } as Page),
+    [data],
+  );
+  const checked = useMemo(() => itemsOf(data?.pages.filter(({ loadedAt }) => loadedAt >= data.polledAt) ?? []), [data]);
+
+  async function loadMore(): Promise<void> {
+    const own = scroll.current;
+    const last = held().at(-1);
+    own.wantsMore = !!last?.nextCursor;
+    if (!last?.nextCursor || own.loadingMore) return;
+    own.loadingMore = true;
+    // A failure is left to the poll to report, and the page is asked for again after the next that succeeds.
+    const next = await load(last.nextCursor).catch(() => undefined);
+    own.loadingMore = false;
+    const state = queryClient.getQueryState<Pages<Page>>(queryKey);
+    if (!next || !state?.data || state.isInvalidated) return;
+    if (!endAlike(last, held().at(-1))) return loadMore();
+    own.wantsMore = false;
+    queryClient.setQueryData(queryKey, { ...state.data, pages: [...held(), next] }, { updatedAt: state.dataUpdatedAt });
+  }
+
+  function catchUp(): void {
+    const [first, last] = scroll.current.inView;
+    const { pages = [], polledAt = 0 } = queryClient.getQueryData<Pages<Page>>(queryKey) ?? {};
+    const behind = pages.slice(first, last + 1).some(({ loadedAt }) => loadedAt < polledAt);
+    if (behind) void refetch({ cancelRefetch: false });
+  }
+
+  const noteInView: Paging['noteInView'] = ({ first, last, count }) => {
+    const ownRows = Math.max(0, count - (joined?.items.length ?? 0));
+    const pageOf = (row: number) => Math.floor(Math.max(0, row - ownRows) / PAGE_SIZE);
+    scroll.current.inView = [pageOf(first), pageOf(last)];
+    catchUp();
+  };
+
+  const afterPoll = useEffectEvent(() => (scroll.current.wantsMore ? void loadMore() : catchUp()));
+  useEffect(() => afterPoll(), [dataUpdatedAt]);
+
+  const list = { error, isStale, refetch, loadMore: () => void loadMore(), noteInView };
+
+  const found = useIsOffline() ? searchHeld(url, filters) : undefined;
+  // A list that comes with totals of its own cannot be made up from another.
+  const standIn = found && schema.safeParse({ ...joined, items: [], nextCursor: null }).data;
+  if (!found || !standIn || found.loadedAt <= dataUpdatedAt) return { ...list, data: joined, checked, dataUpdatedAt };
+  return { ...list, data: { ...standIn, items: found.items }, checked: found.items, dataUpdatedAt: found.loadedAt };
 }
 
 /** Query options for the whole of a list that stays short. */

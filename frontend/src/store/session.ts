@@ -8,11 +8,18 @@ export interface Session {
   me: Me;
 }
 
+interface SessionState {
+  session: Session | null;
+  /** What the server said as it ended the sign-in. */
+  signedOutBecause: string | null;
+}
+
 /** The member is stored with the token, so that the app can start offline without signing anyone out. */
-export const useSession = create<{ session: Session | null }>()(
-  persist((): { session: Session | null } => ({ session: null }), {
+export const useSession = create<SessionState>()(
+  persist((): SessionState => ({ session: null, signedOutBecause: null }), {
     name: 'lotkeeper.session',
     storage: createJSONStorage(() => secretStorage),
+    partialize: ({ session }) => ({ session }),
     skipHydration: true,
   }),
 );

@@ -19,6 +19,8 @@ export interface CheckConditions {
   offlineSinceMs: number | null;
   /** The app has resumed, its clock has jumped or something was saved since the answer came. */
   doubted: boolean;
+  /** The server answered the latest check with a fault of its own. */
+  serverFault?: boolean;
 }
 
 export interface FeeCheck {
@@ -46,7 +48,8 @@ export function answerForTotals({ asOf, nextStepAt }: { asOf: string; nextStepAt
   return { asOfMs: Date.parse(asOf), stepAtMs, agrees: true, kind: 'total' };
 }
 
-export function checkFee(answer: ServerAnswer, { nowMs, offlineSinceMs, doubted }: CheckConditions): FeeCheck {
+export function checkFee(answer: ServerAnswer, conditions: CheckConditions): FeeCheck {
+  const { nowMs, offlineSinceMs, doubted, serverFault } = conditions;
   if (!answer.agrees) {
     const asOf = answer.kind === 'final' ? '' : ` at ${recentTime(answer.asOfMs, nowMs)}`;
     return { verdict: 'server', text: `Server's figure${asOf}. This app's own sum differs` };
@@ -59,6 +62,7 @@ export function checkFee(answer: ServerAnswer, { nowMs, offlineSinceMs, doubted 
         : `Estimate, offline since ${recentTime(offlineSinceMs, nowMs)}`;
     return { verdict: 'estimate', text };
   }
+  if (serverFault) return { verdict: 'estimate', text: 'Estimate, server error' };
   const ageMs = Math.max(0, nowMs - answer.asOfMs);
   if (doubted || ageMs >= CONFIRMED_FOR_MS || nowMs > answer.stepAtMs) {
     return { verdict: 'estimate', text: 'Estimate, checking…' };

@@ -1,4 +1,14 @@
-import type { Member, Phase, Role, Space, SpaceState, Terms, Vehicle, VehicleStatus } from '@lotkeeper/core';
+import {
+  isolate,
+  type Member,
+  type Phase,
+  type Role,
+  type Space,
+  type SpaceState,
+  type Terms,
+  type Vehicle,
+  type VehicleStatus,
+} from '@lotkeeper/core';
 import type { Tone } from '@/theme';
 import type { MoneyFormat } from './formatMoney';
 import { kindInWords, orUnknown } from './unknownKinds';
@@ -39,7 +49,8 @@ export const ROLE_NAMES = orUnknown<Role, string>(kindInWords, {
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
+export const dotted = (...parts: (string | null | undefined | false)[]) =>
+  parts.flatMap((part) => (part ? isolate(part) : [])).join(' · ');
 
 export function vehicleName(vehicle: Pick<Vehicle, 'year' | 'make' | 'model'> | null): string {
   return vehicle ? `${vehicle.year} ${vehicle.make} ${vehicle.model}` : 'No vehicle';

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@lotkeeper/core';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import { isServerFault } from '@/api/client';
 import type { Remote } from '@/api/queries';
 import { useTick } from '@/hooks/useTick';
 import { useConnection } from '@/store/connection';
@@ -7,6 +8,9 @@ import { checkFee, type ServerAnswer } from '@/utils/feeCheck';
 import { Icon } from '@/components/ui/Icon';
 import { layout, Row } from '@/components/ui/Layout';
 import { LiveText } from '@/components/ui/LiveText';
+
+/** After this many, a step that is still not confirmed is left to the poll. */
+const MOST_ASKS = 5;
 
 const LOOKS = {
   confirmed: { icon: 'shield-checkmark', ink: 'green' },
@@ -25,15 +29,18 @@ interface FeeCheckLineProps {
 export function FeeCheckLine({ answer, source, onBrand, testID }: FeeCheckLineProps) {
   const { isStale: doubted, error, refetch } = source;
   const offlineSinceMs = useConnection((connection) => connection.offlineSinceMs);
-  const checkAt = (nowMs: number) => checkFee(answer, { nowMs, offlineSinceMs, doubted });
+  const checkAt = (nowMs: number) =>
+    checkFee(answer, { nowMs, offlineSinceMs, doubted, serverFault: isServerFault(error) });
   const verdict = useTick((nowMs) => checkAt(nowMs).verdict);
 
   // It counts on, because this clock can be a moment ahead and get the old amount once more.
   const secondsPastStep = useTick((nowMs) => Math.max(0, Math.ceil((nowMs - answer.stepAtMs) / SECOND_MS)));
   const worthAsking = offlineSinceMs === null && !error && answer.stepAtMs >= answer.asOfMs;
+  const asked = useRef({ about: answer.stepAtMs, times: 0 });
   useEffect(() => {
-    if (secondsPastStep > 0 && worthAsking) void refetch({ cancelRefetch: false });
-  }, [secondsPastStep, worthAsking, refetch]);
+    if (asked.current.about !== answer.stepAtMs) asked.current = { about: answer.stepAtMs, times: 0 };
+    if (secondsPastStep > 0 && worthAsking && asked.current.times++ < MOST_ASKS) void refetch({ cancelRefetch: false });
+  }, [secondsPastStep, worthAsking, refetch, answer.stepAtMs]);
 
   const ink = onBrand ? 'onBrand' : LOOKS[verdict].ink;
   return (

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { holdsWords, searchedText, searchKey, searchWords } from '@lotkeeper/core';
+import { useMemo, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
@@ -29,14 +30,28 @@ interface OptionsDialogProps {
   emptyText?: string;
   /** Given where the server does the searching. */
   onSearch?: (text: string) => void;
+  /** Drawn under the list, such as a button that adds what was searched for. */
+  footer?: (search: string, close: () => void) => ReactNode;
   onChange: (value: string) => void;
 }
 
+/** The options that hold every typed word, with an exact label first. */
+function useMatches(options: Option[] | undefined, search: string): Option[] {
+  const searched = useMemo(() => options?.map(({ label, detail }) => searchedText([label, detail])) ?? [], [options]);
+  const words = searchWords(search);
+  const exactLabel = `${searchKey(search)}\n`;
+  const where = (fits: (text: string) => boolean) => options?.filter((_, index) => fits(searched[index] ?? '')) ?? [];
+  return [
+    ...where((text) => text.startsWith(exactLabel)),
+    ...where((text) => !text.startsWith(exactLabel) && holdsWords(text, words)),
+  ];
+}
+
 function OptionsDialog(props: OptionsDialogProps & { onClose: () => void }) {
-  const { label, options = [], emptyText, onSearch, onChange, onClose } = props;
+  const { label, options = [], emptyText, onSearch, footer, onChange, onClose } = props;
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
-  const shown = onSearch ? options : options.filter((option) => option.label.toLowerCase().includes(wanted));
+  const wanted = search.trim();
+  const shown = useMatches(props.options, onSearch ? '' : wanted);
   const nothing = !props.options ? 'Loading…' : wanted ? 'Nothing matches' : emptyText;
 
   function searchFor(text: string) {
@@ -49,7 +64,7 @@ function OptionsDialog(props: OptionsDialogProps & { onClose: () => void }) {
   }
   return (
     <Dialog title={label} onClose={onClose}>
-      {(options.length >= SEARCH_FROM || search !== '') && (
+      {(options.length >= SEARCH_FROM || search !== '' || footer) && (
         <SearchBox label="Search" value={search} onChangeText={searchFor} />
       )}
       <FlatList
@@ -62,6 +77,7 @@ function OptionsDialog(props: OptionsDialogProps & { onClose: () => void }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.options}
       />
+      {footer?.(wanted, onClose)}
       <Button variant="outlined" label="Cancel" onPress={onClose} />
     </Dialog>
   );
@@ -101,7 +117,7 @@ export function Picker({ value, valueLabel, icon, invalid, ...dialog }: PickerPr
           style={[field.box, invalid && field.invalid]}
         >
           {icon && <Icon name={icon} />}
-          <Text variant="input" ink={chosen ? 'text' : 'secondary'} numberOfLines={1} style={layout.grow}>
+          <Text variant="input" ink={chosen ? 'text' : 'secondary'} style={layout.grow}>
             {chosen ?? 'Choose'}
           </Text>
           <Icon name="chevron-down" size={16} />

@@ -1,22 +1,14 @@
-import type { Ref } from 'react';
-import {
-  Pressable,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import type { ComponentProps } from 'react';
+import { Pressable, type GestureResponderEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { guardPresses, usePressGuard } from '@/store/pressGuard';
 import { opacities } from '@/theme';
 import { styleEach } from './styleEach';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<ComponentProps<typeof Pressable>, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** It ignores presses for a moment after any press, change of screen or reply to a write, and looks no different. */
   guarded?: boolean;
   busy?: boolean;
-  ref?: Ref<View>;
 }
 
 /** Anything that can be tapped. It shows that it was pressed, and that it cannot be. */

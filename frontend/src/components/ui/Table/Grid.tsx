@@ -1,4 +1,4 @@
-import { memo, type Ref } from 'react';
+import { memo, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '@/theme';
 import type { TableProps } from './columns';
@@ -11,7 +11,7 @@ interface BlockProps<Item> {
   block: number;
   /** The active row, where it is in this block. */
   active: number | undefined;
-  activeRow: Ref<View>;
+  activeRow: RefObject<View | null>;
   setActive: (index: number) => void;
   onHeight: RowWindow['noteHeight'] | undefined;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { Icon } from '../Icon';
@@ -60,7 +60,7 @@ interface BodyRowProps<Item> extends Pick<TableProps<Item>, 'columns' | 'onOpen'
   /** The one row that Tab stops at. */
   active: boolean;
   onFocus: () => void;
-  ref?: Ref<View>;
+  ref?: RefObject<View | null>;
 }
 
 export function BodyRow<Item>({ item, index, active, columns, onOpen, rowTestID, ...props }: BodyRowProps<Item>) {
