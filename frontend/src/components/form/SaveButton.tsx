@@ -11,7 +11,7 @@ export interface SavingForm {
 export function SaveButton({ form, ...button }: { form: SavingForm } & Omit<ButtonProps, 'onPress'>) {
   return (
     <>
-      <Callout text={form.problem} />
+      <Callout testID="problem" text={form.problem} />
       <Button writes busy={form.busy} onPress={form.submit} {...button} />
     </>
   );

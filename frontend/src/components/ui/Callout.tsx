@@ -5,10 +5,10 @@ import { layout, Row } from './Layout';
 import { Text } from './Text';
 
 /** A refusal, a warning or a confirmation, announced as it appears. */
-export function Callout({ tone = 'red', text }: { tone?: Tone; text: string | undefined }) {
+export function Callout({ tone = 'red', text, testID }: { tone?: Tone; text: string | undefined; testID?: string }) {
   if (!text) return null;
   return (
-    <Row role="alert" style={[layout.top, styles.callout, { backgroundColor: tones[tone].tint }]}>
+    <Row role="alert" testID={testID} style={[layout.top, styles.callout, { backgroundColor: tones[tone].tint }]}>
       <Icon name={tone === 'green' ? 'checkmark-circle' : 'alert-circle'} ink={tone} />
       <Text ink={tone} style={layout.grow}>
         {text}
