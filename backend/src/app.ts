@@ -7,6 +7,7 @@ import { databaseOn } from './db/database';
 import type { Pool } from './db/engine/pool';
 import { RevisionCache } from './db/revision-cache';
 import { RunningCopy } from './db/running-copy';
+import { SearchCopies } from './db/search-copy';
 import { guardRoutes } from './http/access';
 import { BODY_LIMIT_KB, replyWithError } from './http/errors';
 import { addHeaders, stamp } from './http/headers';
@@ -23,6 +24,7 @@ import { importRoutes } from './routes/imports';
 import { ledgerRoutes } from './routes/ledger';
 import { lotRoutes } from './routes/lots';
 import { mailRoutes } from './routes/mails';
+import { mapRoutes } from './routes/map';
 import { memberRoutes } from './routes/members';
 import { reportRoutes } from './routes/reports';
 import { requestRoutes } from './routes/requests';
@@ -50,6 +52,7 @@ const RESOURCES = [
   authRoutes,
   memberRoutes,
   lotRoutes,
+  mapRoutes,
   requestRoutes,
   assignmentRoutes,
   vehicleRoutes,
@@ -90,6 +93,7 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
     mailer,
     postbox,
     running: new RunningCopy(),
+    searchCopies: new SearchCopies(),
     mapsByLot: new RevisionCache(),
     holdingsByDealer: new RevisionCache(),
   };

@@ -88,6 +88,49 @@ describe('saving a vehicle', () => {
   });
 });
 
+test('a check-in does not replace a vehicle that the user has not seen', async () => {
+  const { manager, dealer, park } = await openSite(database);
+  const { id: assignmentId } = await park('A2');
+  const honda = await dealer.post('/vehicles', { vin: HONDA, assignmentId });
+  const blind = await manager.send('POST', '/vehicles', { vin: TESLA, assignmentId, expectedVehicleId: null });
+  expect(blind).toMatchObject({
+    status: 409,
+    body: { message: 'Space state changed. A2 now has a 2003 Honda Accord' },
+  });
+  await manager.post('/vehicles', { vin: `*I${TESLA}*`, assignmentId, expectedVehicleId: honda.id });
+  expect(await manager.all('/vehicles?status=on_lot')).toMatchObject([{ vin: TESLA }]);
+});
+
+test("a VIN's past is found by staff, and by a Dealer only where it is their own", async () => {
+  const { manager, dealer, rival, clock, park, release } = await openSite(database);
+  const stay = await park('A2', 5);
+  await dealer.post('/vehicles', { vin: HONDA, assignmentId: stay.id });
+  await dealer.post('/vehicles', { vin: TESLA });
+  await release(stay);
+  const past = [{ dealerName: 'Apex Motors', spaceLabel: 'A2', lotName: 'Main', leftAt: clock.ago(0) }];
+  expect(await manager.all(`/vehicles?vin=${HONDA}`)).toMatchObject(past);
+  expect(await rival.all(`/vehicles?vin=${HONDA}`)).toEqual([]);
+  expect((await rival.send('GET', '/vin/WVGZZZ5NZEW900112')).body.known).toEqual({ make: 'Volkswagen', year: 2014 });
+});
+
+test('a vehicle is corrected by its dealer, its VIN only by staff, and it is verified while it matches its VIN', async () => {
+  const { manager, dealer, rival, park } = await openSite(database);
+  const stay = await park('A2');
+  const { id } = await dealer.post('/vehicles', { vin: WRONG_CHECK_DIGIT, assignmentId: stay.id });
+  await rival.post('/vehicles', { vin: HONDA, assignmentId: (await park('B1', 0, rival)).id });
+  const path = `/vehicles/${id}`;
+  expect(await rival.outcome('PATCH', path, { year: 2004 })).toBe('404 not_found');
+  expect(await dealer.outcome('PATCH', path, { vin: TESLA })).toBe('403 forbidden');
+  expect(await manager.outcome('PATCH', path, { vin: HONDA })).toBe('422 duplicate_vin');
+
+  expect(await manager.patch(path, { vin: TESLA })).toMatchObject({ id, make: 'Tesla', year: 2020, verified: true });
+  expect(await dealer.outcome('PATCH', path, { year: 2004, expected: { year: 2003 } })).toBe('409 state_changed');
+  expect(await dealer.patch(path, { year: 2021, expected: { year: 2020 } })).toMatchObject({ verified: false });
+  expect(await dealer.all('/assignments?status=active')).toMatchObject([{ vehicle: { vin: TESLA, year: 2021 } }]);
+  const { events } = await dealer.get(`/assignments/${stay.id}`);
+  expect(events.at(-1)).toMatchObject({ kind: 'vehicle_linked', from: WRONG_CHECK_DIGIT, to: TESLA });
+});
+
 describe('Mark sold', () => {
   test('frees the space and posts the fee once, and only at the amount that was shown', async () => {
     const { dealer, rival, clock, park, stateOf, history, owed } = await openSite(database);

@@ -8,6 +8,7 @@ export * from './contract/imports';
 export * from './contract/ledger';
 export * from './contract/lots';
 export * from './contract/mail';
+export * from './contract/map';
 export * from './contract/reports';
 export * from './contract/requests';
 export * from './contract/site';

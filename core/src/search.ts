@@ -8,6 +8,7 @@ const ODD_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 /** Text as search compares it: without case, accents, apostrophes, hyphens or spaces. */
 export function searchKey(text: string): string {
+  if (/^[A-Za-z0-9]*$/.test(text)) return text.toLowerCase();
   return withoutInvisibles(text.normalize('NFKD').toUpperCase().toLowerCase())
     .replace(ACCENTS, '')
     .replace(APOSTROPHES_AND_HYPHENS, '')
@@ -25,3 +26,15 @@ export const holdsWords = (searched: string, words: string[]) => words.every((wo
 
 /** Whether each typed word occurs in one of the fields, in any order. */
 export const matchesSearch = (typed: string, fields: Field[]) => holdsWords(searchedText(fields), searchWords(typed));
+
+type Car = Partial<Record<'spaceLabel' | 'year' | 'make' | 'model' | 'vin' | 'stockNumber' | 'description', Field>>;
+
+/** What finds a car, besides the names of its lot and its dealer. */
+export const carSearchText = (car: Car) =>
+  searchedText([car.spaceLabel, car.year, car.make, car.model, car.vin, car.stockNumber, car.description]);
+
+/** Says of a space's label whether it was typed exactly, as one of the words or as all of them. Those come first. */
+export function exactLabelTest(typed: string): (label: string | null) => boolean {
+  const labels = new Set([searchKey(typed), ...searchWords(typed)].map((word) => word.toUpperCase()));
+  return (label) => labels.has(label ?? '');
+}

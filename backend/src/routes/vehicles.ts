@@ -3,6 +3,7 @@ import {
   idParams,
   listOf,
   saleInput,
+  vehicleChangeInput,
   vehicleInput,
   vehicleRecordSchema,
   vehiclesQuery,
@@ -12,6 +13,7 @@ import { callOf } from '../http/access';
 import { write } from '../http/write';
 import { checkIn, lookUpVin } from '../services/assignments/check-in';
 import { sellVehicle } from '../services/assignments/sale';
+import { changeVehicle } from '../services/assignments/vehicle-change';
 import { listVehicles, showVehicle } from '../services/vehicles/vehicles';
 import { route, type Api } from './route';
 
@@ -34,6 +36,17 @@ export function vehicleRoutes(api: Api): void {
 
   api.get('/vehicles/:id', route('member', 'A vehicle', { params: idParams }, vehicleRecordSchema), (request) =>
     showVehicle(callOf(request), request.params.id),
+  );
+
+  api.patch(
+    '/vehicles/:id',
+    route(
+      'member',
+      'Correct a vehicle. Only staff change its VIN',
+      { params: idParams, body: vehicleChangeInput },
+      vehicleRecordSchema,
+    ),
+    (request) => write(request, (work) => changeVehicle(work, request.params.id, request.body)),
   );
 
   api.post(

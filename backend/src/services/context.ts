@@ -7,12 +7,13 @@ import type { Holdings } from '../db/holdings';
 import { readAsMember, withOwnerRights } from '../db/restricted';
 import type { RevisionCache } from '../db/revision-cache';
 import type { RunningCopy } from '../db/running-copy';
+import type { SearchCopies } from '../db/search-copy';
 import type { Mailer } from '../mailer';
 import type { Settings } from '../settings';
 import type { Postbox } from './postbox';
 import { notFound } from './refusals';
 
-/** What one server holds. Its three copies are checked against the database on every use. */
+/** What one server holds. Its copies are checked against the database on every use. */
 export interface Context {
   /** With the owner's rights, so nothing that acts for a member is given a Context. */
   db: Database;
@@ -23,6 +24,7 @@ export interface Context {
   mailer: Mailer;
   postbox: Postbox;
   running: RunningCopy;
+  searchCopies: SearchCopies;
   mapsByLot: RevisionCache<{ revision: string; map: LotMap }>;
   holdingsByDealer: RevisionCache<Holdings>;
 }
@@ -56,9 +58,10 @@ export interface Reader {
   nowMs: number;
 }
 
-/** A read that holds still, which the copy of running assignments needs. */
+/** A read that holds still, which the server's copies need. */
 export interface Snapshot extends Reader {
   running: RunningCopy;
+  searchCopies: SearchCopies;
 }
 
 /** A member's write. Only a route opens one, and nothing in it can open another. */
@@ -70,7 +73,8 @@ export interface Transaction extends Reader {
   afterCommit(step: (context: Context) => unknown): void;
 }
 
-export function callAs({ db, clock, settings, running, mapsByLot, holdingsByDealer }: Context, actor: Actor): Call {
+export function callAs(context: Context, actor: Actor): Call {
+  const { db, clock, settings, running, searchCopies, mapsByLot, holdingsByDealer } = context;
   return {
     clock,
     settings,
@@ -78,7 +82,9 @@ export function callAs({ db, clock, settings, running, mapsByLot, holdingsByDeal
     holdingsByDealer,
     actor,
     inSnapshot: (job) =>
-      readAsMember(db, actor.id, (snapshot) => job({ db: snapshot, actor, settings, running, nowMs: clock.now() })),
+      readAsMember(db, actor.id, (snapshot) =>
+        job({ db: snapshot, actor, settings, running, searchCopies, nowMs: clock.now() }),
+      ),
   };
 }
 

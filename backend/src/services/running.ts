@@ -9,7 +9,7 @@ export interface Place {
   dealerId?: string;
 }
 
-function within(rows: readonly AssignmentRow[], { lotId, spaceId, dealerId }: Place): readonly AssignmentRow[] {
+export function within<Row extends Required<Place>>(rows: readonly Row[], { lotId, spaceId, dealerId }: Place) {
   if (!lotId && !spaceId && !dealerId) return rows;
   return rows.filter(
     (row) =>

@@ -1,7 +1,15 @@
 import { HONDA, TESLA } from '../support/site';
 
 export const allowed = {
-  members: ['GET /vin/{vin}', 'POST /vehicles', 'GET /vehicles', 'GET /vehicles/{id}', 'POST /vehicles/{id}/sell'],
+  members: [
+    'GET /vin/{vin}',
+    'PATCH /vehicles/{id}',
+    'GET /lots/{id}/stays',
+    'POST /vehicles',
+    'GET /vehicles',
+    'GET /vehicles/{id}',
+    'POST /vehicles/{id}/sell',
+  ],
 };
 
 export const rights = {
@@ -13,6 +21,7 @@ export async function fill({ dealer, rival }, ids) {
   await rival.post('/vehicles', { vin: TESLA, assignmentId: ids.rivalAssignment });
   return {
     ids: { vehicles: id },
+    calls: { 'PATCH /vehicles/{id}': { body: { model: 'Accord EX' } } },
     values: { vin: '1HGCB7659LA900110', make: 'Honda', model: 'Accord', year: 1990 },
   };
 }

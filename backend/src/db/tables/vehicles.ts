@@ -1,4 +1,5 @@
 import type { VehicleStatus } from '@lotkeeper/core';
+import type { GeneratedAlways } from 'kysely';
 import type { Ordered } from './columns';
 
 export interface VehicleTables {
@@ -11,9 +12,10 @@ export interface VehicleTables {
     verified: boolean;
     status: VehicleStatus;
     soldAt: Date | null;
+    revision: GeneratedAlways<number>;
   };
 }
 
 export const VEHICLE_PRIVILEGES = {
-  vehicles: 'select, insert, update (make, model, year, verified, status, sold_at)',
+  vehicles: 'select, insert, update (vin, make, model, year, verified, status, sold_at)',
 };

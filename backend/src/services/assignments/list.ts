@@ -7,14 +7,9 @@ import { pageOf, readCursor, toCursor } from '../paging';
 import { toAssignment } from './present';
 import { firstRanked, NO_STEP_MS, ORDERS, type Rank } from './ranking';
 import { runningAlone, runningAssignments } from '../running';
-import { endedSearch, searchRunning } from './search';
+import { searchAssignments } from './search';
 
 type Query = z.output<typeof assignmentsQuery>;
-
-function runningMatches(running: readonly AssignmentRow[], { phase, q }: Query, atMs: number) {
-  const rows = phase ? running.filter((row) => feeAt(row, atMs).phase === phase) : running;
-  return q ? searchRunning(rows, q) : rows;
-}
 
 /** An ended assignment's sort value no longer moves, so it is a column, and the database can page by it. */
 const byArrival = (offsetMs: number) => ({
@@ -40,7 +35,7 @@ function endedMatches(work: Reader, query: Query, after: Rank | undefined): Prom
   if (query.lotId) ended = ended.where('a.lotId', '=', query.lotId);
   if (query.spaceId) ended = ended.where('a.spaceId', '=', query.spaceId);
   if (query.phase) ended = ended.where('a.finalPhase', '=', query.phase);
-  if (query.q) ended = ended.where(endedSearch(query.q));
+  ended = ended.where('a.voidedAt', query.status === 'void' ? 'is not' : 'is', null);
   if (after) {
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     ended = ended.where(sql<boolean>`(${column}, a.seq) ${beyond} (${at(after.value)}, ${after.seq})`);
@@ -55,19 +50,21 @@ function endedMatches(work: Reader, query: Query, after: Rank | undefined): Prom
 async function candidates(call: Call, query: Query, after: Rank | undefined) {
   if (query.status === 'active') return { running: await runningAlone(call, query), ended: [] };
   return reading(call, async (work) => ({
-    running: query.status === 'ended' ? [] : await runningAssignments(work, query),
+    running: query.status ? [] : await runningAssignments(work, query),
     ended: await endedMatches(work, query, after),
   }));
 }
 
 export async function listAssignments(call: Call, query: Query): Promise<List<Assignment>> {
+  const { q, phase } = query;
+  if (q) return reading(call, (work) => searchAssignments(work, query, q));
   const [firstPageMs, value, seq] = readCursor(query.cursor, 3);
   const after = value === undefined || seq === undefined ? undefined : { value, seq };
   const { running, ended } = await candidates(call, query, after);
   const nowMs = call.clock.now();
   // Later pages are ranked at the instant of the first, so a fee that steps meanwhile is neither skipped nor repeated.
   const rankedAtMs = firstPageMs ?? nowMs;
-  const rows = runningMatches(running, query, rankedAtMs).concat(ended);
+  const rows = (phase ? running.filter((row) => feeAt(row, rankedAtMs).phase === phase) : running).concat(ended);
   return pageOf(
     firstRanked(rows, ORDERS[query.sort ?? 'newest'], rankedAtMs, query.limit + 1, after),
     query.limit,

@@ -1,5 +1,4 @@
-import { feeAt, type AssignmentSort } from '@lotkeeper/core';
-import type { AssignmentRow, StayRow } from '../../db/assignment-rows';
+import { feeAt, type AssignmentSort, type Stay } from '@lotkeeper/core';
 
 /** A place in a sort: the value sorted by, and then the order of writing. */
 export interface Rank {
@@ -7,13 +6,13 @@ export interface Rank {
   seq: number;
 }
 
-export interface Ranked extends Rank {
-  row: AssignmentRow;
+export interface Ranked<Row> extends Rank {
+  row: Row;
 }
 
 export interface Order {
   direction: 'asc' | 'desc';
-  valueOf(row: StayRow, atMs: number): number;
+  valueOf(row: Stay, atMs: number): number;
 }
 
 /** Later than any step, and short enough for a cursor. Those with no step follow from here, by arrival. */
@@ -27,18 +26,18 @@ export const ORDERS: Record<AssignmentSort | 'newest', Order> = {
 };
 
 /** The first `count` rows in an order, beyond `after`. It sorts a few pages' worth, not every row. */
-export function firstRanked(
-  rows: readonly AssignmentRow[],
+export function firstRanked<Row extends Stay & { seq: number }>(
+  rows: readonly Row[],
   { direction, valueOf }: Order,
   atMs: number,
   count: number,
   after?: Rank,
-): Ranked[] {
+): Ranked<Row>[] {
   const sign = direction === 'asc' ? 1 : -1;
   const compare = (value: number, seq: number, to: Rank) => sign * (value - to.value || seq - to.seq);
-  const best = (ranked: Ranked[]) => ranked.sort((a, b) => compare(a.value, a.seq, b)).slice(0, count);
+  const best = (ranked: Ranked<Row>[]) => ranked.sort((a, b) => compare(a.value, a.seq, b)).slice(0, count);
 
-  let candidates: Ranked[] = [];
+  let candidates: Ranked<Row>[] = [];
   let worstKept: Rank | undefined;
   for (const row of rows) {
     const value = valueOf(row, atMs);

@@ -2,14 +2,17 @@ import type { List, Vehicle, VehicleRecord, vehiclesQuery } from '@lotkeeper/cor
 import { sql, type InferResult } from 'kysely';
 import type * as z from 'zod';
 import type { VehicleColumns } from '../../db/assignment-rows';
-import { dealerScope, reading, type Call, type Reader } from '../context';
-import { pageBySeq } from '../paging';
+import type { Findable } from '../../db/search-copy';
+import { dealerScope, reading, type Call, type Reader, type Snapshot } from '../context';
+import { pageByPlace, pageBySeq } from '../paging';
 import { found } from '../refusals';
+import { runningAssignments } from '../running';
+import { carSearch } from '../search';
 
 const selectVehicles = ({ db }: Reader) =>
   db
     .selectFrom('vehicles as v')
-    .innerJoin('members as d', 'd.id', 'v.dealerId')
+    .innerJoin('dealers as d', 'd.id', 'v.dealerId')
     .leftJoinLateral(
       ({ selectFrom }) =>
         selectFrom('assignments as a')
@@ -25,7 +28,7 @@ const selectVehicles = ({ db }: Reader) =>
       (join) => join.onTrue(),
     )
     .select(['v.id', 'v.seq', 'v.dealerId', 'v.vin', 'v.make', 'v.model', 'v.year', 'v.verified', 'v.status'])
-    .select(['v.soldAt', 'd.displayName as dealerName', 'latest.id as assignmentId', 'latest.label as spaceLabel'])
+    .select(['v.soldAt', 'd.name as dealerName', 'latest.id as assignmentId', 'latest.label as spaceLabel'])
     .select(['latest.spaceId', 'latest.name as lotName', 'latest.stockNumber', 'latest.endedAt']);
 
 export function toVehicle(id: string, row: VehicleColumns): Vehicle {
@@ -52,14 +55,40 @@ export function showVehicle(call: Call, id: string): Promise<VehicleRecord> {
   return reading(call, (work) => findVehicle(work, id));
 }
 
-export function listVehicles(call: Call, query: z.output<typeof vehiclesQuery>): Promise<List<VehicleRecord>> {
+type Query = z.output<typeof vehiclesQuery>;
+
+/** A vehicle is found by any of its stays. Parked ones come first, an exact label before the rest, then the newest. */
+async function searchVehicles(work: Snapshot, query: Query, typed: string): Promise<List<VehicleRecord>> {
+  const { status } = query;
+  const search = await carSearch(work, `${typed} ${query.vin ?? ''}`);
+  const groups: Pick<Findable, 'seq' | 'vehicleId' | 'status'>[][] = search.amongParked(
+    await runningAssignments(work, {}),
+  );
+  if (status !== 'on_lot') {
+    const { pastStays, neverParked } = await work.searchCopies.asOf(work.db, work.actor);
+    groups.push(...search.among(pastStays), ...search.among(neverParked));
+  }
+  const found = groups.flatMap((cars) =>
+    cars.filter((car) => !status || car.status === status).sort((a, b) => b.seq - a.seq),
+  );
+  const { items: ids, nextCursor } = pageByPlace(query, [...new Set(found.flatMap((car) => car.vehicleId ?? []))]);
+  const rows = await selectVehicles(work)
+    .where(sql<boolean>`v.id = any(${ids}::uuid[])`)
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, toRecord(row)]));
+  return { items: ids.flatMap((id) => byId.get(id) ?? []), nextCursor };
+}
+
+export function listVehicles(call: Call, query: Query): Promise<List<VehicleRecord>> {
   return reading(call, (work) => {
+    if (query.q) return searchVehicles(work, query, query.q);
     const dealerId = dealerScope(work);
     let vehicles = selectVehicles(work).orderBy('v.seq', 'desc');
     vehicles = dealerId
       ? vehicles.where('v.dealerId', '=', dealerId)
       : vehicles.where('v.orgId', '=', work.actor.orgId);
     if (query.status) vehicles = vehicles.where('v.status', '=', query.status);
+    if (query.vin) vehicles = vehicles.where('v.vin', '=', query.vin);
     return pageBySeq(
       query,
       (before, count) =>
