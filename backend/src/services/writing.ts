@@ -14,12 +14,12 @@ export interface Intent {
 async function requireUnchanged(db: WritingDb, actor: Actor): Promise<void> {
   const member = await db
     .selectFrom('members')
-    .select('role')
+    .select(['role', 'dealerId'])
     .where('id', '=', actor.id)
     .where('active', '=', true)
     .executeTakeFirst();
   if (!member) throw signedOut();
-  if (member.role !== actor.role) throw forbidden();
+  if (member.role !== actor.role || member.dealerId !== actor.dealerId) throw forbidden();
 }
 
 /** The one path of a member's write. Its key and reply are stored in the same transaction, so it happens once. */

@@ -14,7 +14,6 @@ export const ERROR_CODES = [
   'bad_time',
   'date_order',
   'deactivated',
-  'dealer_has_business',
   'dealer_inactive',
   'duplicate_vin',
   'email_taken',
