@@ -3,13 +3,12 @@ import { selectAssignments, selectStays, type AssignmentRow } from './assignment
 import { byId } from './by-id';
 import type { ReadingDb } from './database';
 
-/** Dealers with what they owe on ended assignments. A reversal can leave a former dealer owing too. */
-const selectDebtors = (db: ReadingDb) =>
+/** Dealers with the sum of their entries. */
+export const selectDebtors = (db: ReadingDb) =>
   db
-    .selectFrom('members as m')
-    .leftJoin('dealerDebts as debt', 'debt.dealerId', 'm.id')
-    .select(['m.id', 'm.displayName', 'debt.dueCents'])
-    .where(({ eb, or }) => or([eb('m.role', '=', 'dealer'), eb('debt.dueCents', '>', 0)]));
+    .selectFrom('dealers as d')
+    .leftJoin('dealerTotals as t', 't.dealerId', 'd.id')
+    .select(['d.id', 'd.name as displayName', 't.postedCents']);
 
 /** All that a balance depends on, from one snapshot. Nothing in it moves with the clock. */
 export interface Holdings<Row = AssignmentRow> {
@@ -17,8 +16,8 @@ export interface Holdings<Row = AssignmentRow> {
   running: readonly Row[];
 }
 
-export const debtorWithId = byId((db, id) => selectDebtors(db).where('m.id', '=', id));
-export const debtorsIn = byId((db, orgId) => selectDebtors(db).where('m.orgId', '=', orgId));
+export const debtorWithId = byId((db, id) => selectDebtors(db).where('d.id', '=', id));
+export const debtorsIn = byId((db, orgId) => selectDebtors(db).where('d.orgId', '=', orgId));
 
 export const runningOfDealer = byId((db, id) =>
   selectAssignments(db).where('a.dealerId', '=', id).where('a.endedAt', 'is', null),

@@ -1,4 +1,4 @@
-import { DAY_MS, feeAt, isStaff, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
+import { DAY_MS, feeAt, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
 import type { AssignmentRow } from '../db/assignment-rows';
 import { debtorWithId, runningOfDealer, type Holdings } from '../db/holdings';
 import { reading, type Call, type Snapshot } from './context';
@@ -22,22 +22,22 @@ export function within<Row extends Required<Place>>(rows: readonly Row[], { lotI
 /** The running assignments that the member may see. Staff get the server's copy; a Dealer's come through policies. */
 export async function runningAssignments(work: Snapshot, place: Place): Promise<readonly AssignmentRow[]> {
   const { db, actor } = work;
-  const rows = isStaff(actor.role) ? await work.running.rowsIn(db, actor.orgId) : await runningOfDealer(db, actor.id);
-  return within(rows, place);
+  const rows = actor.dealerId ? runningOfDealer(db, actor.dealerId) : work.running.rowsIn(db, actor.orgId);
+  return within(await rows, place);
 }
 
 /** What a Dealer's phones poll all day. It is read under their policies, and again only once it has changed. */
-export function ownHoldings(call: Call): Promise<Holdings> {
-  const { id, revision } = call.actor;
-  return call.holdingsByDealer.get(id, revision, () =>
+export function ownHoldings(call: Call, id: string): Promise<Holdings> {
+  return call.holdingsByDealer.get(id, call.actor.revision, () =>
     reading(call, async ({ db }) => ({ debtors: await debtorWithId(db, id), running: await runningOfDealer(db, id) })),
   );
 }
 
 /** The running assignments, for a reply that reads nothing else and so needs no snapshot of its own. */
 export async function runningAlone(call: Call, place: Place): Promise<readonly AssignmentRow[]> {
-  if (isStaff(call.actor.role)) return reading(call, (work) => runningAssignments(work, place));
-  return within((await ownHoldings(call)).running, place);
+  const { dealerId } = call.actor;
+  if (!dealerId) return reading(call, (work) => runningAssignments(work, place));
+  return within((await ownHoldings(call, dealerId)).running, place);
 }
 
 export const toNextStepAt = (soonestMs: number) => (soonestMs === Infinity ? null : toInstant(soonestMs));

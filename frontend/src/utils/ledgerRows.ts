@@ -1,18 +1,13 @@
-import type { Decimal, Entry } from '@lotkeeper/core';
+import { ENTRY_SIGNS, entryTitle, type Decimal, type Entry } from '@lotkeeper/core';
 import type { MoneyFormat } from './formatMoney';
 
-export function describeEntry({ kind, paymentId, reversed }: Entry) {
-  const standing = reversed ? ', reversed' : '';
-  switch (kind) {
-    case 'overtime_charge':
-      return { title: 'Overtime charge', sign: '', ink: 'text' } as const;
-    case 'settlement':
-      return { title: `Payment${standing}`, sign: '−', ink: 'green' } as const;
-    case 'waiver':
-      return { title: `Waiver${standing}`, sign: '−', ink: 'green' } as const;
-    case 'reversal':
-      return { title: `Reversal of a ${paymentId ? 'payment' : 'waiver'}`, sign: '+', ink: 'text' } as const;
-  }
+export function describeEntry(entry: Entry) {
+  const lowers = ENTRY_SIGNS[entry.kind] < 0;
+  return {
+    title: entryTitle(entry) + (entry.reversed ? ', reversed' : ''),
+    sign: lowers ? '−' : entry.kind === 'reversal' ? '+' : '',
+    ink: lowers ? 'green' : 'text',
+  } as const;
 }
 
 /** Where `amount` is only a part of the entry's payment, says of what. */
@@ -32,7 +27,7 @@ export function ledgerRows(entries: Entry[], bySpace: boolean): LedgerRow[] {
     const whole = bySpace ? null : entry.paymentAmount;
     const key = whole ? `${entry.kind} ${entry.paymentId}` : entry.id;
     const row = rows.get(key) ?? { entry, amount: whole ?? entry.amount, spaceLabels: [] };
-    if (!row.spaceLabels.includes(entry.spaceLabel)) row.spaceLabels.unshift(entry.spaceLabel);
+    if (entry.spaceLabel && !row.spaceLabels.includes(entry.spaceLabel)) row.spaceLabels.unshift(entry.spaceLabel);
     rows.set(key, row);
   }
   return [...rows.values()];

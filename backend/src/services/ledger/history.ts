@@ -1,34 +1,41 @@
-import { feeAt, LIMITS, type LedgerPage, type ledgerQuery } from '@lotkeeper/core';
+import type { Entry, ledgerQuery, List } from '@lotkeeper/core';
+import { sql } from 'kysely';
 import type * as z from 'zod';
-import { toAssignment } from '../assignments/present';
-import { firstRanked, ORDERS } from '../assignments/ranking';
-import { runningAssignments, type Place } from '../running';
-import { dealerScope, reading, type Call, type Snapshot } from '../context';
-import { pageBySeq } from '../paging';
-import { selectEntries, toEntry } from './entries';
+import { wholeEntries } from '../../db/entry-rows';
+import { dealerScope, type Reader } from '../context';
+import { pageOf, readCursor, toCursor } from '../paging';
+import { entriesWithin, presentEntries, type Scope } from './entries';
 
-/** Highest first. A dealer's are all there; a whole site's can be thousands, so those stop at a page's worth. */
-async function accruingIn(work: Snapshot, place: Place): Promise<Pick<LedgerPage, 'accruing' | 'accruingCount'>> {
-  const { nowMs } = work;
-  const rows = (await runningAssignments(work, place)).filter((row) => feeAt(row, nowMs).amountCents > 0);
-  const shown = firstRanked(rows, ORDERS.fee, nowMs, place.dealerId ? Infinity : LIMITS.pageMax);
-  return { accruing: shown.map(({ row }) => toAssignment(row, nowMs)), accruingCount: rows.length };
-}
+/** Newest first: as they were written, or by their dates. */
+export async function listEntries(reader: Reader, query: z.output<typeof ledgerQuery>): Promise<List<Entry>> {
+  const { db, actor } = reader;
+  const { spaceId, limit } = query;
+  const dealerId = dealerScope(reader, query.dealerId);
+  const scope: Scope | undefined = spaceId ? { by: 'spaceId', id: spaceId } : undefined;
+  const byDate = query.sort === 'date';
 
-export function listLedger(call: Call, query: z.output<typeof ledgerQuery>): Promise<LedgerPage> {
-  return reading(call, async (work) => {
-    const { spaceId } = query;
-    const dealerId = dealerScope(work, query.dealerId);
-    let entries = selectEntries(work.db).orderBy('e.seq', 'desc');
-    if (spaceId) entries = entries.where('a.spaceId', '=', spaceId);
-    if (dealerId) entries = entries.where('e.dealerId', '=', dealerId);
-    if (!spaceId && !dealerId) entries = entries.where('e.orgId', '=', work.actor.orgId);
+  let entries = scope ? entriesWithin(db, scope) : wholeEntries(db);
+  if (dealerId) entries = entries.where('e.dealerId', '=', dealerId);
+  if (!scope && !dealerId) entries = entries.where('e.orgId', '=', actor.orgId);
+  if (byDate) entries = entries.orderBy('e.datedAt', 'desc');
 
-    const page = await pageBySeq(
-      query,
-      (before, count) => (before === undefined ? entries : entries.where('e.seq', '<', before)).limit(count).execute(),
-      toEntry,
+  const [seq] = readCursor(query.cursor, 1);
+  if (seq !== undefined) {
+    const datedAt = sql`(select dated_at from ledger_entries where org_id = ${actor.orgId} and seq = ${seq})`;
+    entries = entries.where(
+      byDate ? sql<boolean>`(e.dated_at, e.seq) < (${datedAt}, ${seq})` : sql<boolean>`e.seq < ${seq}`,
     );
-    return query.cursor ? page : { ...page, ...(await accruingIn(work, { spaceId, dealerId })) };
-  });
+  }
+
+  const rows = await entries
+    .orderBy('e.seq', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = pageOf(
+    rows,
+    limit,
+    (row) => row,
+    (row) => toCursor(row.seq),
+  );
+  return { items: await presentEntries(reader, items, scope), nextCursor };
 }

@@ -1,92 +1,62 @@
-import { toCents, toDecimal, type Entry, type Payment, type settlementInput, type waiverInput } from '@lotkeeper/core';
+import { isolate, toCents, toDecimal, type Cents, type Payment, type settlementInput } from '@lotkeeper/core';
 import type * as z from 'zod';
-import { findAssignment } from '../assignments/detail';
-import type { Transaction } from '../context';
+import type { Reader, Transaction } from '../context';
 import { findDealer } from '../dealers/dealers';
 import { found, ruleRefuses } from '../refusals';
-import { findSpace } from '../lots/spaces';
-import { dueOn, openStaysOf, totalDue } from './dues';
-import { appendEntries, entriesWhere, entryRowsWhere, type NewEntry } from './entries';
+import { appendEntries, type NewEntry } from './append';
+import { balanceOf, sidesOf } from './balances';
 import { claimId } from './claimed-ids';
+import { datingFor } from './dating';
+import { presentEntries, rowsOfPayment } from './entries';
+import { rebalance } from './rebalance';
 
-/** Records a payment as an entry for each assignment that it pays: the named space's first, then the oldest. */
-export async function settle(work: Transaction, input: z.output<typeof settlementInput>): Promise<Payment> {
-  const { id: paymentId, dealerId, amount, reference, spaceId } = input;
-  const paymentCents = toCents(amount);
+type Settlement = z.output<typeof settlementInput>;
 
-  const isNew = await claimId(work, paymentId, ['settlement', dealerId, amount, reference, spaceId]);
-  const { displayName } = await findDealer(work, dealerId);
-  if (spaceId) await findSpace(work, spaceId);
-  const stays = await openStaysOf(work, dealerId);
-  const owedCents = totalDue(stays, work.nowMs);
-
-  if (isNew) {
-    if (paymentCents > owedCents) {
-      const owes = owedCents === 0 ? 'nothing' : `${toDecimal(owedCents)}. Enter that amount or less`;
-      throw ruleRefuses('exceeds_balance', `${displayName} owes ${owes}`, 'amount');
-    }
-    const parts: NewEntry[] = [];
-    let leftCents = paymentCents;
-    for (const on of stays.toSorted((a, b) => Number(b.spaceId === spaceId) - Number(a.spaceId === spaceId))) {
-      const amountCents = Math.min(leftCents, dueOn(on, work.nowMs));
-      if (amountCents > 0) parts.push({ kind: 'settlement', on, amountCents, paymentId, paymentCents, reference });
-      leftCents -= amountCents;
-    }
-    await appendEntries(work, parts);
-  }
-
-  const entries = (await entriesWhere(work, 'paymentId', paymentId)).filter(({ kind }) => kind === 'settlement');
-  return { paymentId, entries, outstanding: toDecimal(isNew ? owedCents - paymentCents : owedCents) };
+/** Without the later fields it is what release 0.1.0 claimed, so its payments can still be sent again. */
+function claimedBody({ dealerId, amount, reference, spaceId, assignmentId, date, excess }: Settlement) {
+  const later = [assignmentId, date, excess];
+  return ['settlement', dealerId, amount, reference, spaceId, ...(later.some(Boolean) ? later : [])];
 }
 
-export async function waive(
-  work: Transaction,
-  assignmentId: string,
-  input: z.output<typeof waiverInput>,
-): Promise<Entry> {
-  const { id, amount, reason } = input;
-  const on = await findAssignment(work, assignmentId);
-  if (await claimId(work, id, ['waiver', assignmentId, amount, reason])) {
-    const due = dueOn(on, work.nowMs);
-    if (toCents(amount) > due) {
-      const message =
-        due === 0
-          ? `Nothing is due on ${on.spaceLabel}, so there is nothing to waive`
-          : `${toDecimal(due)} is due on ${on.spaceLabel}. Waive that amount or less`;
-      throw ruleRefuses('exceeds_fee', message, 'amount');
-    }
-    await appendEntries(work, [{ id, kind: 'waiver', on, amountCents: toCents(amount), reference: reason }]);
+async function requireNamed({ db }: Reader, { dealerId, spaceId, assignmentId }: Settlement): Promise<void> {
+  if (spaceId) {
+    found(await db.selectFrom('spaces').select('id').where('id', '=', spaceId).executeTakeFirst(), 'The space');
   }
-  return found((await entriesWhere(work, 'id', id))[0], 'The waiver');
+  if (assignmentId) {
+    const theirs = db.selectFrom('assignments').select('id').where('dealerId', '=', dealerId);
+    found(await theirs.where('id', '=', assignmentId).executeTakeFirst(), "The dealer's assignment");
+  }
 }
 
-/** Takes back a waiver, or a whole payment by any of its parts. */
-export async function reverse(work: Transaction, entryId: string, reason: string): Promise<{ entries: Entry[] }> {
-  const entry = found((await entryRowsWhere(work, 'id', entryId))[0], 'The entry');
-  if (entry.kind === 'overtime_charge') {
-    throw ruleRefuses('not_reversible', 'A charge cannot be reversed. Waive what should not be paid');
-  }
-  if (entry.kind === 'reversal') {
-    throw ruleRefuses('not_reversible', 'A reversal cannot be reversed. Record the payment or waiver again');
-  }
-  if (entry.reversed) throw ruleRefuses('already_reversed', 'This was already reversed. See the history');
+/** Gives the balance that the payment leaves. */
+async function record(work: Transaction, input: Settlement): Promise<Cents> {
+  const { id: paymentId, dealerId, reference, spaceId, assignmentId } = input;
+  const { name } = await findDealer(work, dealerId);
+  await requireNamed(work, input);
+  const datedAt = (await datingFor(work)).given(input.date);
 
-  const { paymentId, paymentCents } = entry;
-  const parts = paymentId ? await entryRowsWhere(work, 'paymentId', paymentId) : [entry];
-  await appendEntries(
-    work,
-    parts.map(({ id, assignmentId, dealerId, spaceId, amountCents }) => ({
-      kind: 'reversal',
-      on: { id: assignmentId, dealerId, spaceId },
-      amountCents,
-      paymentId,
-      paymentCents,
-      reversesId: id,
-      reference: reason,
-    })),
-  );
-  const linked = await (paymentId
-    ? entriesWhere(work, 'paymentId', paymentId)
-    : entriesWhere(work, 'reversesId', entryId));
-  return { entries: linked.filter(({ kind }) => kind === 'reversal') };
+  const amountCents = toCents(input.amount);
+  const owedCents = await balanceOf(work, dealerId);
+  if (amountCents > owedCents) {
+    const owes = owedCents <= 0 ? 'nothing' : `${toDecimal(owedCents)}. Enter that amount or less`;
+    throw ruleRefuses('exceeds_balance', `${isolate(name)} owes ${owes}`, 'amount');
+  }
+
+  const excessCents = input.excess ? toCents(input.excess) : 0;
+  const shared = { dealerId, paymentId, datedAt, reference };
+  const entries: NewEntry[] = [
+    { ...shared, id: paymentId, kind: 'settlement', amountCents, excessCents: excessCents || null },
+  ];
+  if (excessCents > 0) entries.push({ ...shared, kind: 'other_credit', amountCents: excessCents });
+  await appendEntries(work, entries);
+  await rebalance(work, [dealerId], { paymentId, assignmentId, spaceId });
+  return owedCents - amountCents - excessCents;
+}
+
+/** Records a payment as one entry, and what came above the balance as a credit beside it. */
+export async function settle(work: Transaction, input: Settlement): Promise<Payment> {
+  const isNew = await claimId(work, input.id, claimedBody(input));
+  const balanceCents = isNew ? await record(work, input) : await balanceOf(work, input.dealerId);
+  const rows = (await rowsOfPayment(work, input.id)).filter(({ reversesId }) => reversesId === null);
+  return { paymentId: input.id, entries: await presentEntries(work, rows), ...sidesOf(balanceCents) };
 }
