@@ -36,6 +36,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
   plugins: [
+    // iOS 27 needs the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {

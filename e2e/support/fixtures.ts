@@ -58,7 +58,12 @@ export const test = base.extend({
     const faults = [];
     await provide(async (member, address = '', { before, ...options } = {}) => {
       const storageState = member ? await signedInState(server.url, member) : undefined;
-      const context = await browser.newContext({ baseURL: `${server.url}/app/`, storageState, ...options });
+      const context = await browser.newContext({
+        baseURL: `${server.url}/app/`,
+        storageState,
+        serviceWorkers: 'block',
+        ...options,
+      });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.stack));

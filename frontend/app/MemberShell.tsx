@@ -1,8 +1,8 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { offlineCacheFor } from '@/api/offlineCache';
 import { queryClient } from '@/api/queryClient';
+import { SheetRoot } from '@/components/ui/Sheet';
 import { MemberContext } from '@/hooks/useMember';
 import { identityOf, useSession } from '@/store/session';
 import { MemberNavigator } from './MemberNavigator';
@@ -16,12 +16,12 @@ export default function MemberShell() {
   if (!member || !organisation || identityOf(session) !== identity) return null;
 
   return (
-    <GestureHandlerRootView>
+    <SheetRoot>
       <PersistQueryClientProvider client={queryClient} persistOptions={offlineCache}>
         <MemberContext value={{ member, organisation }}>
           <MemberNavigator />
         </MemberContext>
       </PersistQueryClientProvider>
-    </GestureHandlerRootView>
+    </SheetRoot>
   );
 }

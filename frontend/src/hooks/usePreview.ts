@@ -1,6 +1,7 @@
 import { hashKey, keepPreviousData, skipToken } from '@tanstack/react-query';
 import { useScreenQuery, type Remote } from '@/api/queries';
 import { useDebounced } from './useDebounced';
+import { useWorkInHand } from './useWorkInHand';
 
 export interface Preview<Result> extends Remote<Result> {
   /** `data` answers the input as it now stands. Until then it is the last answer, and must not be confirmed. */
@@ -16,6 +17,7 @@ export function usePreview<Input, Result>(
   input: Input | null,
   dryRun: (input: Input) => Promise<Result>,
 ): Preview<Result> {
+  useWorkInHand(input !== null);
   const typed = hashKey([input]);
   const paused = useDebounced(typed) === typed;
   const { data, error, dataUpdatedAt, isStale, refetch, isSuccess, isFetching, isPlaceholderData } =

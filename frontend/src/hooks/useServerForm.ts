@@ -5,6 +5,7 @@ import type * as z from 'zod';
 import { ApiError, hasCode } from '@/api/client';
 import { usePressGuard } from '@/store/pressGuard';
 import { newId } from '@/utils/newId';
+import { useWorkInHand } from './useWorkInHand';
 import { useWrite, type Telling } from './useWrite';
 
 export interface ServerFormOptions<
@@ -33,6 +34,7 @@ export function useServerForm<Typed extends FieldValues, Clean extends FieldValu
 }: ServerFormOptions<Typed, Clean, Result>) {
   const form = useForm<Typed, unknown, Clean>({ resolver: zodResolver(schema), defaultValues });
   const { isDirty, errors } = form.formState;
+  useWorkInHand(isDirty);
   // A ref, because a second tap can come before the button is redrawn as busy.
   const saving = useRef(false);
   const recordId = useRef<string>(null);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWorkInHand } from '@/hooks/useWorkInHand';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { KeyboardAvoidingView } from './Keyboard';
 import { Column } from './Layout';
@@ -15,6 +16,7 @@ interface DialogProps {
 
 /** The one dialog, on every platform: `Alert` does nothing in a browser. Open while it is mounted. */
 export function Dialog({ title, onClose, children }: DialogProps) {
+  useWorkInHand();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
