@@ -1,5 +1,5 @@
 import type { PathsOf } from './shapes';
 
-export type SiteRoutes = {};
+export type SiteRoutes = { FutureStays: undefined };
 
-export const SITE_PATHS: PathsOf<SiteRoutes> = {};
+export const SITE_PATHS: PathsOf<SiteRoutes> = { FutureStays: 'future-stays' };

@@ -1,3 +1,4 @@
 import type { Screens } from '../../routes';
+import { FutureStays } from './FutureStays';
 
-export const siteScreens: Screens = {};
+export const siteScreens: Screens = { FutureStays };
