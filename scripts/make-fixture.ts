@@ -2,7 +2,7 @@
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { backUpNow } from '../backend/src/db/backup/on-demand';
+import { backUpNow } from '../backend/src/commands/backup';
 import { startServer } from '../backend/src/server';
 import { readSettings } from '../backend/src/settings';
 import { version } from '../package.json';
@@ -17,7 +17,7 @@ const server = await startServer(settings, { clock: { now: () => MADE_AT_MS } })
 try {
   await fillDemo(server.url);
   const fixture = inProject('backend/tests/runtime/fixtures', `release-${version}.sql`);
-  await copyFile(await backUpNow(settings, MADE_AT_MS), fixture);
+  await copyFile(await backUpNow(settings, { now: () => MADE_AT_MS }), fixture);
   console.log(fixture);
 } finally {
   await server.close();

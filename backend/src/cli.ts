@@ -2,8 +2,10 @@
 import { program } from 'commander';
 import { version } from '../../package.json';
 import { systemClock } from './clock';
-import { backUpNow } from './db/backup/on-demand';
-import { restoreBackup } from './db/backup/restore';
+import { backUpNow } from './commands/backup';
+import { newPasswordLink } from './commands/password-link';
+import { repairSite } from './commands/repair';
+import { restoreBackup } from './commands/restore';
 import { startServer } from './server';
 import { readSettings } from './settings';
 import { announce, runCommand, stopRequested } from './terminal';
@@ -39,15 +41,23 @@ program
 program
   .command('backup')
   .description('write a backup to DATA_DIR/backups, and print its path')
-  .action(async () => console.log(await backUpNow(readSettings(process.env), systemClock.now())));
+  .action(async () => console.log(await backUpNow(readSettings(process.env), systemClock)));
 
 program
   .command('restore')
   .description('load a backup into an empty database')
   .argument('<file>', 'the backup')
-  .action(async (file: string) => {
-    await restoreBackup(readSettings(process.env), file);
-    console.log(`Restored ${file}.`);
-  });
+  .action(async (file: string) => console.log(await restoreBackup(readSettings(process.env), file)));
+
+program
+  .command('repair')
+  .description('keep a copy of a damaged database, list what is lost, and let it open')
+  .action(async () => console.log(await repairSite(readSettings(process.env), systemClock)));
+
+program
+  .command('password-link')
+  .description('print a link with which a member chooses a new password')
+  .argument('<email>', 'the address that they sign in with')
+  .action(async (email: string) => console.log(await newPasswordLink(readSettings(process.env), email, systemClock)));
 
 await runCommand(() => program.parseAsync());

@@ -5,11 +5,15 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { systemClock, type Clock } from './clock';
 import { hasOrganisation } from './db/backup/has-organisation';
+import { namingGoodBackup } from './db/backup/newest-good';
 import { openEngine } from './db/engine';
+import { databaseFolder } from './db/engine/embedded';
+import { markAsMoved } from './db/engine/moved';
 import { migrate } from './db/migrate';
+import { startJobs } from './jobs/runner';
+import { upkeepChores } from './jobs/upkeep';
 import { createMailer } from './mailer';
 import { httpUrl, StartError, type Settings } from './settings';
-import { startUpkeep } from './upkeep';
 import { serveWebApp } from './web-app';
 
 export interface Server {
@@ -55,23 +59,25 @@ export async function startServer(
   settings: Settings,
   { clock = systemClock, webRoot = BUILT_WEB_APP }: { clock?: Clock; webRoot?: string } = {},
 ): Promise<Server> {
-  const engine = await openEngine(settings);
+  const engine = await namingGoodBackup(settings, () => openEngine(settings));
   const { pool } = engine;
   try {
-    await migrate(pool);
+    await namingGoodBackup(settings, () => migrate(pool));
+    const { host, dataDir, databaseUrl } = settings;
+    if (databaseUrl && (await hasOrganisation(pool))) await markAsMoved(databaseFolder(dataDir), databaseUrl);
+
     const app = await buildApp({ pool, clock, mailer: createMailer(settings), settings });
     await serveWebApp(app, webRoot);
 
-    const { host, dataDir, databaseUrl } = settings;
     const port = await listen(app, settings);
     if (settings.publicUrl === httpUrl(host, 0)) settings.publicUrl = httpUrl(host, port);
-    const upkeep = databaseUrl ? undefined : startUpkeep({ pool, dataDir, clock, log: app.log });
+    const jobs = startJobs(upkeepChores(app.context), { clock, log: app.log });
 
     return {
       url: httpUrl(LOOPBACK_OF[host] ?? host, port),
       isSignUpOpen: async () => !(await hasOrganisation(pool)),
       async close() {
-        await Promise.all([drain(app), upkeep?.stop()]);
+        await Promise.all([drain(app), jobs.stop()]);
         await engine.close();
       },
     };

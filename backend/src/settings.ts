@@ -7,6 +7,9 @@ import * as z from 'zod';
 /** A fault that the person at the terminal can mend. Its message is the one line that they see. */
 export class StartError extends Error {}
 
+/** A database or a backup is not whole. Whoever reports it adds the newest good backup. */
+export class DamageError extends StartError {}
+
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 
 export interface Settings {

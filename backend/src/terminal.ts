@@ -1,5 +1,5 @@
 import { name } from '../../package.json';
-import { isDatabaseUnavailable } from './db/engine';
+import { isDatabaseUnavailable, lineAbout } from './db/engine';
 import { outboxFolder } from './mailer';
 import type { Server } from './server';
 import { StartError, type Settings } from './settings';
@@ -39,7 +39,7 @@ export async function runCommand(command: () => Promise<unknown>): Promise<void>
   } catch (error) {
     const fromOutside = error instanceof Error && ('syscall' in error || 'severity' in error);
     if (!(error instanceof StartError || fromOutside || isDatabaseUnavailable(error))) throw error;
-    console.error((error as Error).message);
+    console.error(lineAbout(error));
     process.exitCode = 1;
   }
 }

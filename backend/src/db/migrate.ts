@@ -1,7 +1,9 @@
-import { Migrator, type Migration, type PostgresPool } from 'kysely';
+import { Migrator, sql, type Migration, type PostgresPool } from 'kysely';
 import { StartError } from '../settings';
 import { ensureAppRole, grantPrivileges } from './app-role';
+import { hasTable } from './catalog';
 import { databaseOn } from './database';
+import { requireWhole } from './integrity/damage';
 import { accountTables } from './migrations/0001-account-tables';
 import { lotTables } from './migrations/0002-lot-tables';
 import { triggers } from './migrations/0003-triggers';
@@ -16,6 +18,8 @@ import { statements } from './migrations/0011-statements';
 import { mail } from './migrations/0012-mail';
 import { integrity } from './migrations/0013-integrity';
 import { script } from './migrations/script';
+import { inSession, type Session } from './session';
+import { WRITE_LOCK } from './transactions';
 
 /** A released migration never changes: add another. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -34,26 +38,50 @@ const MIGRATIONS: Record<string, Migration> = {
   '0013-integrity': integrity,
 };
 
-/** Brings the database up to this release. Several servers may call it at once. */
-export async function migrate(pool: PostgresPool): Promise<void> {
-  const db = databaseOn(pool);
-  const role = await ensureAppRole(pool);
-  const { error } = await new Migrator({
-    db,
+export function refuseNewerRelease(applied: string[]): void {
+  const unknown = applied.find((name) => !(name in MIGRATIONS));
+  if (!unknown) return;
+  throw new StartError(`This data is from a newer release (it has ${unknown}). Upgrade Lotkeeper to open it.`);
+}
+
+/** Waits for every other write, and refuses tables that this release does not know. */
+export async function takeOver({ run, pool }: Session): Promise<void> {
+  await sql`select ${WRITE_LOCK}`.execute(databaseOn(pool));
+  if (!(await hasTable(run, 'migrations'))) return;
+  refuseNewerRelease((await run<{ name: string }>('select name from migrations')).map(({ name }) => name));
+}
+
+/** Runs the migrations that are still to run, up to the one named or else all. */
+export async function runMigrations({ pool }: Session, last?: string): Promise<void> {
+  const migrator = new Migrator({
+    db: databaseOn(pool),
     provider: { getMigrations: async () => MIGRATIONS },
     migrationTableName: 'migrations',
     migrationLockTableName: 'migration_lock',
-  }).migrateToLatest();
-
-  if (error) {
-    const applied = await db
-      .selectFrom('migrations')
-      .select('name')
-      .execute()
-      .catch(() => []);
-    const unknown = applied.find(({ name }) => !(name in MIGRATIONS));
-    if (!unknown) throw error;
-    throw new StartError(`This data is from a newer release (it has ${unknown.name}). Upgrade Lotkeeper to open it.`);
+  });
+  const { error, results } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
+  const failed = results?.find(({ status }) => status === 'Error')?.migrationName;
+  if (failed) {
+    const message = `The upgrade stopped at ${failed}: ${(error as Error).message}. The data is as it was.`;
+    throw new StartError(message, { cause: error });
   }
-  await grantPrivileges(db, role);
+  if (error) throw error;
+}
+
+export async function upgrade(session: Session): Promise<void> {
+  const role = await ensureAppRole(session.pool);
+  await runMigrations(session);
+  await grantPrivileges(databaseOn(session.pool), role);
+}
+
+/**
+ * Brings a whole database up to this release, completely or not at all. Several servers may call it at once. Damage is
+ * looked for first, since a migration would take what is left for all that there was.
+ */
+export function migrate(pool: PostgresPool): Promise<void> {
+  return inSession(pool, async (session) => {
+    await takeOver(session);
+    await requireWhole(session.run, 'The database');
+    await upgrade(session);
+  });
 }

@@ -1,11 +1,13 @@
 import { SECOND_MS } from '@lotkeeper/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { isDatabaseUnavailable } from '../db/engine';
+import { isDatabaseUnavailable, isDiskFull } from '../db/engine';
 import { WriteLockBusyError } from '../db/transactions';
 import { invalid, notFound, Refusal } from '../services/refusals';
 
 export const BODY_LIMIT_KB = 256;
+
+const unavailable = (message: string) => new Refusal(503, { code: 'unavailable', message }, SECOND_MS);
 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -18,13 +20,12 @@ function refusalFor(error: FastifyError): Refusal {
     return invalid(fields);
   }
   if (error instanceof WriteLockBusyError) {
-    const message = 'The server is busy with a long change, so this was not saved. Try again in a moment';
-    return new Refusal(503, { code: 'unavailable', message }, SECOND_MS);
+    return unavailable('The server is busy with a long change, so this was not saved. Try again in a moment');
   }
-  if (isDatabaseUnavailable(error)) {
-    const message = 'The server cannot reach its database. Try again in a moment';
-    return new Refusal(503, { code: 'unavailable', message }, SECOND_MS);
+  if (isDiskFull(error)) {
+    return unavailable("The server's disk is full, so nothing can be saved. Ask whoever runs it to free some space");
   }
+  if (isDatabaseUnavailable(error)) return unavailable('The server cannot reach its database. Try again in a moment');
 
   const { statusCode = 500, code = '' } = error;
   if (statusCode === 413) return new Refusal(413, { code: 'too_large', message: `Send at most ${BODY_LIMIT_KB} KB` });
@@ -41,7 +42,7 @@ function refusalFor(error: FastifyError): Refusal {
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const refusal = refusalFor(error);
-  if (refusal.status >= 500) request.log.error({ err: error, req: request }, 'A request failed');
+  if (refusal.status >= 500) request.log.error({ err: error, req: request }, `A request failed. ${refusal.message}`);
   if (refusal.retryAfterMs) reply.header('retry-after', Math.ceil(refusal.retryAfterMs / SECOND_MS));
   return reply.code(refusal.status).header('cache-control', 'no-store').send(refusal.reply);
 }

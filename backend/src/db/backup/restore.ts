@@ -1,65 +1,83 @@
-import { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import { StartError, type Settings } from '../../settings';
-import { openEngine } from '../engine';
-import { migrate } from '../migrate';
-import { dropSchemaObjects, listTables } from './catalog';
-import { readBatches } from './format';
+import type { PostgresPool } from 'kysely';
+import pg from 'pg';
+import { DamageError, StartError } from '../../settings';
+import { dropSchemaObjects, listTables, withRulesLifted } from '../catalog';
+import { requireWhole } from '../integrity/damage';
+import { refuseNewerRelease, runMigrations, takeOver, upgrade } from '../migrate';
+import { attempt, inSession, type Run, type Session } from '../session';
+import { migrationsOf, readBatches } from './format';
 
-const BOOKKEEPING = ['public.migrations', 'public.migration_lock'];
+const MIGRATORS_OWN = ['public.migrations', 'public.migration_lock'];
+const FILLED_WHILE_UNUSED = [...MIGRATORS_OWN, 'public.row_counts'];
+const NO_SUCH_TABLE = /^42P01$/;
+const BROKEN_RULE = '23';
+
+/** A file that is whole, and of a release that this one can open. */
+export interface Backup {
+  file: string;
+  lastMigration: string;
+}
+
+export async function readBackup(file: string): Promise<Backup> {
+  const migrations = await migrationsOf(file);
+  refuseNewerRelease(migrations);
+  const lastMigration = migrations.at(-1);
+  if (!lastMigration) throw new DamageError(`${file} is damaged: it does not say which tables its rows are for.`);
+  return { file, lastMigration };
+}
+
+const tableNames = async (run: Run) => (await listTables(run)).map(({ name }) => name);
 
 /** A server that was started and never used leaves its tables behind, without a row. Only those may be replaced. */
-async function clearUnusedSchema(client: PostgresPoolClient): Promise<void> {
-  const tables = (await listTables(client)).map(({ name }) => name);
+async function clearUnusedSchema(run: Run): Promise<void> {
+  const tables = await tableNames(run);
   if (tables.length === 0) return;
   const inUse = new StartError(
     'This database is not empty, and a restore never overwrites one. Set DATA_DIR or DATABASE_URL to an empty one.',
   );
-  if (!BOOKKEEPING.every((name) => tables.includes(name))) throw inUse;
-  for (const name of tables.filter((table) => !BOOKKEEPING.includes(table))) {
+  if (!MIGRATORS_OWN.every((name) => tables.includes(name))) throw inUse;
+  for (const name of tables.filter((table) => !FILLED_WHILE_UNUSED.includes(table))) {
     // The lock keeps a running server from adding a row between this look and the drop.
-    await client.query(`lock table ${name} in exclusive mode`, []);
-    if ((await client.query(`select from ${name} limit 1`, [])).rowCount > 0) throw inUse;
+    await run(`lock table ${name} in exclusive mode`);
+    if ((await run(`select from ${name} limit 1`)).length > 0) throw inUse;
   }
-  await dropSchemaObjects(client);
+  await dropSchemaObjects(run);
 }
 
-const AS_SAVEPOINT: Record<string, string> = {
-  begin: 'savepoint nested',
-  commit: 'release savepoint nested',
-  rollback: 'rollback to savepoint nested',
-};
+async function loadRows(run: Run, file: string): Promise<string[]> {
+  const ours = (await tableNames(run)).filter((name) => !MIGRATORS_OWN.includes(name));
+  const foreign = new Set<string>();
+  // The backup has its own copy of any row that a migration wrote.
+  await run(`truncate ${ours.join()}`);
+  for await (const { table, sql } of readBatches(file)) {
+    if (!table)
+      for (const position of sql.match(/^SELECT setval\(.*/gm) ?? []) await attempt(run, position, NO_SUCH_TABLE);
+    else if (ours.includes(table)) await run(sql);
+    else if (!MIGRATORS_OWN.includes(table)) foreign.add(table);
+  }
+  await run(`analyze ${ours.join()}`);
+  return [...foreign];
+}
 
-/** A pool whose transactions are savepoints in the client's own, so that none of them can commit it. */
-function nestedIn(client: PostgresPoolClient): PostgresPool {
-  const query = (sql: string, parameters: unknown[]) => client.query(AS_SAVEPOINT[sql] ?? sql, parameters);
-  return { connect: async () => ({ query, release() {} }) as unknown as PostgresPoolClient, end: async () => {} };
+/** Makes the tables that the backup's release had, fills and checks them. Gives the tables that no migration makes. */
+export async function loadBackup(session: Session, { file, lastMigration }: Backup): Promise<string[]> {
+  const { run } = session;
+  await runMigrations(session, lastMigration);
+  const foreign = await withRulesLifted(run, () => loadRows(run, file)).catch((error: unknown) => {
+    if (!(error instanceof pg.DatabaseError && error.code?.startsWith(BROKEN_RULE))) throw error;
+    throw new DamageError(`${file} is damaged: rows that ${error.table} depends on are missing or wrong.`);
+  });
+  await requireWhole(run, file);
+  return foreign;
 }
 
 /** Loads a backup into an empty database and brings it up to this release, in one transaction. */
-export async function restoreInto(pool: PostgresPool, file: string): Promise<void> {
-  const client = await pool.connect();
-  try {
-    await client.query('begin; set local row_security = off', []);
-    await clearUnusedSchema(client);
-    for await (const batch of readBatches(file)) await client.query(batch, []);
-    // This also creates the restricted role with its grants, and refuses data from a newer release.
-    await migrate(nestedIn(client));
-    await client.query('analyze; commit', []);
-  } finally {
-    // Closing the connection takes back whatever was not committed.
-    client.release(true);
-  }
-}
-
-export async function restoreBackup(settings: Settings, file: string): Promise<void> {
-  // No line of the file is run before all of it is known to be whole.
-  await finished(Readable.from(readBatches(file)).resume());
-  const engine = await openEngine(settings);
-  try {
-    await restoreInto(engine.pool, file);
-  } finally {
-    await engine.close();
-  }
+export function restoreInto(pool: PostgresPool, backup: Backup): Promise<string[]> {
+  return inSession(pool, async (session) => {
+    await takeOver(session);
+    await clearUnusedSchema(session.run);
+    const foreign = await loadBackup(session, backup);
+    await upgrade(session);
+    return foreign;
+  });
 }

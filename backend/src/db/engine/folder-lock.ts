@@ -20,3 +20,13 @@ export function lockFolder(dataDir: string): () => void {
   closeSync(descriptor);
   throw new FolderHeldError(dataDir);
 }
+
+export function isFolderHeld(dataDir: string): boolean {
+  try {
+    lockFolder(dataDir)();
+    return false;
+  } catch (error) {
+    if (error instanceof FolderHeldError) return true;
+    throw error;
+  }
+}

@@ -1,10 +1,12 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { DatabaseUnavailableError } from './unavailable';
+import { DatabaseUnavailableError, isDiskFull } from './unavailable';
 
 export interface Pool extends PostgresPool {
   /** Every caller gets the same connection, in turn. */
   oneConnection: boolean;
+  /** A statement failed for lack of room. Whoever finds that there is room again clears it. */
+  ranOutOfRoom: boolean;
 }
 
 export interface Engine {
@@ -40,25 +42,44 @@ function statementNamer() {
   };
 }
 
+// How values are written must not depend on the server's defaults. PgBouncer carries these four from one of its
+// connections to the next, and no others.
+const SESSION = `select pg_backend_pid() as pid, set_config('DateStyle', 'ISO, MDY', false),
+  set_config('TimeZone', 'UTC', false), set_config('client_encoding', 'UTF8', false),
+  set_config('standard_conforming_strings', 'on', false)`;
+
 /** Both engines are reached through this pool, so they read values and report errors alike. */
 export function createPool(config: pg.PoolConfig): Pool {
-  const pool = new pg.Pool({ ...config, types });
+  const oneConnection = config.max === 1;
   const nameOf = statementNamer();
   const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
-  const broken = new WeakSet<pg.PoolClient>();
+  const broken = new WeakSet<pg.ClientBase>();
+  const direct = new WeakSet<pg.ClientBase>();
   let ended: Promise<void> | undefined;
 
+  async function onConnect(client: pg.ClientBase & { processID?: number }) {
+    // At once, since a server that is stopping can send its welcome and its farewell in one packet.
+    client.on('error', () => broken.add(client));
+    const { rows } = await client.query<{ pid: number }>(SESSION);
+    // A pooler greets with a process id of its own making, and a statement named in one process is unknown to the next.
+    if (oneConnection || rows[0]?.pid === client.processID) direct.add(client);
+  }
+
+  const connections = new pg.Pool({ ...config, types, onConnect });
   // The pool drops an idle connection that breaks, and the next caller gets a new one.
-  pool.on('error', () => {});
-  // At once, since a server that is stopping can send its welcome and its farewell in one packet.
-  pool.on('connect', (client) => client.on('error', () => broken.add(client)));
+  connections.on('error', () => {});
+
+  function noted(error: unknown): unknown {
+    pool.ranOutOfRoom ||= isDiskFull(error);
+    return error;
+  }
 
   function adapt(client: pg.PoolClient): PostgresPoolClient {
     async function query(text: string, values: unknown[] = []) {
       try {
-        return await client.query({ name: nameOf(text, values.length), text, values });
+        return await client.query({ name: direct.has(client) ? nameOf(text, values.length) : undefined, text, values });
       } catch (error) {
-        throw broken.has(client) ? new DatabaseUnavailableError(error) : error;
+        throw noted(broken.has(client) ? new DatabaseUnavailableError(error) : error);
       }
     }
     // Kysely's type also has a form of query for cursors, which nothing here uses.
@@ -67,18 +88,20 @@ export function createPool(config: pg.PoolConfig): Pool {
     return adapted;
   }
 
-  return {
-    oneConnection: config.max === 1,
+  const pool: Pool = {
+    oneConnection,
+    ranOutOfRoom: false,
     async connect() {
       try {
-        const client = await pool.connect();
+        const client = await connections.connect();
         return clients.get(client) ?? adapt(client);
       } catch (error) {
-        throw new DatabaseUnavailableError(error);
+        throw noted(new DatabaseUnavailableError(error));
       }
     },
-    end: () => (ended ??= pool.end()),
+    end: () => (ended ??= connections.end()),
   };
+  return pool;
 }
 
 /** Runs one statement, or several without parameters, on a connection of its own. */
