@@ -10,6 +10,7 @@ import { freePort } from './free-port';
 export interface ThrowawayPostgres {
   /** An empty database, as an owner that may create databases and roles but is no superuser. */
   url: string;
+  dataFolder: string;
   start(): Promise<void>;
   /** Stops the server and keeps its data. `immediate` is a crash. */
   stop(mode: 'fast' | 'immediate'): Promise<void>;
@@ -31,8 +32,8 @@ function findPrograms(): string {
   return found;
 }
 
-/** PostgreSQL refuses to run as root. */
-function unprivilegedUser(): { uid: number; gid: number } | undefined {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function unprivilegedUser(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
   return { uid: id('-u'), gid: id('-g') };
@@ -69,6 +70,7 @@ export async function startThrowawayPostgres(settings: string[] = []): Promise<T
 
   return {
     url: urlOf('keeper'),
+    dataFolder: path.join(folder, 'data'),
     start,
     stop,
     async remove() {

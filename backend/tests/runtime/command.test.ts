@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import net from 'node:net';
 import path from 'node:path';
@@ -8,14 +8,11 @@ import { version } from '../../../package.json';
 import { apiClient } from '../../../scripts/lib/api-client';
 import { freePort } from '../../../scripts/lib/free-port';
 import { onPostgres } from '../support/database';
-import { emptyDatabase, eventually, lotkeeper, scratchFolder, signIn, withDatabase } from './support';
+import { emptyDatabase, eventually, lastLineOf, lotkeeper, scratchFolder, signIn, withDatabase } from './support';
 
 const OWNER = { email: 'owner@example.com', password: 'a long password', displayName: 'Front Office' };
 
-async function expectOneLine(run, words) {
-  expect(await run.ended).toEqual({ code: 1, stdout: '', stderr: expect.stringMatching(/^[^\n]+\n$/) });
-  expect(run.output.stderr).toContain(words);
-}
+const expectOneLine = async (run, words) => expect(await lastLineOf(run)).toContain(words);
 
 test('--version and --help answer without starting', async () => {
   expect(await lotkeeper({}, '--version').ended).toEqual({ code: 0, stdout: `${version}\n`, stderr: '' });
@@ -93,6 +90,26 @@ describe('one site, started again and again', () => {
     await expectOneLine(lotkeeper(env), 'Another Lotkeeper is already using the data folder');
     expect(await signIn(url, OWNER)).toBeTruthy();
     await first.stop('SIGTERM');
+  });
+
+  test('password-link lets the only Admin back in, whether the server is running or not', async () => {
+    const site = { ...env, PUBLIC_URL: 'https://lot.example.com', PORT: `${await freePort()}` };
+    const url = `http://127.0.0.1:${site.PORT}`;
+    const print = () => lotkeeper(site, 'password-link', ' Owner@Example.com').ended;
+    async function use({ stdout }, password) {
+      const [, token] = /^https:\/\/lot\.example\.com\/app\/set-password\?token=(\S+)\n$/.exec(stdout);
+      await apiClient(url)('POST', '/auth/set-password', { token, password });
+      expect(await signIn(url, { email: OWNER.email, password })).toBeTruthy();
+    }
+    const whileStopped = await print();
+    const server = lotkeeper(site);
+    await server.serving();
+    await use(whileStopped, 'a second password');
+    await use(await print(), 'a third password');
+    await expectOneLine(lotkeeper(site, 'password-link', 'nobody@example.com'), 'No active member has the address');
+    await expectOneLine(lotkeeper(site, 'password-link', 'owner'), 'Give the e-mail address');
+    expect(readdirSync(env.DATA_DIR).filter((name) => name.startsWith('password-link'))).toEqual([]);
+    await server.stop('SIGTERM');
   });
 
   test('data from a newer release is refused', async () => {

@@ -20,12 +20,12 @@ const HALF_DONE = {
     where not exists (select from assignment_events where assignment_id = assignments.id and kind = 'assigned')`,
   'an end without exactly one charge': `select id from assignments where (ended_at is not null)::int
     <> (select count(*) from ledger_entries where assignment_id = assignments.id and kind = 'overtime_charge')`,
-  'a payment with a part missing': `select payment_id from ledger_entries where kind = 'settlement'
-    group by payment_id, payment_cents having sum(amount_cents) <> payment_cents`,
-  'a receipt without its entries': `select id from receipts
-    where not exists (select from ledger_entries where receipts.id in (payment_id, ledger_entries.id))`,
-  'a running total that is not the sum of its entries': `select id from assignments where paid_cents <> (select
-    coalesce(sum(amount_cents), 0) from ledger_entries where assignment_id = assignments.id and kind = 'settlement')`,
+  'a payment that pays less than its amount': `select id from ledger_entries e where kind = 'settlement' and amount_cents = 4000
+    and amount_cents <> (select coalesce(sum(amount_cents), 0) from allocations where source_id = e.id)`,
+  'a claimed id without its entry': `select id from claimed_ids
+    where not exists (select from ledger_entries where claimed_ids.id in (payment_id, ledger_entries.id))`,
+  'a running total that is not the sum of its allocations': `select id from assignments where paid_cents <> (select
+    coalesce(sum(amount_cents), 0) from allocations where assignment_id = assignments.id)`,
 };
 
 describe.skipIf(onPostgres)('a server that is killed', () => {

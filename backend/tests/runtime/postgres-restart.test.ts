@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { fillDemo } from '../../../scripts/demo/fill';
 import { startThrowawayPostgres } from '../../../scripts/lib/throwaway-postgres';
-import { clientOf } from '../support/client';
 import { onPostgres } from '../support/database';
-import { atEnd, eventually, serve, signIn } from './support';
+import { atEnd, clientAt, eventually, serve, signIn } from './support';
 
 describe.runIf(onPostgres)('when PostgreSQL goes away and comes back', () => {
   let postgres;
@@ -16,7 +15,7 @@ describe.runIf(onPostgres)('when PostgreSQL goes away and comes back', () => {
     postgres = await startThrowawayPostgres();
     atEnd(() => postgres.remove());
     const { url } = await serve({ DATABASE_URL: postgres.url });
-    manager = clientOf(Number(new URL(url).port), await signIn(url, (await fillDemo(url))[1]));
+    manager = clientAt(url, await signIn(url, (await fillDemo(url))[1]));
     dealerId = (await manager.get('/balances')).items[0].dealerId;
   });
 

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, vi } from 'vitest';
+import { afterAll, expect, vi } from 'vitest';
 import { apiClient } from '../../../scripts/lib/api-client';
 import { bundleServer } from '../../../scripts/lib/bundle-server';
 import { inProject } from '../../../scripts/lib/project';
@@ -12,6 +12,7 @@ import { openEngine } from '../../src/db/engine';
 import { runSql } from '../../src/db/engine/pool';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
+import { clientOf } from '../support/client';
 import { onPostgres, runOnCluster } from '../support/database';
 
 /** What a test file starts or creates here is gone when the file ends, also after a failure. */
@@ -77,8 +78,16 @@ export function lotkeeper(env, ...words: string[]) {
     return /running at (\S+)\/app\//.exec(output.stdout)[1];
   }
 
-  return { output, ended, stop, serving };
+  return { pid: child.pid, output, ended, stop, serving };
 }
+
+/** The one line with which a command gives up. */
+export async function lastLineOf(run) {
+  expect(await run.ended).toEqual({ code: 1, stdout: '', stderr: expect.stringMatching(/^[^\n]+\n$/) });
+  return run.output.stderr;
+}
+
+export const clientAt = (url, token?) => clientOf(Number(new URL(url).port), token);
 
 export async function signIn(url, { email, password }) {
   return (await apiClient(url)('POST', '/auth/login', { email, password })).token;

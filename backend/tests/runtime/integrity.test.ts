@@ -1,0 +1,95 @@
+import { expect, test } from 'vitest';
+import { setTriggers } from '../../src/db/catalog';
+import { booksOf, findDamage } from '../../src/db/integrity/damage';
+import { danglingRows } from '../../src/db/integrity/references';
+import { inSession } from '../../src/db/session';
+import { mendSite } from '../../src/services/site/mend-site';
+import { readSettings } from '../../src/settings';
+import { onPostgres, useDatabase } from '../support/database';
+import { openSite } from '../support/site';
+import { fillSite } from '../support/tour';
+import { asFirstReleaseLeftIt, BUSY_SITE, MADE_AT, restore } from './fixtures';
+
+const database = useDatabase();
+
+/** What is found after a change that no trigger saw, and what is still found once it is mended. */
+const foundAfter = (change: string) =>
+  inSession(
+    database.pool,
+    async (session) => {
+      const { run } = session;
+      await setTriggers(run, 'disable');
+      await run(change);
+      await setTriggers(run, 'enable');
+      const found = await findDamage(run);
+      await mendSite(session, await booksOf(run), readSettings({}), Date.parse(MADE_AT));
+      await run('set constraints all immediate');
+      return { found: found.join('; '), left: [...(await findDamage(run)), ...(await danglingRows(run))] };
+    },
+    false,
+  );
+
+test('the rows of every table are counted', async () => {
+  await fillSite(await openSite(database));
+  const { row_counts: counts, ...tables } = await database.contents();
+  expect(Object.fromEntries(counts.map((count) => [count.table_name, count.rows]))).toEqual(
+    Object.fromEntries(Object.entries(tables).map(([name, rows]) => [name, rows?.length ?? 0])),
+  );
+  expect(await foundAfter('select')).toEqual({ found: '', left: [] });
+});
+
+test('each stored total is held against the ledger, and mended from it', async () => {
+  await database.empty();
+  await restore(database.pool, BUSY_SITE);
+  for (const [change, words] of Object.entries({
+    'update dealer_totals set posted_cents = 0': 'the account of Cove Cars came to 0.00, but the ledger has 45.00',
+    'update assignments set charged_cents = 1901 where charged_cents = 1900': 'came to 19.01, but the ledger has 19.00',
+    'update assignments set waived_cents = 0': 'the waivers of Bay Autos came to 0.00, but the ledger has 7.50',
+    'update assignments set paid_cents = 0': 'the payments for stays of Apex Motors came to 0.00',
+    'update assignments set billed_before_cents = 1 where ended_at is null': 'the fees billed before of Apex Motors',
+    "delete from assignment_events where kind = 'moved'": 'rows of assignment_events are missing',
+    'insert into open_entries select id, org_id, dealer_id, 1 from ledger_entries': 'the open entries of Cove Cars',
+    'delete from row_counts': 'the count of rows in each table is missing',
+  })) {
+    expect(await foundAfter(change), change).toEqual({ found: expect.stringContaining(words), left: [] });
+  }
+});
+
+test('so are the totals of 0.1.0', async () => {
+  await database.empty();
+  await asFirstReleaseLeftIt(database.sql);
+  for (const [change, words] of Object.entries({
+    'delete from dealer_debts': 'the debt for ended stays of Cove Cars came to 0.00, but the ledger has 45.00',
+    'update assignments set waived_cents = 0': 'the waivers of Bay Autos came to 0.00, but the ledger has 7.50',
+    'delete from ledger_entries where amount_cents = 0': '1 ended stays have no charge in the ledger',
+    "delete from ledger_entries where reference = 'Transfer'": 'the payments of Apex Motors came to 330.00',
+    'delete from assignment_events': 'stays have no history',
+    'delete from space_requests': '1 requested spaces have no request',
+  })) {
+    expect(await foundAfter(change), change).toEqual({ found: expect.stringContaining(words), left: [] });
+  }
+});
+
+// Only a superuser can take a row from under its foreign keys, as a bad disk does.
+test.skipIf(onPostgres).each([
+  [
+    '0.1.0',
+    () => database.empty().then(() => asFirstReleaseLeftIt(database.sql)),
+    ['receipts', 'sign_ins', 'password_links', 'strikes'],
+  ],
+  ['an upgraded site', () => database.empty().then(() => restore(database.pool, BUSY_SITE)), []],
+  ['a new site', () => openSite(database).then(fillSite), []],
+])('either half of any table of %s is missed, and what is left can be mended', async (_, open, traceless) => {
+  await open();
+  for (const [table, rows] of Object.entries(await database.contents())) {
+    if (!rows || [...traceless, 'migrations', 'migration_lock'].includes(table)) continue;
+    for (const order of ['asc', 'desc']) {
+      const half = `select ctid from ${table} order by ctid ${order} limit ${Math.ceil(rows.length / 2)}`;
+      const lose = `set local session_replication_role = replica; delete from ${table} where ctid in (${half});
+        set local session_replication_role = origin`;
+      expect
+        .soft(await foundAfter(lose).catch(String), `${table} ${order}`)
+        .toEqual({ found: expect.stringMatching(/./), left: [] });
+    }
+  }
+});
