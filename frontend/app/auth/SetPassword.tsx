@@ -1,9 +1,13 @@
 import { setPasswordInput } from '@lotkeeper/core';
-import { useCallback, useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
-import { setPassword } from '@/api/session';
-import { Button } from '@/components/ui/Button';
+import { hasCode } from '@/api/client';
+import { setPassword, useLinkOwner } from '@/api/session';
 import { SaveButton } from '@/components/form/SaveButton';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { NotLoaded } from '@/components/ui/Loaded';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useSession } from '@/store/session';
 import { APP_SCHEME, type ScreenOf } from '../routes';
@@ -12,38 +16,50 @@ import { NewPasswordField } from './NewPasswordField';
 
 const passwordInput = setPasswordInput.pick({ password: true });
 
-export function SetPassword({ navigation, route }: ScreenOf<'SetPassword'>) {
-  const token = route.params?.token ?? '';
-  const member = useSession(({ session }) => session?.me.member);
-  const home = useSession(({ session }) =>
-    session ? (session.me.member ? 'Member' : 'CreateOrganisation') : 'SignIn',
+function DeadLink({ children }: { children: ReactNode }) {
+  const { navigate } = useNavigation();
+  const signedIn = useSession(({ session }) => session !== null);
+  return (
+    <EntryPage
+      title="This link no longer works"
+      intro="The link has expired or was already used. If you have set a password, sign in with it."
+    >
+      {!signedIn && <Button label="Ask for a new link" onPress={() => navigate('ForgotPassword')} />}
+      {children}
+    </EntryPage>
   );
-  const goHome = useCallback(() => navigation.reset({ routes: [{ name: home }] }), [navigation, home]);
+}
+
+function LinkPage({ token, onSignedIn, children }: { token: string; onSignedIn: () => void; children: ReactNode }) {
+  const link = useLinkOwner(token);
+  const email = link.data?.email ?? '';
+  const signedInAs = useSession(({ session }) => session?.me.member?.email);
   const form = useServerForm({
     schema: passwordInput,
     defaultValues: { password: '' },
-    send: ({ password }) => setPassword({ token, password }).then(() => true),
+    send: ({ password }) => setPassword({ token, email, password }).then(() => true),
+    what: 'The password',
   });
 
   // The member's screens exist only once the new sign-in has been drawn.
   useEffect(() => {
-    if (form.result) goHome();
-  }, [form.result, goHome]);
+    if (form.result) onSignedIn();
+  }, [form.result, onSignedIn]);
 
-  const leave = <Button variant="text" label={member ? 'Cancel' : 'Back to sign in'} onPress={goHome} />;
-  if (!token) {
+  if (!link.data) {
+    if (hasCode(link.error, 'bad_link')) return <DeadLink>{children}</DeadLink>;
     return (
-      <EntryPage title="This link is incomplete" intro="Open it again from the e-mail, or copy all of it.">
-        {leave}
+      <EntryPage title="Set password" intro="Checking the link.">
+        <NotLoaded source={link} blocks={1} />
+        {children}
       </EntryPage>
     );
   }
-
-  const intro = member
-    ? `This device is signed in as ${member.email}. Going on signs it in as the person this link was sent to.`
-    : 'Choose a password for your account. The link works once.';
   return (
-    <EntryPage title="Set password" intro={intro}>
+    <EntryPage title="Set password" intro={`Choose a password for ${email}. The link works once.`}>
+      {!!signedInAs && signedInAs !== email && (
+        <Callout tone="amber" text={`This device is signed in as ${signedInAs}. Going on signs it in as ${email}.`} />
+      )}
       <NewPasswordField form={form} name="password" />
       <SaveButton form={form} label="Set password" />
       {Platform.OS === 'web' && (
@@ -53,7 +69,28 @@ export function SetPassword({ navigation, route }: ScreenOf<'SetPassword'>) {
           onPress={() => void Linking.openURL(`${APP_SCHEME}set-password?token=${encodeURIComponent(token)}`)}
         />
       )}
-      {leave}
+      {children}
     </EntryPage>
+  );
+}
+
+export function SetPassword({ navigation, route }: ScreenOf<'SetPassword'>) {
+  const token = route.params?.token;
+  const home = useSession(({ session }) =>
+    session ? (session.me.member ? 'Member' : 'CreateOrganisation') : 'SignIn',
+  );
+  const goHome = useCallback(() => navigation.reset({ routes: [{ name: home }] }), [navigation, home]);
+  const leave = <Button variant="text" label={home === 'Member' ? 'Cancel' : 'Back to sign in'} onPress={goHome} />;
+  if (!token) {
+    return (
+      <EntryPage title="This link is incomplete" intro="Open it again from the e-mail, or copy all of it.">
+        {leave}
+      </EntryPage>
+    );
+  }
+  return (
+    <LinkPage key={token} token={token} onSignedIn={goHome}>
+      {leave}
+    </LinkPage>
   );
 }

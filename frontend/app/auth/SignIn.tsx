@@ -1,19 +1,23 @@
 import { signInInput } from '@lotkeeper/core';
 import { signIn, useSetup } from '@/api/session';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { SaveButton } from '@/components/form/SaveButton';
 import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/ui/Text';
 import { useServerForm } from '@/hooks/useServerForm';
+import { useSession } from '@/store/session';
 import type { ScreenOf } from '../routes';
 import { EntryPage } from './EntryPage';
 
 export function SignIn({ navigation }: ScreenOf<'SignIn'>) {
   const setup = useSetup();
+  const signedOutBecause = useSession((state) => state.signedOutBecause);
   const form = useServerForm({ schema: signInInput, defaultValues: { email: '', password: '' }, send: signIn });
   return (
     <EntryPage title="Sign in" intro="The fee on the screen is the fee that is charged.">
+      {!!signedOutBecause && !form.formState.isSubmitted && <Callout tone="amber" text={signedOutBecause} />}
       {setup.data?.open && (
         <Card edge="brand" title="This server is new">
           <Text>The first person to sign up creates the organisation and becomes its Admin.</Text>

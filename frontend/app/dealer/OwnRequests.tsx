@@ -1,34 +1,48 @@
-import { DAY_MS, toInstant } from '@lotkeeper/core';
+import type { SpaceRequest } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
-import { useRequestHistory } from '@/api/requests';
+import { dismissRequest, useOpenRequests } from '@/api/requests';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Column, layout } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { serverNow } from '@/services/serverClock';
+import { useAction } from '@/hooks/useAction';
 import { dotted } from '@/utils/wording';
 
-const REJECTION_SHOWN_MS = 3 * DAY_MS;
+function Standing({ status }: Pick<SpaceRequest, 'status'>) {
+  if (status === 'pending') return <Badge label="Waiting" tone="amber" />;
+  return <Badge label={status === 'rejected' ? 'Rejected' : 'Cancelled'} tone="red" />;
+}
 
-/** What a dealer is waiting for, and what was lately refused and why. */
+/** What a dealer is waiting for, and what the lot turned down and why, until they dismiss it. */
 export function OwnRequests() {
   const { navigate } = useNavigation();
-  // To the day, so that the question stays the same from one draw to the next.
-  const todayMs = Math.floor(serverNow() / DAY_MS) * DAY_MS;
-  const requests = useRequestHistory(toInstant(todayMs - REJECTION_SHOWN_MS));
-  if (requests.length === 0) return null;
+  const requests = useOpenRequests().data;
+  const dismiss = useAction(dismissRequest, undefined, { what: 'Dismissing the request' });
+  if (!requests?.length) return null;
 
   return (
     <Card title="Your requests" testID="own-requests">
-      {requests.map(({ id, spaceId, spaceLabel, lotName, status, reason }) => (
-        <MenuRow
-          key={id}
-          title={dotted(spaceLabel, lotName)}
-          detail={reason ?? undefined}
-          trailing={
-            status === 'pending' ? <Badge label="Waiting" tone="amber" /> : <Badge label="Rejected" tone="red" />
-          }
-          onPress={() => navigate('Space', { id: spaceId })}
-        />
+      {requests.map(({ id, spaceId, spaceLabel, lotName, status, reason, awaitsDismissal }) => (
+        <Column key={id} gap="none">
+          <MenuRow
+            title={dotted(spaceLabel, lotName)}
+            detail={reason ?? undefined}
+            trailing={<Standing status={status} />}
+            onPress={() => navigate('Space', { id: spaceId })}
+          />
+          {awaitsDismissal && (
+            <Column style={layout.top}>
+              <Button
+                writes
+                variant="text"
+                label="Dismiss"
+                description={`Dismiss ${dotted(spaceLabel, lotName)}`}
+                onPress={() => dismiss.run(id)}
+              />
+            </Column>
+          )}
+        </Column>
       ))}
     </Card>
   );

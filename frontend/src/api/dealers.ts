@@ -1,4 +1,12 @@
-import { dealerSchema, termsFor, type dealerChangeInput, type dealerInput, type Lot, type Terms } from '@lotkeeper/core';
+import {
+  balancesSchema,
+  dealerSchema,
+  termsFor,
+  type dealerChangeInput,
+  type dealerInput,
+  type Lot,
+  type Terms,
+} from '@lotkeeper/core';
 import type * as z from 'zod';
 import { useSession } from '@/store/session';
 import { patch, post } from './client';
@@ -7,6 +15,8 @@ import { SLOW_POLL_MS, useScreenQuery, wholeList } from './queries';
 /** All of them by name, inactive ones too. A Dealer gets their own alone. */
 export const useDealers = () =>
   useScreenQuery({ ...wholeList('/dealers', dealerSchema), refetchInterval: SLOW_POLL_MS });
+
+export const useDealerBalances = () => useScreenQuery(wholeList('/balances', balancesSchema.shape.items.element));
 
 /** What a new arrival of this dealer, or else of the signed-in one, would get. Undefined while that is not known. */
 export function useTermsFor(lot: Pick<Lot, 'terms'>, dealerId?: string): Terms | undefined {

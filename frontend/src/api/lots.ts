@@ -17,6 +17,9 @@ type TaggedMap = LotMap & { etag?: string };
 
 export const useLots = () => useScreenQuery({ ...wholeList('/lots', lotSchema), refetchInterval: SLOW_POLL_MS });
 
+export const useArchivedLots = () =>
+  useScreenQuery({ ...wholeList('/lots', lotSchema, { archived: 'true' }), refetchInterval: SLOW_POLL_MS });
+
 async function loadMap(lotId: string, { client, queryKey, signal }: QueryFunctionContext): Promise<TaggedMap> {
   const held = client.getQueryData<TaggedMap>(queryKey);
   const response = await exchange({ url: `/lots/${lotId}/map`, headers: { 'If-None-Match': held?.etag }, signal });

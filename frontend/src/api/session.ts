@@ -1,5 +1,6 @@
 import {
   emptySchema,
+  linkOwnerSchema,
   meSchema,
   organisationSchema,
   resetReplySchema,
@@ -20,7 +21,7 @@ import { clearReminders } from '@/services/reminders';
 import { showToast } from '@/store/overlays';
 import { identityOf, useSession } from '@/store/session';
 import { ROLE_NAMES } from '@/utils/wording';
-import { get, patch, post } from './client';
+import { get, hasCode, patch, post } from './client';
 import { queryClient } from './queryClient';
 
 export const OFFLINE_CACHE_KEY = 'lotkeeper.cache';
@@ -28,19 +29,33 @@ const ANONYMOUS = { token: null };
 
 async function beginSession(url: string, credentials: object): Promise<void> {
   const { token } = await post(url, tokenSchema, credentials, ANONYMOUS);
-  useSession.setState({ session: { token, me: await get('/me', meSchema, { token }) } });
+  useSession.setState({ session: { token, me: await get('/me', meSchema, { token }) }, signedOutBecause: null });
 }
 
 export const signIn = (input: z.output<typeof signInInput>) => beginSession('/auth/login', input);
-export const signUp = (input: z.output<typeof signUpInput>) => beginSession('/auth/signup', input);
-export const setPassword = (input: z.output<typeof setPasswordInput>) => beginSession('/auth/set-password', input);
+
+/** For a call that works once. If its reply was lost, now or at an earlier try, the password that it set signs in. */
+async function beginOnce(url: string, input: z.output<typeof signInInput>, codeOfRepeat: string): Promise<void> {
+  try {
+    await beginSession(url, input);
+  } catch (error) {
+    if (!hasCode(error, 'offline') && !hasCode(error, codeOfRepeat)) throw error;
+    await signIn({ email: input.email, password: input.password }).catch((second: unknown) => {
+      throw hasCode(second, 'offline') ? new Error('Not confirmed yet. Send it again when the server is back.') : error;
+    });
+  }
+}
+
+export const signUp = (input: z.output<typeof signUpInput>) => beginOnce('/auth/signup', input, 'email_taken');
+export const setPassword = (input: z.output<typeof setPasswordInput> & { email: string }) =>
+  beginOnce('/auth/set-password', input, 'bad_link');
 
 export const requestReset = (input: z.output<typeof resetInput>) =>
   post('/auth/reset', resetReplySchema, input, ANONYMOUS);
 
 /** This device signs out at once, also when the server cannot be told. */
 export function signOut(): void {
-  post('/auth/logout', emptySchema).catch(() => undefined);
+  post('/auth/logout', emptySchema, {}, { dispensable: true }).catch(() => undefined);
   useSession.setState({ session: null });
 }
 
@@ -67,6 +82,14 @@ export function useMemberRefresh(): void {
   useQuery({ queryKey: ['me'], queryFn: refreshMe, enabled: signedIn, refetchInterval: 60 * SECOND_MS, gcTime: 0 });
 }
 
+/** Whose a password link is. Asking does not use it up. */
+export const useLinkOwner = (token: string) =>
+  useQuery({
+    queryKey: ['link', token],
+    queryFn: () => post('/auth/link', linkOwnerSchema, { token }, ANONYMOUS),
+    gcTime: 0,
+  });
+
 export const useSetup = () =>
   useQuery({ queryKey: ['setup'], queryFn: () => get('/setup', setupSchema, ANONYMOUS), gcTime: 0 });
 
@@ -80,8 +103,11 @@ export function forgetOnIdentityChange(): () => void {
     const member = session?.me.member;
     // Said last, since clearing the notifications takes any toast with it.
     void clearReminders().then(() => {
-      if (member && member.id === before.session?.me.member?.id)
-        showToast(`Your role is now ${ROLE_NAMES[member.role]}`);
+      const former = before.session?.me.member;
+      if (!member || member.id !== former?.id) return;
+      showToast(
+        member.role === former.role ? 'You now work for another dealer' : `Your role is now ${ROLE_NAMES[member.role]}`,
+      );
     });
   });
 }

@@ -20,11 +20,14 @@ export function LotEditor({ navigation, route }: ScreenOf<'LotEditor'>) {
   const map = useLotMap(id);
   const offline = useIsOffline();
   const [tool, setTool] = useState('space');
-  const toggle = useAction(({ row, col, space }: { row: number; col: number; space: Space | undefined }) =>
-    setCell(id, row, col, {
-      isSpace: tool === 'charger' || !space,
-      hasCharger: tool === 'charger' && !space?.hasCharger,
-    }),
+  const toggle = useAction(
+    ({ row, col, space }: { row: number; col: number; space: Space | undefined }) =>
+      setCell(id, row, col, {
+        isSpace: tool === 'charger' || !space,
+        hasCharger: tool === 'charger' && !space?.hasCharger,
+      }),
+    undefined,
+    { what: 'The change to the lot', toggles: ({ row, col }) => `${row} ${col}` },
   );
 
   return (

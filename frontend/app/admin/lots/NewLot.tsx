@@ -1,11 +1,10 @@
-import { DEFAULT_TERMS, lotInput } from '@lotkeeper/core';
+import { DEFAULT_TERMS, isolate, lotInput } from '@lotkeeper/core';
 import { createLot } from '@/api/lots';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SaveButton } from '@/components/form/SaveButton';
 import { TermsFields } from '@/components/lots/TermsFields';
 import { chooseLot } from '@/hooks/useCurrentLot';
 import { useServerForm } from '@/hooks/useServerForm';
-import { showToast } from '@/store/overlays';
 import type { ScreenOf } from '../../routes';
 import { LotFields } from './LotFields';
 
@@ -14,9 +13,10 @@ export function NewLot({ navigation }: ScreenOf<'NewLot'>) {
     schema: lotInput,
     defaultValues: { name: '', rows: '', cols: '', terms: DEFAULT_TERMS },
     send: createLot,
-    onDone({ id, name }) {
+    what: 'The lot',
+    success: ({ name }) => `${isolate(name)} is created`,
+    onDone({ id }) {
       chooseLot(id);
-      showToast(`${name} is created`);
       navigation.popTo('Tabs', { screen: 'Map' });
     },
   });

@@ -3,8 +3,8 @@ import { Chips } from '@/components/ui/Chips';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { ROLE_NAMES } from '@/utils/wording';
 
-const DUTIES: Record<Role, string> = {
-  dealer: 'Requests spaces, and sees only their own cars and fees.',
+export const DUTIES: Record<Role, string> = {
+  dealer: 'Requests spaces, and sees the cars and fees of their own dealer alone.',
   manager: 'Runs the floor: assigns and releases spaces, and records payments.',
   admin: 'All that a Manager does, and lots, terms and users.',
 };

@@ -1,95 +1,95 @@
-import { memberChangeInput, type Invitation, type Member } from '@lotkeeper/core';
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
-import { changeMember, inviteMember, useMembers } from '@/api/members';
-import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { isolate, memberChangeInput, type Member } from '@lotkeeper/core';
+import { changeMember, useMembers } from '@/api/members';
+import { FormScreen } from '@/components/form/FormScreen';
 import { SaveButton } from '@/components/form/SaveButton';
-import { Loaded } from '@/components/ui/Loaded';
+import { TextField } from '@/components/form/TextField';
+import { MemberBadge } from '@/components/people/MemberBadge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useMember } from '@/hooks/useMember';
-import { useServerForm } from '@/hooks/useServerForm';
-import { ask, showToast } from '@/store/overlays';
-import { memberStanding } from '@/utils/wording';
+import { ask } from '@/store/overlays';
 import type { ScreenOf } from '../../routes';
-import { InviteLink } from './InviteLink';
-import { RoleChips } from './RoleChips';
+import { LEAVING_A_DEALER, RoleForm } from './RoleForm';
+import { InviteLink, PasswordLink } from './UserLinks';
 
-const roleChangeInput = memberChangeInput.pick({ role: true }).required();
-
-function RoleForm({ user }: { user: Member }) {
-  const form = useServerForm({
-    schema: roleChangeInput,
-    defaultValues: { role: user.role },
-    send: (change) => changeMember(user.id, change),
-    onDone: () => showToast('The role is changed'),
+function ActiveButton({ user: { id, displayName, dealerId, active } }: { user: Member }) {
+  const turn = useAction(() => changeMember(id, { active: !active, expected: { active } }), undefined, {
+    what: active ? 'The deactivation' : 'The reactivation',
   });
-  const role = useController({ control: form.control, name: 'role' }).field;
+  const confirm = () =>
+    ask({
+      title: `Deactivate ${isolate(displayName)}?`,
+      message: `They are signed out, and their links end. ${dealerId ? LEAVING_A_DEALER : ''}`,
+      confirmLabel: 'Deactivate',
+      onConfirm: turn.run,
+    });
+  if (useMember().member.id === id) {
+    return <Text ink="secondary">This is your own account. Only another Admin can deactivate it.</Text>;
+  }
   return (
-    <>
-      <RoleChips value={role.value} onChange={role.onChange} />
-      <SaveButton form={form} label="Change role" disabled={role.value === user.role} />
-    </>
+    <Button
+      writes
+      variant="outlined"
+      danger={active}
+      label={active ? 'Deactivate' : 'Reactivate'}
+      busy={turn.busy}
+      onPress={active ? confirm : () => turn.run()}
+    />
   );
 }
 
-function UserControls({ user }: { user: Member }) {
-  const { id, email, displayName, active, accepted } = user;
-  const isSelf = useMember().member.id === id;
-  const [invitation, setInvitation] = useState<Invitation>();
-  const setActive = useAction((becomesActive: boolean) => changeMember(id, { active: becomesActive }));
-  const reinvite = useAction(() => inviteMember({ email, role: user.role }), setInvitation);
-
-  const deactivate = () =>
-    ask({
-      title: `Deactivate ${displayName}?`,
-      message: 'They are signed out and their requests are cancelled. Cars that are parked keep running up fees.',
-      confirmLabel: 'Deactivate',
-      onConfirm: () => setActive.run(false),
-    });
-
+function UserPage({ user }: { user: Member }) {
+  const { id, email, displayName, role, active, accepted } = user;
+  const form = useEditForm({
+    schema: memberChangeInput,
+    current: { displayName, email: accepted ? undefined : email },
+    send: (change) => changeMember(id, change),
+    what: 'The change to the user',
+    success: (saved) => (saved.email === email ? 'The name is saved' : 'The address is saved. Make a new invite link'),
+  });
   return (
-    <>
-      <RoleForm key={user.role} user={user} />
-      {active && !accepted && (
-        <Button writes variant="outlined" label="New invite link" busy={reinvite.busy} onPress={() => reinvite.run()} />
-      )}
-      {invitation && active && <InviteLink {...invitation} />}
-      {isSelf ? (
-        <Text ink="secondary">This is your own account. Only another Admin can deactivate it.</Text>
-      ) : (
-        <Button
-          writes
-          variant="outlined"
-          danger={active}
-          label={active ? 'Deactivate' : 'Reactivate'}
-          busy={setActive.busy}
-          onPress={active ? deactivate : () => setActive.run(true)}
-        />
-      )}
-    </>
+    <FormScreen form={form} title={displayName} subtitle={email} accessory={<MemberBadge member={user} />}>
+      {active && !accepted && <InviteLink user={user} />}
+      <RoleForm key={`${role} ${user.dealerId}`} user={user} />
+      <Card>
+        <TextField form={form} name="displayName" kind="name" icon="person-outline" label="Name" last />
+        {!accepted && (
+          <TextField
+            form={form}
+            name="email"
+            kind="email"
+            autoComplete="off"
+            label="E-mail"
+            hint="A correction ends the links that went to the old address"
+            last
+          />
+        )}
+        <SaveButton form={form} variant="outlined" label="Save" disabled={!form.unsaved} />
+      </Card>
+      {active && accepted && role !== 'admin' && <PasswordLink user={user} />}
+      <ActiveButton user={user} />
+    </FormScreen>
   );
 }
 
 export function User({ route }: ScreenOf<'User'>) {
-  const members = useMembers();
-  const user = members.data?.find(({ id }) => id === route.params.id);
-  const standing = user && memberStanding(user);
   return (
-    <Screen
-      title={user?.displayName ?? 'User'}
-      subtitle={user?.email}
-      accessory={standing && <Badge {...standing} />}
-      source={members}
-    >
-      <Loaded source={members}>
-        {() =>
-          user ? <UserControls user={user} /> : <EmptyState icon="person-outline" title="There is no such user" />
-        }
-      </Loaded>
-    </Screen>
+    <LoadedScreen title="User" source={useMembers()}>
+      {(members) => {
+        const user = members.find(({ id }) => id === route.params.id);
+        if (user) return <UserPage key={user.id} user={user} />;
+        return (
+          <Screen title="User">
+            <EmptyState icon="person-outline" title="There is no such user" />
+          </Screen>
+        );
+      }}
+    </LoadedScreen>
   );
 }

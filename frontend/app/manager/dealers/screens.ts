@@ -1,3 +1,6 @@
 import type { Screens } from '../../routes';
+import { DealerDetails, NewDealer } from './DealerForms';
+import { DealerPage } from './DealerPage';
+import { Dealers } from './Dealers';
 
-export const dealersScreens: Screens = {};
+export const dealersScreens: Screens = { Dealers, Dealer: DealerPage, NewDealer, DealerDetails };

@@ -29,11 +29,16 @@ export function TermsCard({ terms, title }: { terms: Terms; title: string }) {
   );
 }
 
+/** Undefined while they are incomplete or out of range. */
+export function useTypedTerms<Typed extends FieldValues, Clean>({ control }: FormHandle<Typed, Clean>) {
+  return termsInput.safeParse(useWatch({ control, name: 'terms' as Path<Typed> })).data;
+}
+
 /** For any form that holds `terms`. */
 export function TermsFields<Typed extends FieldValues, Clean>({ form }: { form: FormHandle<Typed, Clean> }) {
   const path = (name: string) => name as Path<Typed>;
   const { currency } = useMember().organisation;
-  const terms = termsInput.safeParse(useWatch({ control: form.control, name: path('terms') })).data;
+  const terms = useTypedTerms(form);
   return (
     <>
       <Row gap="gap" style={layout.top}>

@@ -1,11 +1,9 @@
 import { decisionInput, type SpaceRequest } from '@lotkeeper/core';
 import { useState } from 'react';
-import { hasCode } from '@/api/client';
 import { approveRequest, cancelRequest, rejectRequest } from '@/api/requests';
 import { useAction } from '@/hooks/useAction';
 import { useMember } from '@/hooks/useMember';
 import { serverNow } from '@/services/serverClock';
-import { showToast } from '@/store/overlays';
 import { nearDayAndTime } from '@/utils/formatTime';
 import { dotted } from '@/utils/wording';
 import { Button } from '@/components/ui/Button';
@@ -14,15 +12,12 @@ import { ReasonDialog } from '@/components/form/ReasonDialog';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
-/** After a conflict the reload takes the card and its dialog away, so the message must outlive them. */
-function sayConflict(error: Error): never {
-  if (hasCode(error, 'state_changed')) showToast(error.message);
-  throw error;
-}
-
 function Decision({ request: { id, spaceLabel, dealerName } }: { request: SpaceRequest }) {
   const [rejecting, setRejecting] = useState(false);
-  const approve = useAction(approveRequest, () => showToast(`${spaceLabel} is assigned, and its clock has started`));
+  const approve = useAction(approveRequest, undefined, {
+    what: `The approval for ${spaceLabel}`,
+    success: (approved) => `${approved.spaceLabel} is assigned, and its clock has started`,
+  });
   return (
     <Row>
       <Button writes grow variant="outlined" label="Reject" onPress={() => setRejecting(true)} />
@@ -34,7 +29,8 @@ function Decision({ request: { id, spaceLabel, dealerName } }: { request: SpaceR
           reasonLabel="Reason (optional)"
           confirmLabel="Reject request"
           schema={decisionInput}
-          send={({ reason }) => rejectRequest(id, reason).catch(sayConflict)}
+          send={({ reason }) => rejectRequest(id, reason)}
+          what={`The rejection for ${spaceLabel}`}
           onClose={() => setRejecting(false)}
         />
       )}
@@ -46,7 +42,7 @@ function Decision({ request: { id, spaceLabel, dealerName } }: { request: SpaceR
 export function RequestCard({ request }: { request: SpaceRequest }) {
   const { staff } = useMember();
   const { id, spaceLabel, lotName, dealerName, note, createdAt } = request;
-  const cancel = useAction(cancelRequest);
+  const cancel = useAction(cancelRequest, undefined, { what: `The cancellation for ${spaceLabel}` });
   return (
     <Card edge="amber" testID="request-card" title={staff ? dotted(spaceLabel, dealerName) : 'Waiting for a manager'}>
       <Text variant="caption" ink="secondary">

@@ -1,0 +1,73 @@
+import type { Dealer } from '@lotkeeper/core';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useAssignments } from '@/api/assignments';
+import { useBalances } from '@/api/ledger';
+import { WithDealer } from '@/components/dealers/WithDealer';
+import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
+import { StayCard } from '@/components/fee/StayCard';
+import { BalanceHero } from '@/components/finance/BalanceHero';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Layout';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { answerForAssignments } from '@/utils/feeCheck';
+import type { ScreenOf } from '../../routes';
+import { DealerProfile } from './DealerProfile';
+
+const NO_CARS = {
+  active: <EmptyState icon="car-outline" title="No cars are parked" hint="Scan a car, or assign a space on the map." />,
+  ended: <EmptyState icon="time-outline" title="No car has left yet" hint="Past stays show up here." />,
+  profile: null,
+};
+
+function DealerView({ dealer }: { dealer: Dealer }) {
+  const { navigate } = useNavigation();
+  const dealerId = dealer.id;
+  const [view, setView] = useState<keyof typeof NO_CARS>('active');
+  const balances = useBalances(dealerId);
+  const stays = useAssignments(
+    view === 'ended' ? { dealerId, status: view } : { dealerId, status: 'active', sort: 'fee' },
+  );
+  const { checked } = stays;
+  const answer = useMemo(() => (checked.length > 0 ? answerForAssignments(checked) : null), [checked]);
+  const views: { value: typeof view; label: string }[] = [
+    { value: 'active', label: `Parked ${balances.data?.items[0]?.parked ?? ''}` },
+    { value: 'ended', label: 'Past stays' },
+    { value: 'profile', label: 'People and terms' },
+  ];
+
+  return (
+    <ListScreen
+      title={dealer.name}
+      subtitle={dealer.email ?? undefined}
+      accessory={!dealer.active && <Badge label="Inactive" tone="grey" />}
+      source={view === 'profile' ? { ...stays, loadMore: undefined } : stays}
+      items={view === 'profile' ? [] : stays.data?.items}
+      keyOf={({ id }) => id}
+      renderItem={(assignment) => <StayCard assignment={assignment} />}
+      empty={NO_CARS[view]}
+    >
+      <BalanceHero
+        label="Outstanding balance"
+        balances={balances}
+        link={{ label: 'History', onPress: () => navigate('Finance', { dealerId }) }}
+      />
+      <Row>
+        <Button writes grow variant="outlined" label="Settle" onPress={() => navigate('Settle', { dealerId })} />
+        <Button grow variant="outlined" label="Statements" onPress={() => navigate('Statements', { dealerId })} />
+      </Row>
+      <Chips label="View" options={views} value={view} onChange={setView} />
+      {view === 'active' && answer && <FeeCheckLine answer={answer} source={stays} testID="list-check" />}
+      {view === 'profile' && <DealerProfile dealer={dealer} />}
+    </ListScreen>
+  );
+}
+
+export const DealerPage = ({ route }: ScreenOf<'Dealer'>) => (
+  <WithDealer readOnly id={route.params.id} title="Dealer">
+    {(dealer) => <DealerView key={dealer.id} dealer={dealer} />}
+  </WithDealer>
+);
