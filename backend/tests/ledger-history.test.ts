@@ -59,7 +59,7 @@ test('balances list every dealer by name for staff, and the total follows the fi
   await pay('70.00');
 
   expect(await manager.all('/balances?limit=1')).toMatchObject([
-    { displayName: 'Apex Motors', accruing: '45.00', outstanding: '35.00' },
+    { displayName: 'Apex Motors', parked: 1, accruing: '45.00', outstanding: '35.00' },
     { displayName: 'apex Rentals', accruing: '0.00', outstanding: '0.00' },
     { displayName: 'Bay Autos', accruing: '30.00', outstanding: '30.00' },
   ]);
@@ -131,11 +131,16 @@ test('an entry names the car, the lot and who wrote it, and so does its reversal
   ]);
 });
 
-test('history can be read in date order, a page at a time', async () => {
-  const { park, pay, history } = await openSite(database);
+test('history can be read in date order, for some days, and without charges of 0.00', async () => {
+  const { park, pay, release, history } = await openSite(database, { timeZone: 'America/Chicago' });
+  await release(await park('A1'));
   await park('A2', 218);
   for (const [amount, day] of Object.entries({ 1: '03', 2: '01', 3: '03', 4: '02' })) {
     await pay(amount, { date: `2027-01-${day}` });
   }
-  expect(await history('sort=date&limit=1')).toEqual([3, 1, 4, 2].map((amount) => `settlement ${amount}.00`));
+  expect(await history('from=2027-01-01&to=2027-01-02')).toEqual(['settlement 4.00', 'settlement 2.00']);
+  expect(await history('from=2027-01-04')).toEqual(['overtime_charge 0.00']);
+  expect(await history('sort=date&zeros=hide&limit=1')).toEqual(
+    [3, 1, 4, 2].map((amount) => `settlement ${amount}.00`),
+  );
 });

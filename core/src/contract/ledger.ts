@@ -78,6 +78,8 @@ export type Entry = z.infer<typeof entrySchema>;
 const balanceSchema = z.object({
   dealerId: id,
   displayName: z.string(),
+  /** How many of its stays are running. */
+  parked: z.number(),
   accruing: decimal,
   outstanding: decimal,
   credit: decimal,
@@ -142,5 +144,9 @@ export const balancesQuery = dealerQuery.extend({
 
 export const ledgerQuery = dealerQuery.extend({
   spaceId: optional(idInput()),
+  from: optional(dateInput),
+  to: optional(dateInput),
   sort: optional(z.enum(['written', 'date'])),
+  /** Charges of 0.00. */
+  zeros: optional(z.enum(['show', 'hide'])),
 });

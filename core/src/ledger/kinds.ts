@@ -35,15 +35,15 @@ const TITLES: Partial<Record<string, string>> = {
 
 interface Titled {
   kind: string;
-  reversedKind: string | null;
-  opening: boolean;
-  paymentId: string | null;
+  reversedKind?: string | null;
+  opening?: boolean;
+  paymentId?: string | null;
 }
 
 export function entryTitle({ kind, reversedKind, opening, paymentId }: Titled): string {
   if (reversedKind === 'billed_before') return 'Reversal of what was billed before';
   if (reversedKind) {
-    const taken = entryTitle({ kind: reversedKind, reversedKind: null, opening, paymentId }).toLowerCase();
+    const taken = entryTitle({ kind: reversedKind, opening, paymentId }).toLowerCase();
     return `Reversal of ${taken.startsWith('o') ? 'an' : 'a'} ${taken}`;
   }
   if (opening) return kind === 'other_credit' ? 'Opening credit' : 'Opening balance';

@@ -21,6 +21,7 @@ function tally({ debtors, running }: Holdings<StayRow>, nowMs: number) {
     id,
     displayName,
     balanceCents: postedCents ?? 0,
+    parked: 0,
     accruingCents: 0,
     runningDueCents: 0,
   }));
@@ -32,6 +33,7 @@ function tally({ debtors, running }: Holdings<StayRow>, nowMs: number) {
     const dealer = byDealer.get(stay.dealerId);
     if (!dealer) throw new Error(`Assignment ${stay.id} is running for an unknown dealer`);
     const takenOffCents = stay.waivedCents + stay.billedBeforeCents;
+    dealer.parked += 1;
     dealer.accruingCents += amountCents;
     // A clock that is put back lowers a fee with no correction, and that must not turn a waiver into credit.
     dealer.balanceCents += Math.max(amountCents, takenOffCents);
@@ -91,9 +93,10 @@ export async function listBalances(call: Call, query: z.output<typeof balancesQu
     totalCredit: sumOf(-1),
     coveredDealerIds: matches.filter((one) => one.runningDueCents > 0 && one.balanceCents <= 0).map(({ id }) => id),
     nextStepAt: toNextStepAt(soonestMs),
-    items: items.map(({ id, displayName, accruingCents, balanceCents, runningDueCents }) => ({
+    items: items.map(({ id, displayName, parked, accruingCents, balanceCents, runningDueCents }) => ({
       dealerId: id,
       displayName,
+      parked,
       accruing: toDecimal(accruingCents),
       ...sidesOf(balanceCents),
       // Credit is left over only once all else is paid, so any gap between these two is credit at work.
