@@ -1,1 +1,2 @@
-export {};
+export * from './first-fee';
+export * from './reminders';

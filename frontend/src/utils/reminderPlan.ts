@@ -1,9 +1,7 @@
-import { feeAt, HOUR_MS, MINUTE_MS, stayOf, type Assignment, type FeeStep } from '@lotkeeper/core';
+import { groupWarnings, type Assignment, type ComingFee, type WarningGroup } from '@lotkeeper/core';
 import type { MoneyFormat } from './formatMoney';
 import { weekdayAndTime } from './formatTime';
 
-/** iOS keeps 64 scheduled notifications and silently drops the rest. */
-const MOST_REMINDERS = 60;
 const MOST_LINES = 3;
 
 export interface Reminder {
@@ -14,59 +12,10 @@ export interface Reminder {
   assignmentId: string;
 }
 
-/** A car that is still free, and the first step of its fee. */
-export interface ComingFee {
-  assignment: Assignment;
-  step: FeeStep;
-  /** The instants at which its dealer is warned. */
-  warnings: { atMs: number; headline: string }[];
-}
+export const planReminders = (assignments: Assignment[], nowMs: number, money: MoneyFormat): Reminder[] =>
+  groupWarnings(assignments, nowMs).map((group) => toReminder(group, money));
 
-type Warning = ComingFee['warnings'][number] & { coming: ComingFee };
-
-/** Soonest first. */
-export function comingFees(assignments: Assignment[], nowMs: number): ComingFee[] {
-  return assignments
-    .flatMap((assignment) => {
-      const { phase, next: step, includedEndsAtMs } = feeAt(stayOf(assignment), nowMs);
-      if (phase === 'overtime' || !step) return [];
-      const warnings = [
-        { atMs: includedEndsAtMs, headline: 'the included days are over' },
-        { atMs: step.afterMs - 24 * HOUR_MS, headline: 'the fee starts in 24 hours' },
-        { atMs: step.afterMs - 2 * HOUR_MS, headline: 'the fee starts in 2 hours' },
-      ];
-      return [{ assignment, step, warnings }];
-    })
-    .sort((one, other) => one.step.afterMs - other.step.afterMs);
-}
-
-export function planReminders(assignments: Assignment[], nowMs: number, money: MoneyFormat): Reminder[] {
-  const warnings = comingFees(assignments, nowMs)
-    .flatMap((coming) => coming.warnings.map((warning) => ({ ...warning, coming })))
-    .filter(({ atMs }) => atMs > nowMs)
-    .sort((one, other) => one.atMs - other.atMs);
-
-  let groups = groupWithin(warnings, MINUTE_MS);
-  for (let windowMs = 2 * MINUTE_MS; groups.length > MOST_REMINDERS; windowMs *= 2) {
-    groups = groupWithin(warnings, windowMs);
-  }
-  return groups.map((group) => toReminder(group, money));
-}
-
-type Group = [Warning, ...Warning[]];
-
-function groupWithin(warnings: Warning[], windowMs: number): Group[] {
-  const groups: Group[] = [];
-  for (const warning of warnings) {
-    const open = groups.at(-1);
-    if (open && warning.atMs - open[0].atMs < windowMs) open.push(warning);
-    else groups.push([warning]);
-  }
-  return groups;
-}
-
-/** A group fires at its first warning's time, so grouping makes a reminder early and never late. */
-function toReminder(group: Group, money: MoneyFormat): Reminder {
+function toReminder(group: WarningGroup, money: MoneyFormat): Reminder {
   const [{ atMs, headline, coming: first }] = group;
   const cars = [...new Set(group.map(({ coming }) => coming))];
   const cost = ({ step }: ComingFee) => `${money(step.amountCents)} after ${weekdayAndTime(step.afterMs, atMs)}`;

@@ -1,3 +1,4 @@
+import { comingFees } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useOwnRunning } from '@/api/assignments';
@@ -7,7 +8,6 @@ import { notifier } from '@/services/notifier';
 import { serverNow, toServerTime } from '@/services/serverClock';
 import { useNotificationAccess } from '@/store/notifications';
 import { nearDayAndTime } from '@/utils/formatTime';
-import { comingFees } from '@/utils/reminderPlan';
 import { counted, dotted, vehicleName } from '@/utils/wording';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
