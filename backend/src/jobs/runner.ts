@@ -6,6 +6,7 @@ import type { Clock } from '../clock';
 export interface Chore {
   /** Begins a sentence in the log: "The daily backup failed". */
   name: string;
+  /** Infinity for one that runs only at the start. */
   everyMs: number;
   /** A long run should end early once `stopping` is aborted. */
   run(stopping: AbortSignal): Promise<unknown>;

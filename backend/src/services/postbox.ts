@@ -1,31 +1,45 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND_MS } from '@lotkeeper/core';
-import type { Mail, Mailer } from '../mailer';
+import { isRefusedForGood, type Mailer, type Message } from '../mailer';
 
 const LONGEST_DRAIN_MS = 5 * SECOND_MS;
+const LONGEST_ERROR = 300;
 
-const atMost = (ms: number, task: Promise<unknown>) => Promise.race([task, pause(ms, undefined, { ref: false })]);
+export type Outcome = { status: 'sent' | 'filed' } | { status: 'failed'; error: string; refused: boolean };
 
-/** Sends mail apart from the request that asked for it, so that a slow or failing mail server fails nothing. */
+/** Hands messages to the mailer, and turns whatever happens into an outcome. */
 export class Postbox {
-  private readonly sending = new Set<Promise<void>>();
+  private readonly underWay = new Set<Promise<unknown>>();
 
   constructor(
     private readonly mailer: Mailer,
     private readonly onFailure: (error: unknown) => void,
   ) {}
 
-  /** Resolves once the mail is handed over or has failed, or else after `patienceMs`. */
-  async post(mail: Mail, patienceMs = 0): Promise<void> {
-    const sent: Promise<void> = this.mailer
-      .send(mail)
-      .catch(this.onFailure)
-      .finally(() => this.sending.delete(sent));
-    this.sending.add(sent);
-    await atMost(patienceMs, sent);
+  post(message: Message): Promise<Outcome> {
+    return this.mailer.send(message).then(
+      () => ({ status: this.mailer.onlyFiles ? 'filed' : 'sent' }),
+      (cause: unknown) => this.failure(cause),
+    );
+  }
+
+  failure(cause: unknown): Outcome {
+    // A mail server's refusal can quote the link that it disliked.
+    const error = (cause instanceof Error ? cause.message : String(cause))
+      .replace(/token=\S+/g, 'token=…')
+      .replace(/\p{Cc}+/gu, ' ')
+      .slice(0, LONGEST_ERROR);
+    this.onFailure(new Error(error));
+    return { status: 'failed', error, refused: isRefusedForGood(cause) };
+  }
+
+  /** For a sending that outlives its request. A stopping server waits a little for it. */
+  finishLater(sending: Promise<unknown>): void {
+    const watched: Promise<unknown> = sending.catch(this.onFailure).finally(() => this.underWay.delete(watched));
+    this.underWay.add(watched);
   }
 
   async drain(): Promise<void> {
-    await atMost(LONGEST_DRAIN_MS, Promise.all(this.sending));
+    await Promise.race([Promise.all(this.underWay), pause(LONGEST_DRAIN_MS, undefined, { ref: false })]);
   }
 }

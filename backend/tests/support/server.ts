@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { errorSchema, toInstant } from '@lotkeeper/core';
 import { expect, onTestFinished } from 'vitest';
 import { buildApp } from '../../src/app';
+import { mailChores, sendDueMail } from '../../src/jobs/mail';
 import { readSettings } from '../../src/settings';
 import { clientOf } from './client';
 
@@ -26,12 +30,25 @@ function holdToContract(app) {
   onTestFinished(() => expect(breaches).toEqual([]));
 }
 
+/** Nothing runs by itself in a test. `sendMail` empties the queue; `runJobs` does all that is due by the test's clock. */
+function jobsOf(context) {
+  let chores = mailChores(context);
+  return {
+    sendMail: () => sendDueMail(context).then(() => context.postbox.drain()),
+    async runJobs() {
+      for (const chore of chores) await chore.run(new AbortController().signal);
+      chores = chores.filter(({ everyMs }) => everyMs < Infinity);
+    },
+  };
+}
+
 /** A listening server, which stops when the test ends. Its mail and log lines are kept for the test to read. */
 export async function startServer(
   pool,
   { env = {}, clock = fakeClock(), mailer = undefined, extend = undefined } = {},
 ) {
-  const settings = readSettings(env);
+  // The jobs clear old files, so they must never meet the folder of a real site.
+  const settings = readSettings({ DATA_DIR: path.join(tmpdir(), `lotkeeper-${randomUUID()}`), ...env });
   const mails = [];
   const logLines: string[] = [];
   const app = await buildApp({
@@ -48,5 +65,5 @@ export async function startServer(
 
   const { port } = app.addresses()[0];
   const as = (token?: string, headers = {}) => clientOf(port, token, headers);
-  return { app, settings, clock, mails, logLines, as, visitor: as() };
+  return { app, settings, clock, mails, logLines, as, visitor: as(), ...jobsOf(app.context) };
 }

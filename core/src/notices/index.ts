@@ -1,2 +1,3 @@
 export * from './first-fee';
+export * from './plan';
 export * from './reminders';
