@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { expect, test } from 'vitest';
+import { selectAssignments } from '../src/db/assignment-rows';
 import { databaseOn } from '../src/db/database';
 import { readAsMember } from '../src/db/restricted';
 import { RunningCopy } from '../src/db/running-copy';
 import { onPostgres, useDatabase } from './support/database';
-import { openSite } from './support/site';
+import { HONDA, openSite } from './support/site';
 
 const database = useDatabase();
 
@@ -44,4 +46,55 @@ test.runIf(onPostgres).each([1, 12])('a snapshot keeps its own rows while %i new
     expect(await labels()).toEqual(['A1']);
   });
   expect(await inSnapshot(copy, site)).toHaveLength(newer);
+});
+
+const ANOTHER_VALUE = {
+  text: (column) => `concat(${column}, 'x')`,
+  int4: (column) => `coalesce(${column}, 0) + 1`,
+  int8: (column) => `coalesce(${column}, 0) + 1`,
+  bool: (column) => `${column} is not true`,
+  date: (column) => `coalesce(${column}, '2027-01-01') + 1`,
+  timestamptz: (column) => `coalesce(${column}, '2027-01-01Z') - interval '1 hour'`,
+};
+
+test('a change to any column of any table that an assignment is read with reaches both copies', async () => {
+  const { manager, dealer, park } = await openSite(database);
+  await dealer.post('/vehicles', { vin: HONDA, assignmentId: (await park('A1')).id });
+  const { organisation } = await manager.get('/me');
+  const [db, copy] = [databaseOn(database.pool), new RunningCopy()];
+  const read = () =>
+    readAsMember(db, manager.id, async (snapshot) => ({
+      copied: await copy.rowsIn(snapshot, organisation.id),
+      stored: await selectAssignments(snapshot).where('a.endedAt', 'is', null).execute(),
+    }));
+  const dealerRevision = async () => (await database.sql(`select revision from dealers where id = '${dealer.id}'`))[0];
+
+  // The query names the tables and the catalog their columns, so a new join or column is tried without being listed.
+  const tables = [
+    ...selectAssignments(db)
+      .compile()
+      .sql.matchAll(/(?:from|join) "(\w+)"/g),
+  ].map(([, name]) => name);
+  const theirs = `any ('{${tables}}'::regclass[])`;
+  const checks = `select conrelid::regclass::text as table, conname from pg_constraint where conrelid = ${theirs}`;
+  for (const { table, conname } of await database.sql(`${checks} and contype = 'c'`)) {
+    await database.sql(`alter table ${table} drop constraint ${conname}`);
+  }
+  const columns = await database.sql(`
+    select attrelid::regclass::text as table, quote_ident(attname) as column, typname as type
+    from pg_attribute join pg_type on pg_type.oid = atttypid
+    where attrelid = ${theirs} and attnum > 0 and attidentity = '' and attgenerated = '' and typname <> 'uuid'
+    order by attname = 'ended_at'`);
+
+  const shown = [];
+  for (const { table, column, type } of columns) {
+    const [before, revisionBefore] = [await read(), await dealerRevision()];
+    await database.sql(`update ${table} set ${column} = ${ANOTHER_VALUE[type](column)}`);
+    const { copied, stored } = await read();
+    expect(copied, `${table}.${column}`).toEqual(stored);
+    if (isDeepStrictEqual(stored, before.stored)) continue;
+    expect(await dealerRevision(), `${table}.${column}`).not.toEqual(revisionBefore);
+    shown.push(`${table}.${column}`);
+  }
+  expect(shown).toEqual(expect.arrayContaining(['vehicles.year', 'lots.name', 'spaces.label', 'dealers.name']));
 });

@@ -59,6 +59,9 @@ export function feeAt(stay: Stay, atMs: number): FeeState {
   };
 }
 
+/** The fee now, or the one that was charged: that holds also where a wrong clock put the departure in the future. */
+export const standingFee = (stay: Stay, nowMs: number): FeeState => feeAt(stay, stay.endedAtMs ?? nowMs);
+
 /** Days count from the end of the included days, so a missed grace period is charged too. */
 function startedDays(includedEndsAtMs: number, atMs: number): number {
   return Math.ceil((atMs - includedEndsAtMs) / DAY_MS);
@@ -69,6 +72,7 @@ export function chargedDayStartMs(fee: FeeState, day: number): number {
   return fee.includedEndsAtMs + (day - 1) * DAY_MS;
 }
 
-export function dueCents(feeCents: Cents, paidCents: Cents, waivedCents: Cents): Cents {
-  return Math.max(0, feeCents - paidCents - waivedCents);
+/** What is left of a fee after what was paid, waived and billed before. */
+export function dueCents(feeCents: Cents, ...covered: Cents[]): Cents {
+  return Math.max(0, feeCents - covered.reduce((sum, cents) => sum + cents, 0));
 }

@@ -33,9 +33,9 @@ export function selectAssignments(db: ReadingDb) {
   return selectStays(db)
     .innerJoin('spaces as s', 's.id', 'a.spaceId')
     .innerJoin('lots as l', 'l.id', 'a.lotId')
-    .innerJoin('members as d', 'd.id', 'a.dealerId')
+    .innerJoin('dealers as d', 'd.id', 'a.dealerId')
     .leftJoin('vehicles as v', 'v.id', 'a.vehicleId')
-    .select(['a.earliestArrival', 'a.vehicleId', 's.label as spaceLabel', 'd.displayName as dealerName'])
+    .select(['a.originalId', 'a.vehicleId', 's.label as spaceLabel', 'd.name as dealerName'])
     .select(['l.name as lotName', 'a.stockNumber', 'a.description', 'a.billedThrough'])
     .select(['v.vin', 'v.make', 'v.model', 'v.year', 'v.verified', 'v.status', 'v.soldAt']);
 }

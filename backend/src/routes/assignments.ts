@@ -1,27 +1,39 @@
 import {
-  arrivalInput,
   assignmentDetailSchema,
   assignmentInput,
   assignmentQuery,
   assignmentSchema,
   assignmentsQuery,
+  correctedManySchema,
+  correctedSchema,
+  correctionInput,
+  correctionsInput,
+  freeSpacesQuery,
+  freeSpacesSchema,
   idParams,
   listOf,
   moveInput,
   rechargingInput,
+  releasedSchema,
   releaseInput,
+  reopenInput,
   summaryQuery,
   summarySchema,
+  voidInput,
 } from '@lotkeeper/core';
 import type * as z from 'zod';
 import { callOf } from '../http/access';
 import { write } from '../http/write';
-import { correctArrival, moveAssignment, setRecharging } from '../services/assignments/change';
+import { moveAssignment, setRecharging } from '../services/assignments/change';
+import { correctAssignment, correctAssignments } from '../services/assignments/correct';
 import { showAssignment } from '../services/assignments/detail';
 import { releaseAssignment } from '../services/assignments/end';
 import { listAssignments } from '../services/assignments/list';
-import { summarise } from '../services/running';
+import { reopenAssignment } from '../services/assignments/reopen';
+import { listFreeSpaces } from '../services/assignments/space-use';
 import { assignSpace } from '../services/assignments/start';
+import { voidAssignment } from '../services/assignments/void';
+import { summarise } from '../services/running';
 import { route, type Api } from './route';
 
 const staffChange = <Body extends z.ZodType>(summary: string, body: Body) =>
@@ -57,10 +69,6 @@ export function assignmentRoutes(api: Api): void {
     (request) => showAssignment(callOf(request), request.params.id, request.query.at),
   );
 
-  api.patch('/assignments/:id', staffChange('Correct the arrival', arrivalInput), (request) =>
-    write(request, (work) => correctArrival(work, request.params.id, request.body)),
-  );
-
   api.post('/assignments/:id/move', staffChange('Move to another space, keeping the clock', moveInput), (request) =>
     write(request, (work) => moveAssignment(work, request.params.id, request.body.spaceId)),
   );
@@ -69,7 +77,45 @@ export function assignmentRoutes(api: Api): void {
     write(request, (work) => setRecharging(work, request.params.id, request.body.recharging)),
   );
 
-  api.post('/assignments/:id/release', staffChange('Free the space and post the fee', releaseInput), (request) =>
-    write(request, (work) => releaseAssignment(work, request.params.id, request.body)),
+  api.post(
+    '/assignments/:id/release',
+    route('staff', 'Free the space and post the fee', { params: idParams, body: releaseInput }, releasedSchema),
+    (request) => write(request, (work) => releaseAssignment(work, request.params.id, request.body)),
+  );
+
+  correctionRoutes(api);
+}
+
+function correctionRoutes(api: Api): void {
+  const correction = <Body extends z.ZodType>(summary: string, body: Body) =>
+    route('staff', summary, { params: idParams, body }, correctedSchema);
+
+  api.patch('/assignments/:id', correction('Correct its times, space, dealer or terms', correctionInput), (request) =>
+    write(request, (work) => correctAssignment(work, request.params.id, request.body)),
+  );
+
+  api.post('/assignments/:id/reopen', correction('Take back a release or a sale', reopenInput), (request) =>
+    write(request, (work) => reopenAssignment(work, request.params.id, request.body)),
+  );
+
+  api.post('/assignments/:id/void', correction('Strike out a stay that never happened', voidInput), (request) =>
+    write(request, (work) => voidAssignment(work, request.params.id, request.body)),
+  );
+
+  api.post(
+    '/assignments/corrections',
+    route('admin', 'Correct the terms or the dealer of many', { body: correctionsInput }, correctedManySchema),
+    (request) => write(request, (work) => correctAssignments(work, request.body)),
+  );
+
+  api.get(
+    '/assignments/:id/free-spaces',
+    route(
+      'staff',
+      'Spaces that it can have stood in',
+      { params: idParams, querystring: freeSpacesQuery },
+      freeSpacesSchema,
+    ),
+    (request) => listFreeSpaces(callOf(request), request.params.id, request.query),
   );
 }

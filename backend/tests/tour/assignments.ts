@@ -8,7 +8,11 @@ export const allowed = {
     'POST /assignments/{id}/move',
     'PUT /assignments/{id}/recharging',
     'POST /assignments/{id}/release',
+    'POST /assignments/{id}/reopen',
+    'POST /assignments/{id}/void',
+    'GET /assignments/{id}/free-spaces',
   ],
+  admin: ['POST /assignments/corrections'],
 };
 
 export const rights = {
@@ -17,7 +21,7 @@ export const rights = {
 };
 
 export async function fill({ rival, clock, park, release }) {
-  await release(await park('A1', 218));
+  const ended = await release(await park('A1', 218));
   await release(await park('B1', 218, rival));
   const { id } = await park('A2', 218);
   return {
@@ -25,6 +29,12 @@ export async function fill({ rival, clock, park, release }) {
     values: {
       ...{ startedAt: clock.ago(10 * DAY_MS), endedAt: clock.ago(0), at: clock.ago(0) },
       ...{ expectedFee: '45.00', recharging: false, assignmentId: id },
+    },
+    calls: {
+      'PATCH /assignments/{id}': { body: { startedAt: clock.ago(10 * DAY_MS), stockNumber: '42', reason: 'Because' } },
+      'POST /assignments/{id}/reopen': { params: { id: ended.id }, body: { reason: 'Because' } },
+      'POST /assignments/{id}/void': { params: { id: ended.id } },
+      'POST /assignments/corrections': { body: { ids: [id], terms: ended.terms, reason: 'Because' } },
     },
   };
 }

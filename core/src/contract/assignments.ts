@@ -4,22 +4,24 @@ import { LIMITS } from '../limits';
 import {
   amountInput,
   calendarDate,
+  dateInput,
   decimal,
+  flagInput,
   id,
   idInput,
   instant,
   instantInput,
   listOf,
+  nameInput,
   noteInput,
   optional,
   pageQuery,
-  reasonInput,
   textInput,
 } from './fields';
 import { entrySchema } from './ledger';
 import { lotSchema, spaceSchema, termsSchema } from './lots';
 import { spaceRequestSchema } from './requests';
-import { vehicleSchema } from './vehicles';
+import { newVehicleInput, vehicleSchema } from './vehicles';
 
 export const feeSchema = z.object({
   asOf: instant,
@@ -61,20 +63,31 @@ export type Assignment = z.infer<typeof assignmentSchema>;
 
 /**
  * What `from` and `to` hold:
- * - assigned, approved: `to` is the arrival
- * - arrival_corrected: the old and the new arrival
+ * - assigned, approved, imported: `to` is the arrival
  * - moved: the two space labels
  * - vehicle_linked: the VIN that was replaced, if any, and the new one
  * - released, sold: `to` is the departure
+ * - reopened, voided: `from` is the departure that was taken back, if any
+ * - the rest: the old and the new value. Only staff get a dealer_corrected
  */
 const EVENT_KINDS = [
   'assigned',
   'approved',
-  'arrival_corrected',
+  'imported',
   'moved',
   'vehicle_linked',
   'released',
   'sold',
+  'reopened',
+  'voided',
+  'arrival_corrected',
+  'departure_corrected',
+  'terms_corrected',
+  'space_corrected',
+  'dealer_corrected',
+  'billed_through_corrected',
+  'stock_number_changed',
+  'description_changed',
 ] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];
 
@@ -93,6 +106,8 @@ export type AssignmentEvent = z.infer<typeof assignmentEventSchema>;
 export const assignmentDetailSchema = assignmentSchema.extend({
   events: z.array(assignmentEventSchema),
   entries: z.array(entrySchema),
+  /** For staff: the stay that took over from this one, which was entered for the wrong dealer. */
+  replacedById: id.nullable(),
 });
 export type AssignmentDetail = z.infer<typeof assignmentDetailSchema>;
 
@@ -110,6 +125,8 @@ export type Summary = z.infer<typeof summarySchema>;
 
 export const spaceDetailSchema = z.object({
   space: spaceSchema,
+  /** It is no longer on the map, and only its history is left. */
+  removed: z.boolean(),
   lot: lotSchema,
   assignment: assignmentDetailSchema.nullable(),
   request: spaceRequestSchema.nullable(),
@@ -126,16 +143,28 @@ export const ledgerPageSchema = listOf(entrySchema).extend({
 });
 export type LedgerPage = z.infer<typeof ledgerPageSchema>;
 
+export const stockNumberInput = nameInput('Enter the stock number as text');
+export const descriptionInput = textInput(LIMITS.noteLength).overwrite((text) => text.replace(/\s+/g, ' '));
+
 export const assignmentInput = z.object({
   spaceId: idInput('Choose a space'),
   dealerId: idInput('Choose a dealer'),
   startedAt: instantInput.optional(),
+  vehicle: optional(newVehicleInput),
+  stockNumber: optional(stockNumberInput),
+  description: optional(descriptionInput),
+  billedThrough: optional(dateInput),
+  dryRun: flagInput.optional(),
 });
-export const arrivalInput = z.object({ startedAt: instantInput, reason: reasonInput });
 export const moveInput = z.object({ spaceId: idInput('Choose a space') });
-export const rechargingInput = z.object({ recharging: z.boolean('Send true or false') });
+export const rechargingInput = z.object({ recharging: flagInput });
 export const releaseInput = z
-  .object({ expectedFee: amountInput(0).optional(), endedAt: instantInput.optional(), reason: noteInput })
+  .object({
+    expectedFee: amountInput(0).optional(),
+    endedAt: instantInput.optional(),
+    reason: noteInput,
+    dryRun: flagInput.optional(),
+  })
   .refine((release) => release.endedAt === undefined || release.reason !== undefined, {
     path: ['reason'],
     error: 'Give a reason for the earlier departure',
@@ -147,7 +176,7 @@ export type AssignmentSort = (typeof ASSIGNMENT_SORTS)[number];
 export const summaryQuery = z.object({ lotId: optional(idInput()) });
 export const assignmentQuery = z.object({ at: optional(instantInput) });
 export const assignmentsQuery = pageQuery.extend({
-  status: optional(z.enum(['active', 'ended'])),
+  status: optional(z.enum(['active', 'ended', 'void'])),
   lotId: optional(idInput()),
   spaceId: optional(idInput()),
   dealerId: optional(idInput()),

@@ -11,7 +11,7 @@ export interface AssignmentTables {
       vehicleId: string | null;
       startedAt: Date;
       endedAt: Date | null;
-      earliestArrival: Date | null;
+      originalId: string | null;
       finalPhase: Phase | null;
       stockNumber: string | null;
       description: string | null;
@@ -38,8 +38,11 @@ export interface AssignmentTables {
   };
 }
 
+const CORRECTABLE = `space_id, vehicle_id, started_at, ended_at, final_phase, included_days, grace_hours, rate_cents,
+  stock_number, description, billed_through, billed_through_at, voided_at`;
+
 export const ASSIGNMENT_PRIVILEGES = {
-  assignments: `select, update (space_id, vehicle_id, started_at, ended_at, final_phase),
-    insert (org_id, lot_id, space_id, dealer_id, started_at, earliest_arrival, included_days, grace_hours, rate_cents)`,
+  assignments: `select, insert (id, org_id, lot_id, dealer_id, original_id, ${CORRECTABLE}),
+    update (${CORRECTABLE})`,
   assignment_events: 'select, insert',
 };

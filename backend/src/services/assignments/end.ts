@@ -1,48 +1,59 @@
-import { departureProblem, feeAt, toCents, toFee, toInstant, type releaseInput } from '@lotkeeper/core';
+import {
+  departureProblem,
+  feeAt,
+  toCents,
+  toFee,
+  toInstant,
+  type Decimal,
+  type FeeState,
+  type Released,
+  type releaseInput,
+} from '@lotkeeper/core';
 import type * as z from 'zod';
 import type { AssignmentRow } from '../../db/assignment-rows';
 import type { Transaction } from '../context';
-import { appendEntries } from '../ledger/entries';
-import { feeChanged } from '../refusals';
+import { reconcileStays } from '../ledger/reconcile';
 import { setSpaceState } from '../lots/spaces';
-import { changeRunning } from './change';
+import { feeChanged } from '../refusals';
+import { takeVehiclesOffLot } from './cars';
+import { correctingOne } from './correcting';
+import { findDetail, findRunning } from './detail';
 import { recordEvent } from './events';
-import { checkFeeCoversPayments, refuseTime } from './time-rules';
+import { updateStays } from './store';
+import { refuseTime } from './time-rules';
 
 type Departure = z.output<typeof releaseInput>;
+type Ending = 'released' | 'sold';
 
-/** The one way that an assignment ends: its space is freed and its one charge is posted, also when that is 0.00. */
-export async function endAssignment(
-  work: Transaction,
-  assignment: AssignmentRow,
-  kind: 'released' | 'sold',
-  { expectedFee, endedAt, reason }: Departure,
-): Promise<void> {
-  const { id, spaceId, startedAtMs } = assignment;
-  const departureMs = endedAt === undefined ? work.nowMs : Date.parse(endedAt);
-  if (endedAt !== undefined) refuseTime(departureProblem(departureMs, startedAtMs, work.nowMs), 'endedAt');
-
-  const fee = feeAt(assignment, departureMs);
-  checkFeeCoversPayments(assignment, departureMs, 'endedAt');
+export function requireFee(fee: FeeState, expectedFee: Decimal | undefined): void {
   if (expectedFee !== undefined && toCents(expectedFee) !== fee.amountCents) throw feeChanged(toFee(fee));
-
-  await work.db
-    .updateTable('assignments')
-    .set({ endedAt: new Date(fee.asOfMs), finalPhase: fee.phase })
-    .where('id', '=', id)
-    .execute();
-  await appendEntries(work, [{ kind: 'overtime_charge', on: assignment, amountCents: fee.amountCents }]);
-  await setSpaceState(work, spaceId, 'available');
-  await recordEvent(work, assignment, { kind, to: toInstant(fee.asOfMs), reason, left: { spaceId, atMs: fee.asOfMs } });
 }
 
-export async function takeVehicleOffLot({ db }: Transaction, { vehicleId }: AssignmentRow): Promise<void> {
-  if (vehicleId) await db.updateTable('vehicles').set({ status: 'off_lot' }).where('id', '=', vehicleId).execute();
+async function stopClock(work: Transaction, assignment: AssignmentRow, kind: Ending, departure: Departure) {
+  const { expectedFee, endedAt, reason } = departure;
+  const departureMs = endedAt === undefined ? work.nowMs : Date.parse(endedAt);
+  if (endedAt !== undefined) refuseTime(departureProblem(departureMs, assignment.startedAtMs, work.nowMs), 'endedAt');
+  const fee = feeAt(assignment, departureMs);
+  requireFee(fee, expectedFee);
+  await updateStays(work, [{ ...assignment, endedAtMs: fee.asOfMs }]);
+  await setSpaceState(work, assignment.spaceId, 'available');
+  await recordEvent(work, assignment, { kind, to: toInstant(fee.asOfMs), reason });
 }
 
-export function releaseAssignment(work: Transaction, id: string, departure: Departure) {
-  return changeRunning(work, id, async (assignment) => {
-    await endAssignment(work, assignment, 'released', departure);
-    await takeVehicleOffLot(work, assignment);
-  });
+/** Frees the space and posts the one charge, also when that is 0.00. */
+export async function endAssignment(work: Transaction, assignment: AssignmentRow, kind: Ending, departure: Departure) {
+  await stopClock(work, assignment, kind, departure);
+  await reconcileStays(work, [assignment.id]);
+}
+
+export const takeVehicleOffLot = (work: Transaction, running: AssignmentRow) => takeVehiclesOffLot(work, [running]);
+
+export async function releaseAssignment(work: Transaction, id: string, departure: Departure): Promise<Released> {
+  const assignment = await findRunning(work, id);
+  await takeVehicleOffLot(work, assignment);
+  if (departure.endedAt !== undefined) {
+    return correctingOne(work, assignment, departure, () => stopClock(work, assignment, 'released', departure));
+  }
+  await endAssignment(work, assignment, 'released', departure);
+  return findDetail(work, id);
 }

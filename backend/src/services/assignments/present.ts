@@ -1,10 +1,9 @@
-import { dueCents, feeAt, toDecimal, toFee, toInstant, type Assignment } from '@lotkeeper/core';
+import { dueCents, standingFee, toDecimal, toFee, toInstant, type Assignment } from '@lotkeeper/core';
 import { hasVehicle, type AssignmentRow } from '../../db/assignment-rows';
 import { toTerms } from '../terms';
 import { toVehicle } from '../vehicles/vehicles';
 
-export function toAssignment(row: AssignmentRow, atMs: number): Assignment {
-  const fee = feeAt(row, atMs);
+export function toAssignment(row: AssignmentRow, nowMs: number, fee = standingFee(row, nowMs)): Assignment {
   return {
     id: row.id,
     lotId: row.lotId,
@@ -25,6 +24,6 @@ export function toAssignment(row: AssignmentRow, atMs: number): Assignment {
     fee: toFee(fee),
     paid: toDecimal(row.paidCents),
     waived: toDecimal(row.waivedCents),
-    due: toDecimal(dueCents(fee.amountCents, row.paidCents, row.waivedCents)),
+    due: toDecimal(dueCents(fee.amountCents, row.paidCents, row.waivedCents, row.billedBeforeCents)),
   };
 }

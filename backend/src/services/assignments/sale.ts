@@ -10,13 +10,16 @@ import { endAssignment } from './end';
 export async function sellVehicle(
   work: Transaction,
   id: string,
-  { expectedFee }: z.output<typeof saleInput>,
+  { expectedFee, assignmentId: seenIn }: z.output<typeof saleInput>,
 ): Promise<VehicleRecord> {
   const { status, dealerId, assignmentId } = await findVehicle(work, id);
-  if (status === 'sold') throw stateChanged();
+  if (status === 'sold') throw stateChanged('This vehicle is now sold');
   const assignment = status === 'on_lot' && assignmentId ? await findRunning(work, assignmentId) : null;
   // A fee was confirmed, so the seller expects a clock to stop. This sale would stop none.
-  if (!assignment && expectedFee !== undefined && toCents(expectedFee) > 0) throw stateChanged();
+  const stopsNoClock = !assignment && expectedFee !== undefined && toCents(expectedFee) > 0;
+  if (stopsNoClock || (seenIn !== undefined && seenIn !== (assignment?.id ?? null))) {
+    throw stateChanged(`This vehicle ${assignment ? `is now in ${assignment.spaceLabel}` : 'no longer holds a space'}`);
+  }
   await onBehalfOf(work, dealerId, async () => {
     if (assignment) await endAssignment(work, assignment, 'sold', { expectedFee });
     await work.db
