@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -6,8 +7,8 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/tests/**', '**/__tests__/**', '**/*.test.{ts,tsx}', 'e2e/**'];
 
-/** Matches a relative import that climbs out and into one of the folders or files. */
-const relative = (names, message) => ({ regex: `^(\\.\\./)+(src/)?(${names.join('|')})(/|$)`, message });
+/** Matches an import that climbs out, or starts from `@/`, and goes into one of the folders or files. */
+const into = (names, message) => ({ regex: `^(@/|(\\.\\./)+(src/)?)(${names.join('|')})(/|$)`, message });
 const packages = (names, message) => ({ regex: `^(${names.join('|')})(/|$)`, message });
 
 /** A later entry replaces an earlier one for its files, so each lists all that it bars. */
@@ -17,27 +18,72 @@ const bar = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
-const otherParts = relative(
+const otherParts = into(
   ['backend', 'frontend', 'core', 'scripts', 'e2e'],
   'Frontend and backend share only @lotkeeper/core.',
 );
-const aboveInApp = (...layers) => relative(layers, 'Imports run one way: app → components and hooks → api → core.');
-const aboveInServer = (...layers) => relative(layers, 'Imports run one way: routes → services → db → core.');
-const axios = packages(['axios'], 'Requests go through the client in src/api.');
 
-const oneWayImports = [
-  bar(['core/src/**'], otherParts, { regex: '^(?!zod$|\\.)', message: 'The core is pure: it imports only zod.' }),
+// Each may import only those before it. A folder that is missing here would be held to nothing.
+const SUBJECTS =
+  'mail dealers lots vehicles ledger assignments requests accounts statements reports exports imports site'.split(' ');
+const unlisted = readdirSync(new URL('backend/src/services', import.meta.url), { withFileTypes: true }).find(
+  (entry) => entry.isDirectory() && !SUBJECTS.includes(entry.name),
+);
+if (unlisted) throw new Error(`Give services/${unlisted.name} its place in SUBJECTS.`);
+
+const aboveInServer = (...layers) =>
+  into(['app', 'server', 'cli', 'jobs', 'commands', ...layers], 'Imports run one way: routes → services → db → core.');
+const inServices = [otherParts, aboveInServer('routes', 'http')];
+const subjectOrder = `Subjects import one way: ${SUBJECTS.toReversed().join(' → ')}.`;
+const serverImports = [
   bar(['backend/src/**'], otherParts),
-  bar(['backend/src/routes/**'], otherParts, aboveInServer('app', 'server', 'cli', 'db')),
-  bar(['backend/src/http/**'], otherParts, aboveInServer('app', 'server', 'cli', 'routes')),
-  bar(['backend/src/services/**'], otherParts, aboveInServer('app', 'server', 'cli', 'routes', 'http')),
-  bar(['backend/src/db/**'], otherParts, aboveInServer('app', 'server', 'cli', 'routes', 'http', 'services')),
-  bar(['frontend/{app,src}/**'], otherParts, axios),
-  bar(['frontend/src/{components,hooks}/**'], otherParts, axios, aboveInApp('app')),
-  bar(['frontend/src/api/**'], otherParts, aboveInApp('app', 'components', 'hooks')),
-  bar(['frontend/src/{store,services,utils}/**'], otherParts, axios, aboveInApp('app', 'components', 'hooks')),
-  bar(['frontend/src/theme.ts'], { regex: '^\\.', message: 'The theme depends on nothing else in the app.' }),
+  bar(['backend/src/routes/**'], otherParts, aboveInServer('db')),
+  bar(['backend/src/http/**'], otherParts, aboveInServer('routes')),
+  bar(['backend/src/services/**'], ...inServices),
+  bar(['backend/src/services/*.ts'], ...inServices, {
+    regex: `^\\./(${SUBJECTS.join('|')})/`,
+    message: 'What all subjects share imports none of them.',
+  }),
+  ...SUBJECTS.slice(0, -1).map((subject, place) =>
+    bar([`backend/src/services/${subject}/**`], ...inServices, into(SUBJECTS.slice(place + 1), subjectOrder)),
+  ),
+  bar(['backend/src/db/**'], otherParts, aboveInServer('routes', 'http', 'services')),
 ];
+
+const aboveInApp = (...layers) => into(layers, 'Imports run one way: app → components and hooks → api → core.');
+const otherRoles = (...roles) => into(roles, 'Screens import one way: admin → manager → common, and dealer → common.');
+const viaAlias = { regex: '^(\\.\\./)+src/', message: 'Write @/ for frontend/src.' };
+const inApp = [otherParts, viaAlias, packages(['axios'], 'Requests go through the client in src/api.')];
+const appImports = [
+  bar(['frontend/{app,src}/**'], ...inApp),
+  bar(['frontend/app/{auth,common,routes}/**'], ...inApp, otherRoles('admin', 'manager', 'dealer')),
+  bar(['frontend/app/dealer/**'], ...inApp, otherRoles('admin', 'manager')),
+  bar(['frontend/app/manager/**'], ...inApp, otherRoles('admin', 'dealer')),
+  bar(['frontend/app/admin/**'], ...inApp, otherRoles('dealer')),
+  bar(['frontend/src/{components,hooks}/**'], ...inApp, aboveInApp('app')),
+  bar(['frontend/src/api/**'], otherParts, aboveInApp('app', 'components', 'hooks')),
+  bar(['frontend/src/{store,services,utils}/**'], ...inApp, aboveInApp('app', 'components', 'hooks')),
+  bar(['frontend/src/theme.ts'], { regex: '^(\\.|@/)', message: 'The theme depends on nothing else in the app.' }),
+];
+
+const coreImports = bar(['core/src/**'], otherParts, {
+  regex: '^(?!zod$|\\.)',
+  message: 'The core is pure: it imports only zod.',
+});
+
+const onlyWhatHermesHas = {
+  files: ['core/src/**', 'frontend/{app,src}/**'],
+  rules: {
+    'no-restricted-properties': [
+      'error',
+      ...[
+        { property: 'toSorted' },
+        { object: 'Object', property: 'groupBy' },
+        { object: 'Map', property: 'groupBy' },
+      ].map((missing) => ({ ...missing, message: "Hermes, the phone app's engine, lacks it." })),
+    ],
+  },
+};
 
 const COLOUR = '/#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b|\\b(rgb|hsl)a?\\(/i';
 const COLOUR_SETTING = '/([cC]olor|^fill|^stroke)$/';
@@ -88,6 +134,9 @@ export default defineConfig(
     files: ['frontend/**/*.{ts,tsx}'].flatMap((app) => TESTS.map((tests) => [app, tests])),
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  oneWayImports,
+  coreImports,
+  serverImports,
+  appImports,
+  onlyWhatHermesHas,
   coloursFromTheme,
 );
