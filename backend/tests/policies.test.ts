@@ -87,7 +87,7 @@ test('each role of another organisation, a deactivated member and a stranger can
   }
   for (const role of ['admin', 'manager', 'dealer']) {
     const { id } = await addOutsider(database, role);
-    for (const table of Object.keys(RIGHTS).filter((name) => !['members', 'organisations'].includes(name))) {
+    for (const table of Object.keys(RIGHTS).filter((name) => !['dealers', 'members', 'organisations'].includes(name))) {
       expect(await rightsOf(site, id, table), table).toBe('');
     }
     for (const statement of [
@@ -118,8 +118,12 @@ test("within a row that they may change, members cannot reach the Admin's column
 
 test('the ledger and the events refuse a change even from their owner', async () => {
   await filledSite();
-  for (const table of ['ledger_entries', 'assignment_events', 'receipts']) {
-    for (const statement of [`update ${table} set org_id = org_id`, `delete from ${table}`, `truncate ${table}`]) {
+  for (const table of ['ledger_entries', 'assignment_events', 'allocations', 'claimed_ids']) {
+    for (const statement of [
+      `update ${table} set org_id = org_id`,
+      `delete from ${table}`,
+      `truncate ${table} cascade`,
+    ]) {
       await expect(database.sql(statement)).rejects.toThrow('append-only');
     }
   }

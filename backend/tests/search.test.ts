@@ -86,10 +86,10 @@ test("a second server's search follows every change to a car that is not parked"
 
 test("the map's stays are all of a lot's for staff, and only their own for a Dealer", async () => {
   const { manager, dealer, rival, lot, spaces, park, release } = await openSite(database);
-  const { startedAt, terms } = await park('A1', 218);
+  const { id, startedAt, terms } = await park('A1', 218);
   await park('B1', 0, rival);
   await release(await park('C1'));
-  const own = { spaceId: spaces.A1, dealerId: dealer.id, startedAt, terms };
+  const own = { id, spaceId: spaces.A1, dealerId: dealer.id, startedAt, terms, hasCar: false };
   expect(await dealer.get(`/lots/${lot.id}/stays`)).toEqual({ items: [own] });
   expect((await manager.get(`/lots/${lot.id}/stays`)).items).toHaveLength(2);
 });

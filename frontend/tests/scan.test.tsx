@@ -21,7 +21,7 @@ async function openScan() {
 it('ignores a partial read, and makes one look-up and one confirmation of five good ones', async () => {
   const dealer = await openScan();
   const { onBarcodeScanned, barcodeScannerSettings } = (await findCamera()).props;
-  expect(barcodeScannerSettings.barcodeTypes).toEqual(['code39', 'code128', 'qr']);
+  expect(barcodeScannerSettings.barcodeTypes).toEqual(['code39', 'code128', 'qr', 'datamatrix']);
 
   // The corners move with the hand, so the library's own filter of repeats lets all five through.
   const read = (data, x) => onBarcodeScanned({ nativeEvent: { type: 'code39', data, cornerPoints: [{ x, y: 0 }] } });

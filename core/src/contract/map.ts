@@ -2,7 +2,15 @@ import * as z from 'zod';
 import { id, instant } from './fields';
 import { termsSchema } from './lots';
 
-const stayOnMapSchema = z.object({ spaceId: id, dealerId: id, startedAt: instant, terms: termsSchema });
+const stayOnMapSchema = z.object({
+  id,
+  spaceId: id,
+  dealerId: id,
+  startedAt: instant,
+  terms: termsSchema,
+  /** A vehicle or a description has been entered. */
+  hasCar: z.boolean(),
+});
 export type StayOnMap = z.infer<typeof stayOnMapSchema>;
 
 export const staysOnMapSchema = z.object({ items: z.array(stayOnMapSchema) });

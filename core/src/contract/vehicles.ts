@@ -81,6 +81,8 @@ export type NewVehicle = z.output<typeof newVehicleInput>;
 export const vehicleInput = newVehicleInput.extend({
   assignmentId: optional(idInput()),
   dealerId: optional(idInput()),
+  /** For that assignment. */
+  stockNumber: optional(textInput(LIMITS.nameLength)),
   /** The vehicle that the user saw on that assignment, or null for none. */
   expectedVehicleId: idInput().nullable().optional(),
 });

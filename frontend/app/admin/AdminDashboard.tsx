@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSummary } from '@/api/assignments';
 import { useBalances } from '@/api/ledger';
-import { useLots } from '@/api/lots';
 import { useMembers } from '@/api/members';
 import { Card, Rule } from '@/components/ui/Card';
 import { BalanceHero } from '@/components/finance/BalanceHero';
@@ -9,9 +8,14 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { NoLots } from '@/components/lots/NoLots';
+import { BackupCard } from '@/components/site/BackupCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useCurrentLot } from '@/hooks/useCurrentLot';
 import { useMember } from '@/hooks/useMember';
+import { MoreButton } from '../manager/MoreSheet';
+import { NoCars } from '../manager/NoCars';
+import { StaffNotices } from '../manager/StaffNotices';
 
 interface TileProps {
   icon: IconName;
@@ -40,34 +44,46 @@ export function AdminDashboard() {
   const { navigate } = useNavigation();
   const { organisation } = useMember();
   const balances = useBalances();
-  const lots = useLots().data;
+  const {
+    lots: { data: lots },
+    lot,
+  } = useCurrentLot();
   const users = useMembers().data?.filter(({ active }) => active).length;
   const summary = useSummary().data;
+  const parked = summary && summary.included + summary.grace + summary.overtime;
 
   return (
-    <Screen title="Dashboard" subtitle={organisation.name} source={balances}>
+    <Screen title="Dashboard" subtitle={organisation.name} source={balances} accessory={<MoreButton />}>
       {lots?.length === 0 && (
         <Card>
           <NoLots />
         </Card>
       )}
-      <BalanceHero
-        label="Total outstanding"
-        balances={balances}
-        link={{ label: 'Finance', onPress: () => navigate('Finance') }}
-      />
-      <Row gap="gap">
-        <Tile icon="grid-outline" label="Lots" count={lots?.length} onPress={() => navigate('Lots')} />
-        <Tile icon="people-outline" label="Users" count={users} onPress={() => navigate('Users')} />
-      </Row>
-      <Card>
+      {lot && parked === 0 && (
+        <Card>
+          <NoCars lotId={lot.id} />
+        </Card>
+      )}
+      <Card edge="brand">
+        {' '}
         <MenuRow
           icon="timer-outline"
           title="Time on lot"
           detail={summary && `${summary.overtime} in overtime, ${summary.grace} in grace, ${summary.included} included`}
           onPress={() => navigate('TimeOnLot')}
         />
-        <Rule />
+      </Card>
+      <BalanceHero
+        label="Total outstanding"
+        balances={balances}
+        link={{ label: 'Finance', onPress: () => navigate('Finance') }}
+      />
+      <StaffNotices />
+      <Row gap="gap">
+        <Tile icon="grid-outline" label="Lots" count={lots?.length} onPress={() => navigate('Lots')} />
+        <Tile icon="people-outline" label="Users" count={users} onPress={() => navigate('Users')} />
+      </Row>
+      <Card>
         <MenuRow
           icon="pricetag-outline"
           title="Rental terms"
@@ -82,6 +98,7 @@ export function AdminDashboard() {
           onPress={() => navigate('Invite')}
         />
       </Card>
+      <BackupCard />
     </Screen>
   );
 }

@@ -1,26 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import type { ComponentType } from 'react';
 import { TabBar } from '@/components/ui/TabBar';
-import { sizes } from '@/theme';
 import type { TabRoutes } from '../routes';
 import { LotMapPage } from './LotMapPage';
-import { Scan } from './vehicles/Scan';
+import { routeOf, type Menu } from './menu/menu';
+import { useMenuState } from './menu/menuState';
+import { Vehicles } from './vehicles/Vehicles';
 
-export const Tabs = createBottomTabNavigator<TabRoutes>();
+const Tabs = createBottomTabNavigator();
 
-/** The three tabs that every role starts with, and then the role's own. */
-export function RoleTabs({ dashboard, children }: { dashboard: ComponentType; children: ReactNode }) {
-  const side = useWindowDimensions().width >= sizes.wideScreen;
+/** A role's tabs, in its menu's order. `screens` are those that differ by role. */
+export function RoleTabs({ menu, screens }: { menu: Menu; screens: { [Name in keyof TabRoutes]?: ComponentType } }) {
+  const waiting = useMenuState((state) => state.requestsWaiting);
+  const tabs = menu.tabs.map((tab) => ({
+    ...tab,
+    name: routeOf(tab),
+    count: routeOf(tab) === 'Requests' ? waiting : 0,
+  }));
+  const all: Record<string, unknown> = { Map: LotMapPage, Vehicles, ...screens };
   return (
-    <Tabs.Navigator
-      tabBar={(bar) => <TabBar {...bar} side={side} />}
-      screenOptions={{ headerShown: false, tabBarPosition: side ? 'left' : 'bottom' }}
-    >
-      <Tabs.Screen name="Dashboard" component={dashboard} />
-      <Tabs.Screen name="Map" component={LotMapPage} />
-      <Tabs.Screen name="Scan" component={Scan} />
-      {children}
+    <Tabs.Navigator tabBar={(bar) => <TabBar {...bar} tabs={tabs} />} screenOptions={{ headerShown: false }}>
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={all[name] as ComponentType} />
+      ))}
     </Tabs.Navigator>
   );
 }

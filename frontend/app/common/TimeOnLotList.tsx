@@ -7,13 +7,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
 import { StayCard } from '@/components/fee/StayCard';
 import { TotalsHero } from '@/components/fee/TotalsHero';
-import { SearchBox } from '@/components/form/Input';
+import { ExportButton } from '@/components/files/ExportButton';
 import { Chooser } from '@/components/form/Picker';
 import { layout, Row } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { LotPicker } from '@/components/lots/LotPicker';
-import { useDebounced } from '@/hooks/useDebounced';
+import { CarSearchBox, useCarSearch } from '@/components/vehicles/CarSearchBox';
+import { chooseLot } from '@/hooks/useCurrentLot';
 import { useMember } from '@/hooks/useMember';
+import { useShowOnMap } from '@/hooks/useShowOnMap';
 import { answerForAssignments } from '@/utils/feeCheck';
 import { counted, dotted, PHASE_MARKINGS } from '@/utils/wording';
 
@@ -30,7 +32,8 @@ interface TimeOnLotListProps {
   onOpenFinance: () => void;
   /** Where nothing is parked at all. */
   empty: ReactNode;
-  accessory?: ReactNode;
+  /** Is told the lot that the list is narrowed to. */
+  accessory?: (lotId: string | undefined) => ReactNode;
   /** Between the totals and the filters. */
   children?: ReactNode;
 }
@@ -41,13 +44,16 @@ export function TimeOnLotList({ lots = [], onOpenFinance, empty, accessory, chil
   const [lotId, setLotId] = useState<string>();
   const [phase, setPhase] = useState<Phase>();
   const [sort, setSort] = useState<AssignmentSort>('next');
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim()) || undefined;
+  const search = useCarSearch();
+  const { q } = search;
+  const showOnMap = useShowOnMap();
   const summary = useSummary(lotId);
-  const list = useAssignments({ status: 'active', lotId, phase, sort, q });
+  // A search finds the cars that have left too.
+  const filters = { status: q ? undefined : ('active' as const), lotId, phase, sort, q };
+  const list = useAssignments(filters);
 
   const items = list.data?.items;
-  const answer = useMemo(() => (items?.length ? answerForAssignments(items) : null), [items]);
+  const answer = useMemo(() => (list.checked.length > 0 ? answerForAssignments(list.checked) : null), [list.checked]);
   const counts = summary.data;
   const parked = counts && counts.included + counts.grace + counts.overtime;
   const lotName = (id: string | undefined) => (lots.length > 1 ? lots.find((lot) => lot.id === id)?.name : undefined);
@@ -58,6 +64,12 @@ export function TimeOnLotList({ lots = [], onOpenFinance, empty, accessory, chil
     ...URGENT_FIRST.map((value) => ({ value, label: `${PHASE_MARKINGS[value].label} ${counts?.[value] ?? ''}` })),
   ];
 
+  function showLot(id: string) {
+    setLotId(id || undefined);
+    // Assign, Scan and the map follow it.
+    if (id) chooseLot(id);
+  }
+
   return (
     <ListScreen
       title="Time on lot"
@@ -65,11 +77,23 @@ export function TimeOnLotList({ lots = [], onOpenFinance, empty, accessory, chil
         parked !== undefined && `${counted(parked, 'space')} in use`,
         staff ? (lotName(lotId) ?? organisation.name) : member.displayName,
       )}
-      accessory={accessory}
+      accessory={accessory?.(lotId)}
       source={list}
       items={items}
       keyOf={({ id }) => id}
-      renderItem={(assignment) => <StayCard assignment={assignment} lotName={lotName(assignment.lotId)} />}
+      renderItem={(assignment) => (
+        <>
+          <StayCard assignment={assignment} lotName={lotName(assignment.lotId)} />
+          {q && !assignment.endedAt && (
+            <Button
+              variant="text"
+              icon="location-outline"
+              label={`Show ${assignment.spaceLabel} on the map`}
+              onPress={() => showOnMap(assignment)}
+            />
+          )}
+        </>
+      )}
       empty={
         filtered ? (
           <EmptyState icon="search-outline" title="Nothing matches" hint="Try another filter or search." />
@@ -82,13 +106,13 @@ export function TimeOnLotList({ lots = [], onOpenFinance, empty, accessory, chil
       {children}
       {(filtered || parked !== 0) && (
         <>
-          <LotPicker withAll lots={lots} value={lotId} onChange={(id) => setLotId(id || undefined)} />
+          <LotPicker withAll lots={lots} value={lotId} onChange={showLot} />
           <Chips label="Phase" options={phases} value={phase} onChange={setPhase} />
-          <SearchBox label={staff ? 'Space, VIN or dealer' : 'Space or VIN'} value={search} onChangeText={setSearch} />
+          <CarSearchBox search={search} />
         </>
       )}
       {answer && (
-        <Row style={[layout.spread, layout.snug]}>
+        <Row style={[layout.spread, layout.wrap, layout.snug]}>
           <FeeCheckLine answer={answer} source={list} testID="list-check" />
           <Chooser label="Sort by" options={SORTS} onChange={(value) => setSort(value as AssignmentSort)}>
             {(open) => (
@@ -101,6 +125,14 @@ export function TimeOnLotList({ lots = [], onOpenFinance, empty, accessory, chil
               />
             )}
           </Chooser>
+          <ExportButton
+            url="/exports/assignments.csv"
+            params={filters}
+            fileName="stays.csv"
+            variant="text"
+            label="CSV"
+            description="Export CSV"
+          />
         </Row>
       )}
     </ListScreen>

@@ -1,31 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { NoLots } from '@/components/lots/NoLots';
+import { Button } from '@/components/ui/Button';
 import { useCurrentLot } from '@/hooks/useCurrentLot';
+import { OutstandingCard } from '../common/OutstandingCard';
 import { TimeOnLotList } from '../common/TimeOnLotList';
+import { MoreButton } from './MoreSheet';
+import { NoCars } from './NoCars';
+import { StaffNotices } from './StaffNotices';
 
 export function StaffDashboard() {
   const { navigate } = useNavigation();
   const { lots, lot } = useCurrentLot();
-  const assign = lot && { writes: true, onPress: () => navigate('Assign', { lotId: lot.id }) };
+  // An Admin opens this from a dashboard of their own, which has the menu and the notices.
+  const isTab = useRoute().name === 'Dashboard';
+  const openFinance = () => navigate('Finance');
   return (
     <TimeOnLotList
       lots={lots.data}
-      onOpenFinance={() => navigate('Finance')}
-      accessory={assign && <Button {...assign} variant="text" icon="add" label="Assign" />}
-      empty={
-        assign ? (
-          <EmptyState
-            icon="car-outline"
-            title="No cars on the lot"
-            hint="Approve a dealer's request, or assign a space yourself. Cars that are already parked can have an earlier arrival."
-            action={{ ...assign, label: 'Assign a space' }}
-          />
-        ) : (
-          lots.data && <NoLots />
-        )
-      }
-    />
+      onOpenFinance={openFinance}
+      accessory={(lotId = lot?.id) => (
+        <>
+          {lotId && (
+            <Button writes variant="text" icon="add" label="Assign" onPress={() => navigate('Assign', { lotId })} />
+          )}
+          {isTab && <MoreButton />}
+        </>
+      )}
+      empty={lot ? <NoCars lotId={lot.id} /> : lots.data && <NoLots />}
+    >
+      <OutstandingCard onPress={openFinance} />
+      {isTab && <StaffNotices />}
+    </TimeOnLotList>
   );
 }

@@ -16,7 +16,7 @@ import { VEHICLES_PATHS, type VehiclesRoutes } from './vehicles';
 
 export type TabRoutes = {
   Dashboard: undefined;
-  Map: undefined;
+  Map: { spaceId?: string } | undefined;
   Scan: undefined;
   Requests: undefined;
   Vehicles: undefined;

@@ -108,6 +108,9 @@ export async function checkIn(work: Transaction, input: CheckIn): Promise<Vehicl
     if (!assignment) return saveVehicle(work, dealerId, input, 'off_lot');
     // The same car again is a duplicate, and is refused as one.
     if (assignment.vin !== input.vin) requireRoomFor(work, input, assignment);
+    const { stockNumber } = input;
+    if (stockNumber)
+      await work.db.updateTable('assignments').set({ stockNumber }).where('id', '=', assignment.id).execute();
     return linkVehicle(work, assignment, input);
   });
   return findVehicle(work, vehicleId);

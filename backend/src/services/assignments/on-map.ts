@@ -8,10 +8,12 @@ export async function staysOnMap(call: Call, lotId: string): Promise<{ items: St
   const rows = await runningAlone(call, { lotId });
   return {
     items: rows.map((row) => ({
+      id: row.id,
       spaceId: row.spaceId,
       dealerId: row.dealerId,
       startedAt: toInstant(row.startedAtMs),
       terms: toTerms(row),
+      hasCar: row.vehicleId !== null || row.description !== null,
     })),
   };
 }

@@ -1,82 +1,70 @@
-import { vehicleInput, vinInput, type Assignment, type VehicleRecord } from '@lotkeeper/core';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { isolate, type Assignment, type VehicleRecord } from '@lotkeeper/core';
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useAssignment } from '@/api/assignments';
-import { saveVehicle, useDecodedVin } from '@/api/vehicles';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
+import { saveVehicle } from '@/api/vehicles';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SaveButton } from '@/components/form/SaveButton';
-import { TextField } from '@/components/form/TextField';
-import { LoadingBlocks } from '@/components/ui/Loaded';
-import { DecodedVehicle, TypedVehicle } from '@/components/scan/VehicleDetails';
-import { ReplacementWarning, SpaceForVehicle } from '@/components/scan/SpaceForVehicle';
-import { VinCamera } from '@/components/scan/VinCamera';
+import { OwnSpaceField } from '@/components/scan/OwnSpaceField';
+import { ReplacementWarning } from '@/components/scan/ReplacementWarning';
+import { scannedCarInput } from '@/components/scan/scanForm';
+import { useScan } from '@/components/scan/useScan';
+import { VinEntry } from '@/components/scan/VinEntry';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { useServerForm } from '@/hooks/useServerForm';
-import { showToast } from '@/store/overlays';
 import { dotted, vehicleName } from '@/utils/wording';
 import type { ScreenOf } from '../../routes';
 
 interface VinFormProps {
   title: string;
   /** Given where the space was chosen before the scan. */
-  assignmentId?: string;
-  /** That assignment, once it has loaded. */
   assignment?: Assignment;
   onSaved: (vehicle: VehicleRecord) => void;
 }
 
-function VinForm({ title, assignmentId, assignment, onSaved }: VinFormProps) {
-  const focused = useIsFocused();
-  const blank = { vin: '', assignmentId };
+function VinForm({ title, assignment, onSaved }: VinFormProps) {
+  const blank = { vin: '', assignmentId: assignment?.id };
   const form = useServerForm({
-    schema: vehicleInput,
+    schema: scannedCarInput,
     defaultValues: blank,
-    send: saveVehicle,
+    send: ({ vin = '', ...car }) => saveVehicle({ ...car, vin, expectedVehicleId: assignment?.vehicle?.id ?? null }),
     nextValues: () => blank,
-    onDone(vehicle) {
-      const where = vehicle.status === 'on_lot' ? `checked in to ${vehicle.spaceLabel}` : 'saved, off lot';
-      showToast(`${vehicleName(vehicle)} is ${where}`);
-      onSaved(vehicle);
-    },
+    what: 'The check-in',
+    success: (vehicle) =>
+      `${isolate(vehicleName(vehicle))} is ${vehicle.status === 'on_lot' ? `checked in to ${vehicle.spaceLabel}` : 'saved, off lot'}`,
+    onDone: onSaved,
   });
-  const [typed, chosenAssignment] = useWatch({ control: form.control, name: ['vin', 'assignmentId'] });
-  const { data: vin, error: vinError } = vinInput.safeParse(typed);
-  const empty = typed.trim() === '';
-  const decoded = useDecodedVin(vin).data;
+  const scan = useScan(form, !assignment, form.result);
+  const complete = useWatch({ control: form.control, name: 'assignmentId' }) !== undefined && scan.settled;
 
   return (
     <FormScreen form={form} title={title} subtitle={assignment && dotted(assignment.spaceLabel, assignment.dealerName)}>
-      <TextField
-        form={form}
-        name="vin"
-        kind="code"
-        icon="barcode-outline"
-        label="VIN"
-        hint={empty ? 'Scan the barcode, or type its 17 characters' : undefined}
-        error={empty ? undefined : vinError?.issues[0]?.message}
+      <VinEntry
+        form={{ ...form, submit: () => complete && form.submit() }}
+        scan={scan}
+        enterSaves={assignment?.vehicle === null}
       />
-      {/* Only while the field is empty, or it would read the barcode again over a correction. */}
-      {focused && empty && <VinCamera onVin={(scanned) => form.setValue('vin', scanned, { shouldDirty: true })} />}
-      {vin && decoded === undefined && <LoadingBlocks count={1} />}
-      {vin && decoded && <DecodedVehicle decoded={decoded} />}
-      {vin && decoded === null && <TypedVehicle key={vin} form={form} vin={vin} />}
-      {vin && !assignmentId && <SpaceForVehicle form={form} />}
+      {scan.vin && !assignment && <OwnSpaceField form={form} />}
       <ReplacementWarning assignment={assignment} />
       <Callout text={form.formState.errors.assignmentId?.message} />
-      <SaveButton form={form} label="Save" disabled={!vin || decoded === undefined || chosenAssignment === undefined} />
-      {!empty && <Button variant="text" label="Scan again" onPress={() => form.reset(blank)} />}
+      <SaveButton form={form} label="Save" disabled={!complete} />
+      {!scan.empty && <Button variant="text" label="Scan again" onPress={() => form.reset(blank)} />}
     </FormScreen>
   );
 }
 
+/** A Dealer's. Staff have their own, which starts the stay too. */
 export function Scan() {
   const { navigate } = useNavigation();
   return <VinForm title="Scan VIN" onSaved={({ id }) => navigate('Vehicle', { id })} />;
 }
 
 export function CheckIn({ navigation, route }: ScreenOf<'CheckIn'>) {
-  const { assignmentId } = route.params;
-  const assignment = useAssignment(assignmentId).data;
-  return <VinForm title="Check in" assignmentId={assignmentId} assignment={assignment} onSaved={navigation.goBack} />;
+  return (
+    <LoadedScreen title="Check in" source={useAssignment(route.params.assignmentId)}>
+      {(assignment) => <VinForm title="Check in" assignment={assignment} onSaved={navigation.goBack} />}
+    </LoadedScreen>
+  );
 }

@@ -46,6 +46,12 @@ export function VehiclePage({ navigation, route }: ScreenOf<'Vehicle'>) {
             {vehicle.status !== 'sold' && (
               <Button writes label="Mark sold" onPress={() => navigation.navigate('MarkSold', { id })} />
             )}
+            <Button
+              writes
+              variant="outlined"
+              label="Correct the vehicle"
+              onPress={() => navigation.navigate('CorrectVehicle', { id })}
+            />
           </>
         )}
       </Loaded>

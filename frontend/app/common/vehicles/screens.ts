@@ -1,5 +1,6 @@
 import type { Screens } from '../../routes';
+import { CorrectVehicle } from './CorrectVehicle';
 import { CheckIn } from './Scan';
 import { VehiclePage } from './VehiclePage';
 
-export const vehiclesScreens: Screens = { CheckIn, Vehicle: VehiclePage };
+export const vehiclesScreens: Screens = { CheckIn, CorrectVehicle, Vehicle: VehiclePage };

@@ -1,11 +1,13 @@
 import { LIMITS, type LotMap, type Space } from '@lotkeeper/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeSpace } from '@/utils/wording';
+import type { SpaceLook } from './cellLooks';
 import { CellShapes, type CellShape } from './CellShapes';
 import { CellTargets } from './CellTargets';
 import type { CellTarget } from './CellTargets.shared';
 import { GAP, type Span } from './gridGeometry';
+
+const NOT_A_SPACE: SpaceLook = { look: 'gap', description: 'not a space' };
 
 const cellKey = (row: number, col: number) => row * LIMITS.lotSide + col;
 
@@ -14,13 +16,15 @@ export interface CellsInViewProps {
   pitch: number;
   rowSpan: Span;
   colSpan: Span;
+  lookOf: (space: Space) => SpaceLook;
   /** Draws the cells that are not spaces too, and lets them be tapped. */
   withGaps?: boolean;
   onPress: (cell: { row: number; col: number; space: Space | undefined }) => void;
 }
 
 /** A part of the lot, in its place on a sheet the size of the whole. */
-export function CellsInView({ map: { lot, spaces }, pitch, rowSpan, colSpan, withGaps, onPress }: CellsInViewProps) {
+export function CellsInView({ map, pitch, rowSpan, colSpan, lookOf, withGaps, onPress }: CellsInViewProps) {
+  const { lot, spaces } = map;
   const byCell = useMemo(() => new Map(spaces.map((space) => [cellKey(space.row, space.col), space])), [spaces]);
   const lengthOf = (cells: number) => Math.max(0, cells * pitch - GAP);
   const origin = { left: (colSpan.first - 1) * pitch, top: (rowSpan.first - 1) * pitch };
@@ -33,10 +37,11 @@ export function CellsInView({ map: { lot, spaces }, pitch, rowSpan, colSpan, wit
       const space = byCell.get(key);
       if (!space && !withGaps) continue;
       const [left, top] = [(col - 1) * pitch, (row - 1) * pitch];
+      const { description, ...look } = space ? lookOf(space) : NOT_A_SPACE;
       shapes.push({
         x: left - origin.left,
         y: top - origin.top,
-        look: space?.state ?? 'gap',
+        ...look,
         hasCharger: !!space?.hasCharger,
       });
       targets.push({
@@ -44,7 +49,7 @@ export function CellsInView({ map: { lot, spaces }, pitch, rowSpan, colSpan, wit
         left,
         top,
         label: space?.label,
-        description: space ? `${space.label}, ${describeSpace(space)}` : `Row ${row}, column ${col}, not a space`,
+        description: `${space?.label ?? `Row ${row}, column ${col}`}, ${description}`,
         onPress: () => onPress({ row, col, space }),
       });
     }

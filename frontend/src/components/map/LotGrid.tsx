@@ -1,58 +1,57 @@
-import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { spacing } from '@/theme';
-import { layout } from '@/components/ui/Layout';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { CellsInView, type CellsInViewProps } from './CellsInView';
-import { pitchFor, spanInView } from './gridGeometry';
+import { MARGIN, pitchFor, spanInView, type Cell, type Room } from './gridGeometry';
 
-const MARGIN = spacing.gutter;
 /** Drawn beyond the edge once scrolling has begun, so that a flick shows no blank. */
 const SPARE_CELLS = 3;
 
-export interface LotGridProps extends Pick<CellsInViewProps, 'withGaps' | 'onPress'> {
-  map: CellsInViewProps['map'] | undefined;
-  /** Stands in until the map comes. The room for it is measured meanwhile, so that it is drawn in one go. */
-  children: ReactNode;
+export interface LotGridProps extends Pick<CellsInViewProps, 'map' | 'lookOf' | 'withGaps' | 'onPress'> {
+  room: Room;
+  /** Where it opens, if not at the first corner. */
+  centre?: Cell;
 }
 
 /** Scrolls both ways, and draws only the cells in view: a whole 30×30 lot is too large a bitmap for Android. */
-export function LotGrid({ map, children, ...cells }: LotGridProps) {
-  const [frame, setFrame] = useState<LayoutRectangle>();
+export function LotGrid({ room, centre, ...cells }: LotGridProps) {
   const [firstRow, setFirstRow] = useState<number>();
   const [firstCol, setFirstCol] = useState<number>();
-  // A hidden screen measures as nothing, which must not lose the place it was scrolled to.
-  const measure = (measured: LayoutRectangle) => measured.width > 0 && setFrame(measured);
+  const down = useRef<ScrollView>(null);
+  const across = useRef<ScrollView>(null);
 
-  const { rows = 1, cols = 1 } = map?.lot ?? {};
-  const pitch = pitchFor(cols, (frame?.width ?? 0) - 2 * MARGIN);
+  const { rows, cols } = cells.map.lot;
+  const pitch = pitchFor(cols, room.width - 2 * MARGIN);
   const cellAt = (offset: number) => Math.max(1, Math.ceil((offset - MARGIN) / pitch));
+  const centring = (cell: number, length: number) => Math.max(0, MARGIN + (cell - 0.5) * pitch - length / 2);
   const spare = (firstRow ?? firstCol) === undefined ? 0 : SPARE_CELLS;
 
   return (
-    <View style={layout.grow} onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
+    <ScrollView
+      ref={down}
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => setFirstRow(cellAt(nativeEvent.contentOffset.y))}
+      onContentSizeChange={
+        centre && (() => down.current?.scrollTo({ y: centring(centre.row, room.height), animated: false }))
+      }
+    >
       <ScrollView
+        horizontal
+        ref={across}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setFirstRow(cellAt(nativeEvent.contentOffset.y))}
+        onScroll={({ nativeEvent }) => setFirstCol(cellAt(nativeEvent.contentOffset.x))}
+        onContentSizeChange={
+          centre && (() => across.current?.scrollTo({ x: centring(centre.col, room.width), animated: false }))
+        }
+        contentContainerStyle={styles.margin}
       >
-        {!map && children}
-        <ScrollView
-          horizontal
-          scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => setFirstCol(cellAt(nativeEvent.contentOffset.x))}
-          contentContainerStyle={styles.margin}
-        >
-          {map && frame && (
-            <CellsInView
-              {...cells}
-              map={map}
-              pitch={pitch}
-              rowSpan={spanInView(firstRow ?? 1, frame.height - MARGIN, pitch, rows, spare)}
-              colSpan={spanInView(firstCol ?? 1, frame.width - MARGIN, pitch, cols, spare)}
-            />
-          )}
-        </ScrollView>
+        <CellsInView
+          {...cells}
+          pitch={pitch}
+          rowSpan={spanInView(firstRow ?? 1, room.height - MARGIN, pitch, rows, spare)}
+          colSpan={spanInView(firstCol ?? 1, room.width - MARGIN, pitch, cols, spare)}
+        />
       </ScrollView>
-    </View>
+    </ScrollView>
   );
 }
 

@@ -1,8 +1,9 @@
-import { readVin } from '@lotkeeper/core';
+import { readVin, SECOND_MS } from '@lotkeeper/core';
 import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { prepareBarcodeEngine } from '@/services/barcodeEngine';
+import { cameraTuning } from '@/services/cameraTuning';
 import { hasCamera } from '@/services/hasCamera';
 import { openSystemSettings } from '@/services/systemSettings';
 import { colors, radii } from '@/theme';
@@ -11,7 +12,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
-const BARCODES: BarcodeSettings = { barcodeTypes: ['code39', 'code128', 'qr'] };
+const BARCODES: BarcodeSettings = { barcodeTypes: ['code39', 'code128', 'qr', 'datamatrix'] };
+
+const OUT_OF_VIEW_MS = 5 * SECOND_MS;
 
 const WHERE_TO_ALLOW = openSystemSettings ? 'in the system settings' : "in the browser's site settings";
 const WITHOUT_CAMERA = {
@@ -55,15 +58,25 @@ function useCameraAccess() {
   return [access, setAccess] as const;
 }
 
+interface VinCameraProps {
+  /** Such a VIN is read only once its label has been out of view for a while. */
+  isDone: (vin: string) => boolean;
+  onVin: (vin: string) => void;
+}
+
 /** Reports one VIN and no more. Mount it again to read another. */
-export function VinCamera({ onVin }: { onVin: (vin: string) => void }) {
+export function VinCamera({ isDone, onVin }: VinCameraProps) {
   const [access, setAccess] = useCameraAccess();
   // The scanner repeats itself, and in a browser it keeps the first callback that it was given.
   const report = useRef<typeof onVin | null>(onVin);
+  const lastSeenMs = useRef(Infinity);
 
   function read({ data }: { data: string }) {
     const { vin } = readVin(data);
     if (!vin) return;
+    const lingering = isDone(vin) && performance.now() - lastSeenMs.current < OUT_OF_VIEW_MS;
+    lastSeenMs.current = performance.now();
+    if (lingering) return;
     report.current?.(vin);
     report.current = null;
   }
@@ -81,6 +94,11 @@ export function VinCamera({ onVin }: { onVin: (vin: string) => void }) {
         {access === 'granted' && (
           <CameraView
             style={StyleSheet.absoluteFill}
+            {...cameraTuning}
+            onCameraReady={() => {
+              lastSeenMs.current = performance.now();
+              cameraTuning.onCameraReady?.();
+            }}
             facing="back"
             barcodeScannerSettings={BARCODES}
             onBarcodeScanned={read}

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** What the tabs tell the menus that stand outside them. */
+export const useMenuState = create(() => ({ requestsWaiting: 0 }));
