@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { NoLots } from '@/components/lots/NoLots';
+import { TimeZoneNotice } from '@/components/people/TimeZoneNotice';
 import { BackupCard } from '@/components/site/BackupCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -78,6 +79,7 @@ export function AdminDashboard() {
         balances={balances}
         link={{ label: 'Finance', onPress: () => navigate('Finance') }}
       />
+      <TimeZoneNotice />
       <StaffNotices />
       <Row gap="gap">
         <Tile icon="grid-outline" label="Lots" count={lots?.length} onPress={() => navigate('Lots')} />

@@ -14,7 +14,6 @@ import { ListScreen } from '@/components/ui/ListScreen';
 import { LotPicker } from '@/components/lots/LotPicker';
 import { CarSearchBox, useCarSearch } from '@/components/vehicles/CarSearchBox';
 import { chooseLot } from '@/hooks/useCurrentLot';
-import { useMember } from '@/hooks/useMember';
 import { useShowOnMap } from '@/hooks/useShowOnMap';
 import { answerForAssignments } from '@/utils/feeCheck';
 import { counted, dotted, PHASE_MARKINGS } from '@/utils/wording';
@@ -29,6 +28,8 @@ const URGENT_FIRST = ['overtime', 'grace', 'included'] as const;
 
 interface TimeOnLotListProps {
   lots: Lot[] | undefined;
+  /** The organisation's name, or the dealer's. */
+  whose: string | undefined;
   onOpenFinance: () => void;
   /** Where nothing is parked at all. */
   empty: ReactNode;
@@ -39,8 +40,7 @@ interface TimeOnLotListProps {
 }
 
 /** The dashboard that staff and dealers share. The server limits a dealer to their own. */
-export function TimeOnLotList({ lots = [], onOpenFinance, empty, accessory, children }: TimeOnLotListProps) {
-  const { member, organisation, staff } = useMember();
+export function TimeOnLotList({ lots = [], whose, onOpenFinance, empty, accessory, children }: TimeOnLotListProps) {
   const [lotId, setLotId] = useState<string>();
   const [phase, setPhase] = useState<Phase>();
   const [sort, setSort] = useState<AssignmentSort>('next');
@@ -73,10 +73,7 @@ export function TimeOnLotList({ lots = [], onOpenFinance, empty, accessory, chil
   return (
     <ListScreen
       title="Time on lot"
-      subtitle={dotted(
-        parked !== undefined && `${counted(parked, 'space')} in use`,
-        staff ? (lotName(lotId) ?? organisation.name) : member.displayName,
-      )}
+      subtitle={dotted(parked !== undefined && `${counted(parked, 'space')} in use`, lotName(lotId) ?? whose)}
       accessory={accessory?.(lotId)}
       source={list}
       items={items}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDealers } from '@/api/dealers';
 import { useLots } from '@/api/lots';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ComingFeesCard } from '@/components/fee/ComingFeesCard';
@@ -12,6 +13,7 @@ export function DealerDashboard() {
   return (
     <TimeOnLotList
       lots={useLots().data}
+      whose={useDealers().data?.[0]?.name}
       onOpenFinance={openFinance}
       empty={
         <EmptyState

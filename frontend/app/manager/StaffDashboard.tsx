@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { NoLots } from '@/components/lots/NoLots';
 import { Button } from '@/components/ui/Button';
 import { useCurrentLot } from '@/hooks/useCurrentLot';
+import { useMember } from '@/hooks/useMember';
 import { OutstandingCard } from '../common/OutstandingCard';
 import { TimeOnLotList } from '../common/TimeOnLotList';
 import { MoreButton } from './MoreSheet';
@@ -17,6 +18,7 @@ export function StaffDashboard() {
   return (
     <TimeOnLotList
       lots={lots.data}
+      whose={useMember().organisation.name}
       onOpenFinance={openFinance}
       accessory={(lotId = lot?.id) => (
         <>
