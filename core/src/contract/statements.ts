@@ -87,6 +87,8 @@ export const monthsSchema = z.object({
   lastClosed: month.nullable(),
   /** The months that have ended since, oldest first. Before the first close, since the first arrival or entry. */
   open: z.array(month),
+  /** Newest first. */
+  withStatements: z.array(month),
 });
 export type Months = z.infer<typeof monthsSchema>;
 
