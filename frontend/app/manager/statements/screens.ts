@@ -1,3 +1,6 @@
 import type { Screens } from '../../routes';
+import { Ageing } from './Ageing';
+import { CloseMonth } from './CloseMonth';
+import { DraftStatement } from './DraftStatement';
 
-export const statementsScreens: Screens = {};
+export const statementsScreens: Screens = { CloseMonth, DraftStatement, Ageing };
