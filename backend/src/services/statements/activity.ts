@@ -15,7 +15,7 @@ interface Scope {
 }
 
 /** The stays that ran or changed after the last close, so a site's past costs nothing. */
-async function staysIn({ db, actor }: Reader, { last, dealerIds }: Scope) {
+async function staysIn({ db, actor, nowMs }: Reader, { last, endMs, dealerIds }: Scope) {
   const reopened = db.selectFrom('closedMonths').select('seq').where('reopenedAt', 'is not', null);
   let stays = selectStays(db)
     .leftJoinLateral(
@@ -32,11 +32,12 @@ async function staysIn({ db, actor }: Reader, { last, dealerIds }: Scope) {
     .select(['given.feeCents as givenFeeCents', 'given.waivedCents as givenWaivedCents'])
     .where('a.orgId', '=', actor.orgId);
   if (dealerIds) stays = stays.where(isAnyOf('a.dealerId', dealerIds));
-  if (last) {
-    stays = stays.where((is) =>
-      is('a.endedAt', 'is', null).or('a.endedAt', '>', new Date(last.endMs)).or('a.revision', '>', last.seenRevision),
-    );
-  }
+  stays = stays.where((is) => {
+    const arrived = is('a.startedAt', '<', new Date(endMs ?? nowMs));
+    if (!last) return arrived;
+    const ranSince = is('a.endedAt', 'is', null).or('a.endedAt', '>', new Date(last.endMs));
+    return is.or([is.and([arrived, ranSince]), is('a.revision', '>', last.seenRevision)]);
+  });
   return (await stays.execute())
     .sort((a, b) => a.startedAtMs - b.startedAtMs || a.seq - b.seq)
     .map((row) =>

@@ -1,7 +1,7 @@
-import { monthInWords, organisationChange, type Close } from '@lotkeeper/core';
+import { monthInWords, organisationChangeInput, type Close } from '@lotkeeper/core';
 import { useState } from 'react';
 import { hasCode } from '@/api/client';
-import { changeOrganisation } from '@/api/session';
+import { changeOrganisation } from '@/api/organisation';
 import { closeMonth, type MonthsToClose } from '@/api/statements';
 import { SaveButton } from '@/components/form/SaveButton';
 import { TextField } from '@/components/form/TextField';
@@ -12,7 +12,7 @@ import { useMember, useMoney } from '@/hooks/useMember';
 import { useServerForm } from '@/hooks/useServerForm';
 import { counted } from '@/utils/wording';
 
-const detailsAlone = organisationChange.pick({ details: true });
+const detailsAlone = organisationChangeInput.pick({ details: true });
 
 interface CloseDialogProps {
   months: MonthsToClose;

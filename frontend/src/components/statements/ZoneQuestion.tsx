@@ -1,12 +1,12 @@
-import { organisationChange } from '@lotkeeper/core';
-import { changeOrganisation } from '@/api/session';
+import { organisationChangeInput } from '@lotkeeper/core';
+import { changeOrganisation } from '@/api/organisation';
 import { SaveButton } from '@/components/form/SaveButton';
 import { TimeZoneField } from '@/components/people/TimeZoneField';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useServerForm } from '@/hooks/useServerForm';
 
-const zoneAlone = organisationChange.pick({ timeZone: true });
+const zoneAlone = organisationChangeInput.pick({ timeZone: true });
 
 export function ZoneQuestion() {
   const form = useServerForm({
