@@ -6,12 +6,19 @@ export const DEALERS = {
   volt: 'Volt Electric Cars',
   cedar: 'Cedar Truck & Van',
 };
-export type DealerKey = keyof typeof DEALERS;
+export const DEALERS_WITHOUT_SIGN_IN = {
+  lakeside: { name: 'Lakeside Auto Group', email: 'lakeside@example.com' },
+  prairie: { name: 'Prairie Classics' },
+};
+export type DealerKey = keyof typeof DEALERS | keyof typeof DEALERS_WITHOUT_SIGN_IN;
 
 export interface DemoStay {
   space: string;
   dealer: DealerKey;
   arrivedAgoMs: number;
+  leftAgoMs?: number;
+  stockNumber?: string;
+  description?: string;
   /** Real models with made-up serial numbers. */
   vin?: string;
 }
@@ -40,9 +47,25 @@ export const PARKED = [
 ] satisfies DemoStay[];
 
 export const DEPARTED = [
+  { space: 'D5', dealer: 'harbor', arrivedAgoMs: ago(80), leftAgoMs: ago(40, 3), vin: '1HGCM82623A900206' },
+  {
+    space: 'D6',
+    dealer: 'lakeside',
+    arrivedAgoMs: ago(84),
+    leftAgoMs: ago(12, 5),
+    vin: '5TDGSKFC9RS900315',
+    stockNumber: 'L-2204',
+  },
+  {
+    space: 'C6',
+    dealer: 'prairie',
+    arrivedAgoMs: ago(78),
+    leftAgoMs: ago(50, 6),
+    description: '1969 Chevrolet Camaro, blue',
+  },
   { space: 'A4', dealer: 'harbor', arrivedAgoMs: ago(31), leftAgoMs: ago(19, 4), vin: '3VWC57BU6KM900311' },
   { space: 'B3', dealer: 'summit', arrivedAgoMs: ago(20), leftAgoMs: ago(6, 2), vin: '5XYP3DHC5NG900308' },
   { space: 'C1', dealer: 'cedar', arrivedAgoMs: ago(9), leftAgoMs: ago(3), vin: '5TFCZ5AN7KX900320' },
-] satisfies (DemoStay & { leftAgoMs: number })[];
+] satisfies DemoStay[];
 
 export const SOLD: DemoStay = { space: 'C3', dealer: 'harbor', arrivedAgoMs: ago(8, 6), vin: '2T3P1RFV1NW900315' };

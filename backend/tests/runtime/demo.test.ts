@@ -6,7 +6,8 @@ import { fixedClock, serve, signIn } from './support';
 test('the demo has every phase, state and kind of money, and a car that leaves grace after two minutes', async () => {
   const clock = fixedClock('2027-01-06T10:00:00Z');
   const { url } = await serve({}, { clock });
-  const signIns = await fillDemo(url);
+  const presentMs = clock.nowMs;
+  const signIns = await fillDemo(url, { stopAt: (ms = presentMs) => (clock.nowMs = ms) });
   const tokens = await Promise.all(signIns.map((member) => signIn(url, member)));
   const manager = apiClient(url, tokens[1]);
   const distinct = (items, key) => [...new Set(items.map((item) => item[key]))].sort();
@@ -17,6 +18,8 @@ test('the demo has every phase, state and kind of money, and a car that leaves g
   const { spaces } = await manager('GET', `/lots/${lot.id}/map`);
   expect(distinct(spaces, 'state')).toEqual(['available', 'occupied', 'recharging', 'requested']);
   expect(distinct(await list('/ledger'), 'kind')).toEqual(['overtime_charge', 'settlement', 'waiver']);
+  expect(distinct(await list('/statements'), 'month')).toEqual(['2026-11', '2026-12']);
+  expect(distinct(await list('/mails'), 'to')).toContain('lakeside@example.com');
   expect(distinct(await list('/vehicles'), 'status')).toEqual(['off_lot', 'on_lot', 'sold']);
   expect(distinct(await list('/vehicles'), 'verified')).toEqual([true]);
 

@@ -1,5 +1,6 @@
+import { toCents } from '@lotkeeper/core';
 import { useBalances } from '@/api/ledger';
-import { Card } from '@/components/ui/Card';
+import { Card, Line } from '@/components/ui/Card';
 import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +22,9 @@ export function OutstandingCard({ onPress }: { onPress: () => void }) {
           {money(balances.data.total)}
         </Text>
       </Row>
+      {toCents(balances.data.totalCredit) > 0 && (
+        <Line label="In credit" ink="green" value={money(balances.data.totalCredit)} />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { ClockNotice } from '@/components/site/ClockNotice';
 import { FutureStaysNotice } from '@/components/site/FutureStaysNotice';
+import { CloseMonthNotice } from '@/components/statements/CloseMonthNotice';
 
 /** What needs staff's attention. Each shows only while it does. */
 export function StaffNotices() {
@@ -7,6 +8,7 @@ export function StaffNotices() {
     <>
       <ClockNotice />
       <FutureStaysNotice />
+      <CloseMonthNotice />
     </>
   );
 }

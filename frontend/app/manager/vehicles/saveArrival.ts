@@ -1,5 +1,6 @@
 import { isolate } from '@lotkeeper/core';
-import { assignSpace, changeAssignment } from '@/api/assignments';
+import { assignSpace } from '@/api/assignments';
+import { correctAssignment } from '@/api/corrections';
 import { saveVehicle } from '@/api/vehicles';
 import type { Place } from '@/components/scan/places';
 import type { ScannedCar } from '@/components/scan/scanForm';
@@ -34,7 +35,7 @@ export async function saveArrival(car: ScannedCar & { dealerId: string }, place:
     );
   }
   if (place.kind !== 'waiting') throw new Error('A car with no VIN needs a space that has no car.');
-  await changeAssignment(place.assignmentId, {
+  await correctAssignment(place.assignmentId, {
     description,
     stockNumber,
     expected: { description: null, vehicle: null },
