@@ -52,7 +52,7 @@ describe('credit', () => {
   test('paid, voided, refunded, and then the payment is reversed: the refund is owed', async () => {
     const { pay, put, add, reverse, standing } = await openAccount();
     const { paymentId } = await pay('45.00');
-    await put('void');
+    expect(await put('void')).toMatchObject({ paid: '0.00' });
     expect(await standing()).toBe('owes 0.00, credit 45.00');
     const refund = await add('/refunds', '45.00');
     await reverse(paymentId);
@@ -168,6 +168,17 @@ describe('dates', () => {
     const { entries } = await release(long, { endedAt: '2026-12-20T12:00:00Z', reason: 'Left long ago' });
     expect(entries.at(-1)).toMatchObject({ kind: 'overtime_charge', date: '2027-01-06' });
   });
+});
+
+test('a payment mails one receipt, unless it is reversed before that has gone', async () => {
+  const { dealer, mails, sendMail, pay, reverse } = await openAccount();
+  await reverse((await pay('4.50')).paymentId);
+  const cheque = { id: randomUUID(), excess: '5.00', reference: 'Cheque 12' };
+  await pay('45.00', cheque);
+  await pay('45.00', cheque);
+  await sendMail();
+  expect(mails).toMatchObject([{ to: dealer.email, subject: expect.stringContaining('$50.00'), attachments: [{}] }]);
+  expect(mails[0].text).toMatch(/Cheque 12.*Kept as credit\W+5\.00/s);
 });
 
 test('bad input to an account gets a clear refusal and changes nothing', async () => {

@@ -104,11 +104,12 @@ ${ownersTrigger(
     ${plannedAnew(addToStays('added'))};
   end if;
   ${addToOpenEntries(openedBy('added'))};
-  ${addToDealers('added')};
-  update dealers set revision = default where id = any (array(select distinct dealer_id from added));`,
+  ${addToDealers('added')};`,
 )}
 create trigger total_entries after insert on ledger_entries
 referencing new table as added execute function total_entries();
+create trigger revise_dealers after insert on ledger_entries
+referencing new table as changed execute function revise_dealers();
 
 ${ownersTrigger(
   'total_allocations',
@@ -125,8 +126,8 @@ ${checkAtCommit(
   'charge_fits',
   'assignments',
   'id',
-  (row) => `${row}.charged_cents is not null and (${row}.ended_at is null
-    or ${row}.charged_cents < ${row}.paid_cents + ${row}.waived_cents + ${row}.billed_before_cents)`,
+  (row) => `(${row}.ended_at is null and ${row}.charged_cents is not null) or (${row}.ended_at is not null
+    and coalesce(${row}.charged_cents, 0) < ${row}.paid_cents + ${row}.waived_cents + ${row}.billed_before_cents)`,
 )}
 
 -- Works every total out again. It has its caller's rights, which only the owner's are enough for.

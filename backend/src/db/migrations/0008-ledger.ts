@@ -106,7 +106,8 @@ alter table assignments
   drop constraint due_never_negative,
   drop unpaid,
   add billed_before_cents bigint not null default 0 check (billed_before_cents >= 0),
-  add unsettled boolean generated always as (charged_cents <> paid_cents + waived_cents + billed_before_cents) stored,
+  add unsettled boolean generated always as
+    (ended_at is not null and coalesce(charged_cents, 0) <> paid_cents + waived_cents + billed_before_cents) stored,
   add constraint one_charge_stands check (charged_cents >= 0);
 create index unsettled_by_dealer on assignments (dealer_id) where unsettled;
 
