@@ -35,19 +35,18 @@ describe.runIf(onPostgres)('two servers and 50 clients at once', () => {
     expect(many).toEqual({ 200: 10, '409 space_unavailable': 1, '422 too_many_requests': 39 });
   });
 
-  test('payments and waivers together never exceed the fee, and a reversal happens once', async () => {
+  test('payments, waivers and refunds never exceed their limits, and a reversal happens once', async () => {
     const { manager, dealer, park, owed, race } = await openRace();
     const { id } = await park('A1', 218);
-    const counts = await race((n) => [
-      manager,
-      n % 2 ? '/settlements' : `/assignments/${id}/waivers`,
-      { id: randomUUID(), dealerId: dealer.id, amount: '4.00', reason: 'Goodwill' },
-    ]);
-    expect([counts[200], counts['422 exceeds_balance'] + counts['422 exceeds_fee'], await owed()]).toEqual([
-      11,
-      39,
-      '1.00',
-    ]);
+    for (const [path, refusal] of [
+      ['/settlements', '422 exceeds_balance'],
+      [`/assignments/${id}/waivers`, '422 exceeds_fee'],
+      ['/refunds', '422 exceeds_credit'],
+    ]) {
+      const body = () => ({ id: randomUUID(), dealerId: dealer.id, amount: '5.00', reason: 'Goodwill' });
+      expect(await race(() => [manager, path, body()])).toEqual({ 200: 9, [refusal]: 41 });
+    }
+    expect(await owed()).toBe('0.00');
     const [entry] = await manager.all('/ledger');
     expect(await race(() => [manager, `/ledger/${entry.id}/reverse`, { reason: 'Typo' }])).toEqual({
       200: 1,

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { iso, onlyIn } from './model';
+import { iso, onlyIn, spaceOf } from './model';
 import { anyBilledThrough, anyPast, anySpace, anyTerms, termsBody } from './stays';
 
 /** Ids are drawn anew by each run of a write, so only where they repeat can be compared. */
@@ -65,7 +65,7 @@ export const correctionActions = {
 
   billedThrough: correction('billedThrough', (sim, stay, billed = anyBilledThrough(sim, stay.start)) => ({
     body: { billedThrough: billed.date },
-    change: { billedThrough: billed.ms },
+    change: billed.date === stay.billedThrough?.date ? {} : { billedThrough: billed },
   })),
 
   reopen: correction('reopen', (sim, stay, spaceId = sim.dice.pick([undefined, anySpace(sim)])) => ({
@@ -73,9 +73,10 @@ export const correctionActions = {
     body: { spaceId },
     change: {
       end: undefined,
-      ...(spaceId && {
-        places: [...stay.places.filter(({ since }) => since < stay.end), { spaceId, since: stay.end }],
-      }),
+      ...(spaceId &&
+        spaceId !== spaceOf(stay) && {
+          places: [...stay.places.filter(({ since }) => since < stay.end), { spaceId, since: stay.end }],
+        }),
     },
     allowed: stay.end !== undefined,
   })),

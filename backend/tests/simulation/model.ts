@@ -26,7 +26,7 @@ export function feeOf({ terms, start, end = Infinity, voided }, ms) {
   return fee;
 }
 
-export const billedBefore = (stay) => (stay.billedThrough ? feeOf(stay, stay.billedThrough) : 0);
+export const billedBefore = (stay) => (stay.billedThrough ? feeOf(stay, stay.billedThrough.ms) : 0);
 export const billable = (stay, ms) => Math.max(0, feeOf(stay, ms) - billedBefore(stay));
 export const waived = (stay) => sum(stay.waivers.map((waiver) => waiver.cents));
 export const costOf = (stay, ms) => Math.max(0, billable(stay, ms) - waived(stay));

@@ -6,6 +6,7 @@ import { checkAllocations, checkBalances, checkHistory } from './checks';
 import { correctionActions } from './corrections';
 import { HOUR, newModel, ZONE } from './model';
 import { moneyActions } from './money';
+import { months } from './months';
 import { stayActions, termsBody } from './stays';
 
 const database = useDatabase();
@@ -46,7 +47,7 @@ async function openSimulation() {
 test('through a year of mixed actions, the accounts are those of a simple model', { timeout: 600_000 }, async () => {
   const sim = await openSimulation();
   const { site, dice, outcomes } = sim;
-  const actions = Object.entries({ ...stayActions, ...correctionActions, ...moneyActions });
+  const actions = Object.entries({ ...stayActions, ...correctionActions, ...moneyActions, ...months.actions });
   const often = actions.filter(([name]) => ['assign', 'settle', 'waive'].includes(name));
 
   for (let step = 0; step < STEPS; step++) {
@@ -56,12 +57,14 @@ test('through a year of mixed actions, the accounts are those of a simple model'
       await action(sim);
       await checkBalances(sim);
       await checkAllocations(sim, database);
+      await months.check(sim);
     } catch (error) {
       throw Object.assign(error, { message: `Step ${step}, ${name}: ${error.message}` });
     }
   }
 
   await checkHistory(sim);
+  await months.finish(sim);
   // Each call was both accepted and refused along the way.
   expect(Object.keys(outcomes).filter((name) => outcomes[name].size < 2)).toEqual([]);
 });

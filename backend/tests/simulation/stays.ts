@@ -32,7 +32,7 @@ export const stayActions = {
     const { site, model, dice, attempt } = sim;
     const [dealer, spaceId, start] = [dice.pick(model.dealers), anySpace(sim), anyPast(sim)];
     const billed = dice.below(3) === 0 ? anyBilledThrough(sim, start) : undefined;
-    const stay = { dealerId: dealer.id, places: onlyIn(spaceId), start, billedThrough: billed?.ms, waivers: [] };
+    const stay = { dealerId: dealer.id, places: onlyIn(spaceId), start, billedThrough: billed, waivers: [] };
     const body = { spaceId, dealerId: dealer.id, startedAt: iso(start), billedThrough: billed?.date };
     const made = await attempt('assign', !model.overlaps(stay), site.manager, 'POST', '/assignments', body);
     if (made) model.stays.push({ ...stay, id: made.id, terms: dealer.terms ?? model.terms });

@@ -1,12 +1,9 @@
-import { feeAt, type Stay } from '../fee';
+import { feeAt, standingFee, type Stay } from '../fee';
 import type { Cents } from '../money';
 
 /** What can still be forgiven of a fee, paid or not. */
 export const waivableCents = (feeCents: Cents, waivedCents: Cents, billedBeforeCents: Cents): Cents =>
   Math.max(0, feeCents - waivedCents - billedBeforeCents);
-
-/** An ended stay's is final, also where a wrong clock ended it in the future. A void stay ends as it starts. */
-export const feeSoFar = (stay: Stay, nowMs: number): Cents => feeAt(stay, stay.endedAtMs ?? nowMs).amountCents;
 
 export interface BilledStay extends Stay {
   voidedAtMs: number | null;
@@ -41,11 +38,11 @@ export function moneyOfStay(
   before?: Stay,
 ): StayMoney {
   const { endedAtMs, voidedAtMs, billedThroughMs } = stay;
-  const feeCents = feeSoFar(stay, nowMs);
+  const feeCents = standingFee(stay, nowMs).amountCents;
   const billedBeforeCents = billedThroughMs === null ? 0 : Math.min(feeCents, feeAt(stay, billedThroughMs).amountCents);
 
   let roomCents = feeCents - billedBeforeCents;
-  const raised = before && roomCents > feeSoFar(before, nowMs) - stay.billedBeforeCents;
+  const raised = before && roomCents > standingFee(before, nowMs).amountCents - stay.billedBeforeCents;
   const waiverCents = waivers.map(({ givenCents, standingCents }) => {
     const cents = Math.min(roomCents, raised ? givenCents : standingCents);
     roomCents -= cents;

@@ -2,12 +2,14 @@ import { isolate, toCents, toDecimal, type Cents, type Payment, type settlementI
 import type * as z from 'zod';
 import type { Reader, Transaction } from '../context';
 import { findDealer } from '../dealers/dealers';
+import { mailDealer } from '../mail/queue';
 import { found, ruleRefuses } from '../refusals';
 import { appendEntries, type NewEntry } from './append';
 import { balanceOf, sidesOf } from './balances';
 import { claimId } from './claimed-ids';
 import { datingFor } from './dating';
 import { presentEntries, rowsOfPayment } from './entries';
+import { receiptLetter } from './letters';
 import { rebalance } from './rebalance';
 
 type Settlement = z.output<typeof settlementInput>;
@@ -58,5 +60,10 @@ export async function settle(work: Transaction, input: Settlement): Promise<Paym
   const isNew = await claimId(work, input.id, claimedBody(input));
   const balanceCents = isNew ? await record(work, input) : await balanceOf(work, input.dealerId);
   const rows = (await rowsOfPayment(work, input.id)).filter(({ reversesId }) => reversesId === null);
-  return { paymentId: input.id, entries: await presentEntries(work, rows), ...sidesOf(balanceCents) };
+  const entries = await presentEntries(work, rows);
+  if (isNew) {
+    const letter = receiptLetter(found(entries[0], 'The payment'), balanceCents, work.actor.currency);
+    await mailDealer(work, input.dealerId, letter);
+  }
+  return { paymentId: input.id, entries, ...sidesOf(balanceCents) };
 }

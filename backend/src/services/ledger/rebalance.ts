@@ -1,4 +1,4 @@
-import { allocate, feeSoFar, waivableCents, isMoney, type EntryKind, type OpenItem } from '@lotkeeper/core';
+import { allocate, isMoney, standingFee, waivableCents, type EntryKind, type OpenItem } from '@lotkeeper/core';
 import { sql } from 'kysely';
 import { epochMs, selectStays, type StayRow } from '../../db/assignment-rows';
 import type { ReadingDb } from '../../db/database';
@@ -20,7 +20,8 @@ const stayItem = (stay: StayRow, nowMs: number): Item => ({
   id: stay.id,
   dealerId: stay.dealerId,
   kind: 'stay',
-  leftCents: waivableCents(feeSoFar(stay, nowMs), stay.waivedCents, stay.billedBeforeCents) - stay.paidCents,
+  leftCents:
+    waivableCents(standingFee(stay, nowMs).amountCents, stay.waivedCents, stay.billedBeforeCents) - stay.paidCents,
   opening: false,
   sinceMs: stay.startedAtMs,
   seq: stay.seq,

@@ -4,10 +4,12 @@ import { wholeEntries, type EntryRow } from '../../db/entry-rows';
 import { isAnyOf } from '../../db/many-rows';
 import { dateAt } from '../calendar';
 import type { Transaction } from '../context';
+import { withdrawMail } from '../mail/queue';
 import { ruleRefuses } from '../refusals';
 import { appendEntries, reversalOf } from './append';
 import { datingFor } from './dating';
 import { findEntryRow, presentEntries, rowsOfPayment } from './entries';
+import { paymentTopic } from './letters';
 import { rebalance } from './rebalance';
 
 type Reversal = z.output<typeof reversalInput>;
@@ -50,6 +52,7 @@ export async function reverse(work: Transaction, entryId: string, input: Reversa
 
   const taken = entry.paymentId ? await rowsOfPayment(work, entry.paymentId) : [entry];
   await takeBack(work, taken, input);
+  if (entry.paymentId) await withdrawMail(work, [paymentTopic(entry.paymentId)]);
 
   const takenIds = taken.map(({ rowId }) => rowId);
   const written = await wholeEntries(work.db).where(isAnyOf('e.reversesId', takenIds)).orderBy('e.seq').execute();

@@ -1,4 +1,4 @@
-import { feeSoFar, toCents, toDecimal, waivableCents, type Entry, type waiverInput } from '@lotkeeper/core';
+import { standingFee, toCents, toDecimal, waivableCents, type Entry, type waiverInput } from '@lotkeeper/core';
 import type * as z from 'zod';
 import { selectAssignments } from '../../db/assignment-rows';
 import type { Transaction } from '../context';
@@ -23,7 +23,11 @@ export async function waive(
   if (await claimId(work, id, ['waiver', assignmentId, amount, reason])) {
     const { dealerId, spaceId, spaceLabel } = stay;
     const amountCents = toCents(amount);
-    const mostCents = waivableCents(feeSoFar(stay, work.nowMs), stay.waivedCents, stay.billedBeforeCents);
+    const mostCents = waivableCents(
+      standingFee(stay, work.nowMs).amountCents,
+      stay.waivedCents,
+      stay.billedBeforeCents,
+    );
     if (amountCents > mostCents) {
       const message =
         mostCents === 0
