@@ -1,5 +1,9 @@
-import { ENTRY_SIGNS, entryTitle, type Decimal, type Entry } from '@lotkeeper/core';
+import { ENTRY_SIGNS, entryTitle, toCents, type Decimal, type Entry } from '@lotkeeper/core';
 import type { MoneyFormat } from './formatMoney';
+import { counted, dotted } from './wording';
+
+const MOST_LABELS = 4;
+const VIN_END = 6;
 
 export function describeEntry(entry: Entry) {
   const lowers = ENTRY_SIGNS[entry.kind] < 0;
@@ -14,21 +18,19 @@ export function describeEntry(entry: Entry) {
 export const partOfPayment = ({ paymentAmount }: Entry, amount: Decimal, money: MoneyFormat) =>
   paymentAmount !== null && paymentAmount !== amount && `part of ${money(paymentAmount)}`;
 
-export interface LedgerRow {
-  entry: Entry;
-  amount: Decimal;
-  spaceLabels: string[];
+/** With a payment's excess: all that a reversal takes back. */
+export const wholeCents = ({ amount, paymentAmount, excess }: Entry) =>
+  toCents(paymentAmount ?? amount) + (excess ? toCents(excess) : 0);
+
+/** A cheque's excess, or its reversal, which shows in the payment's own row. */
+export const isExcess = ({ kind, reversedKind, paymentId }: Entry) =>
+  (reversedKind ?? kind) === 'other_credit' && paymentId !== null;
+
+/** "A2", "A1, A2" or "12 cars". */
+export function spacesOf({ spaceLabel, allocations }: Entry): string {
+  if (allocations.length > MOST_LABELS) return counted(allocations.length, 'car');
+  return spaceLabel ?? [...new Set(allocations.map((allocation) => allocation.spaceLabel))].join(', ');
 }
 
-/** A payment's parts make one row, as do their reversals. A space's history shows only its own parts. */
-export function ledgerRows(entries: Entry[], bySpace: boolean): LedgerRow[] {
-  const rows = new Map<string, LedgerRow>();
-  for (const entry of entries) {
-    const whole = bySpace ? null : entry.paymentAmount;
-    const key = whole ? `${entry.kind} ${entry.paymentId}` : entry.id;
-    const row = rows.get(key) ?? { entry, amount: whole ?? entry.amount, spaceLabels: [] };
-    if (entry.spaceLabel && !row.spaceLabels.includes(entry.spaceLabel)) row.spaceLabels.unshift(entry.spaceLabel);
-    rows.set(key, row);
-  }
-  return [...rows.values()];
-}
+export const carAndLot = ({ car, vin, lotName }: Pick<Entry, 'car' | 'vin' | 'lotName'>) =>
+  dotted(car, vin && `…${vin.slice(-VIN_END)}`, lotName);

@@ -1,19 +1,25 @@
-import { toCents, type Assignment, type Entry } from '@lotkeeper/core';
+import type { Entry, LedgerPage } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useBalances, useLedger } from '@/api/ledger';
+import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
+import { ExportButton } from '@/components/files/ExportButton';
+import { AccountActions } from '@/components/finance/AccountActions';
+import { AllocationsDialog } from '@/components/finance/AllocationsDialog';
+import { BalanceHero } from '@/components/finance/BalanceHero';
+import { accruingRow, entryRow, LedgerCard, ledgerColumns } from '@/components/finance/LedgerRows';
+import { PeriodFilter, type Period } from '@/components/finance/PeriodFilter';
+import { ReverseDialog } from '@/components/finance/ReverseDialog';
+import { BilledSplit } from '@/components/statements/BilledSplit';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
-import { BalanceHero } from '@/components/finance/BalanceHero';
-import { AccruingRow, EntryRow } from '@/components/finance/LedgerRows';
-import { ReverseDialog } from '@/components/finance/ReverseDialog';
-import { ListScreen } from '@/components/ui/ListScreen';
+import { layout, Row } from '@/components/ui/Layout';
+import { TableScreen } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
-import { useMember } from '@/hooks/useMember';
+import { useMember, useMoney } from '@/hooks/useMember';
 import { answerForAssignments } from '@/utils/feeCheck';
-import { ledgerRows, type LedgerRow } from '@/utils/ledgerRows';
-import { counted } from '@/utils/wording';
+import { isExcess } from '@/utils/ledgerRows';
+import { counted, dotted } from '@/utils/wording';
 
 /** Beyond this, running fees would push the payments out of sight. */
 const ACCRUING_SHOWN_AT_FIRST = 3;
@@ -24,71 +30,99 @@ interface FinanceHistoryProps {
   children?: ReactNode;
 }
 
-type HistoryRow = Assignment | LedgerRow | { folded: number };
+/** From its history, since the space itself may have been removed. */
+function spaceName({ items, accruing = [] }: LedgerPage, spaceId: string): string | undefined {
+  const places = [...accruing, ...items, ...items.flatMap(({ allocations }) => allocations)];
+  const place = places.find((one) => one.spaceId === spaceId);
+  return place && dotted(`Space ${place.spaceLabel}`, place.lotName);
+}
 
 export function FinanceHistory({ dealerId, spaceId, children }: FinanceHistoryProps) {
   const { navigate } = useNavigation();
   const { staff } = useMember();
-  const balances = useBalances(dealerId);
-  const ledger = useLedger({ dealerId, spaceId });
+  const money = useMoney();
+  const [period, setPeriod] = useState<Period>({});
+  const [withZeros, setWithZeros] = useState(false);
   const [unfolded, setUnfolded] = useState(false);
   const [reversing, setReversing] = useState<Entry>();
+  const [openedId, setOpenedId] = useState<string>();
 
-  const { items: entries, accruing, accruingCount = 0 } = ledger.data ?? {};
-  const answer = useMemo(() => (accruing?.length ? answerForAssignments(accruing) : null), [accruing]);
-  const shown = (unfolded ? accruing : accruing?.slice(0, ACCRUING_SHOWN_AT_FIRST)) ?? [];
-  const folded = accruingCount - shown.length;
-  const rows: HistoryRow[] | undefined = entries && [
-    ...shown,
-    ...(folded > 0 ? [{ folded }] : []),
-    ...ledgerRows(entries, !!spaceId),
-  ];
-
-  const spaceLabel = spaceId && (entries?.[0] ?? accruing?.[0])?.spaceLabel;
-  const dealer = dealerId ? balances.data?.items[0] : undefined;
+  const filters = { dealerId, spaceId, ...period };
+  const balances = useBalances(dealerId);
+  const ledger = useLedger({ ...filters, sort: 'date', zeros: withZeros ? undefined : 'hide' });
   const withDealer = staff && !dealerId;
+  const account = withDealer || spaceId ? undefined : balances.data?.items[0];
 
-  function renderRow(row: HistoryRow) {
-    if ('entry' in row) return <EntryRow row={row} withDealer={withDealer} onReverse={() => setReversing(row.entry)} />;
-    if ('fee' in row) return <AccruingRow assignment={row} withDealer={withDealer} />;
-    if (unfolded) {
-      return <Text ink="secondary">{counted(row.folded, 'smaller running fee')} not shown. See them by dealer.</Text>;
-    }
-    return (
-      <Button
-        variant="outlined"
-        label={`Show ${counted(row.folded, 'more running fee')}`}
-        onPress={() => setUnfolded(true)}
-      />
-    );
+  // A running fee has no date, so it belongs to no period that has ended.
+  const { accruing, accruingCount = 0 } = (!period.to && ledger.data) || {};
+  const answer = useMemo(() => (accruing?.length ? answerForAssignments(accruing) : null), [accruing]);
+  const running = accruing?.slice(0, unfolded ? undefined : ACCRUING_SHOWN_AT_FIRST) ?? [];
+  const folded = accruingCount - running.length;
+  const entries = ledger.data?.items.filter((entry) => spaceId || !isExcess(entry));
+  const opened = entries?.find(({ id }) => id === openedId);
+
+  function opener({ id, assignmentId, allocations, otherAllocations }: Entry) {
+    if (allocations.length > 1 || otherAllocations.length > 0) return () => setOpenedId(id);
+    return assignmentId ? () => navigate('Assignment', { id: assignmentId }) : undefined;
   }
+
+  const rows = entries && [
+    ...running.map((stay) => accruingRow(stay, () => navigate('Space', { id: stay.spaceId }))),
+    ...entries.map((entry) => {
+      const onReverse = staff ? () => setReversing(entry) : undefined;
+      return entryRow(entry, { money, bySpace: !!spaceId, onOpen: opener(entry), onReverse });
+    }),
+  ];
 
   return (
     <>
-      <ListScreen
+      <TableScreen
         title="Finance"
-        subtitle={spaceLabel ? `Space ${spaceLabel}` : dealer?.displayName}
+        subtitle={spaceId ? ledger.data && spaceName(ledger.data, spaceId) : account?.displayName}
         source={ledger}
         items={rows}
-        keyOf={(row) => ('entry' in row ? row.entry.id : 'fee' in row ? row.id : 'folded')}
-        renderItem={renderRow}
-        empty={<EmptyState icon="receipt-outline" title="No transactions" hint="Charges and payments show up here." />}
+        keyOf={({ key }) => key}
+        columns={ledgerColumns(withDealer)}
+        card={(row) => <LedgerCard row={row} withDealer={withDealer} />}
+        onOpen={(row) => row.onOpen?.()}
+        rowTestID="ledger-row"
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title="No transactions"
+            hint={period.from ? 'Try other dates.' : 'Charges and payments show up here.'}
+          />
+        }
       >
         {!spaceId && (
           <BalanceHero label={withDealer ? 'Total outstanding' : 'Outstanding balance'} balances={balances} />
         )}
-        {staff && dealer && (
+        {staff && account && <AccountActions balance={account} />}
+        {account && <BilledSplit dealerId={account.dealerId} />}
+        {children}
+        <PeriodFilter period={period} onChange={setPeriod} />
+        <Row style={[layout.spread, layout.wrap, layout.snug]}>
           <Button
-            writes
-            label="Settle"
-            disabled={toCents(dealer.outstanding) === 0}
-            onPress={() => navigate('Settle', { dealerId: dealer.dealerId })}
+            variant="text"
+            label={`${withZeros ? 'Hide' : 'Show'} ${money(0)} charges`}
+            onPress={() => setWithZeros(!withZeros)}
+          />
+          <ExportButton variant="text" url="/exports/ledger.csv" params={filters} fileName="ledger.csv" />
+        </Row>
+        {answer && <FeeCheckLine answer={answer} source={ledger} testID="list-check" />}
+        {accruingCount > ACCRUING_SHOWN_AT_FIRST && (
+          <Button
+            variant="outlined"
+            label={unfolded ? 'Show fewer running fees' : `Show ${counted(folded, 'more running fee')}`}
+            onPress={() => setUnfolded(!unfolded)}
           />
         )}
-        {children}
-        {answer && <FeeCheckLine answer={answer} source={ledger} testID="list-check" />}
-      </ListScreen>
+        {unfolded && folded > 0 && (
+          <Text ink="secondary">{counted(folded, 'smaller running fee')} not shown. See them by dealer.</Text>
+        )}
+      </TableScreen>
       {reversing && <ReverseDialog entry={reversing} onClose={() => setReversing(undefined)} />}
+      {opened && <AllocationsDialog entry={opened} onClose={() => setOpenedId(undefined)} />}
     </>
   );
 }
