@@ -7,9 +7,11 @@ import {
   lotInput,
   organisationInput,
   releaseInput,
+  searchKey,
   signInInput,
   spaceRequestInput,
   termsInput,
+  unusedName,
 } from '../src';
 
 const problems = (schema, input) =>
@@ -30,6 +32,22 @@ it('takes what people type as the clean value', () => {
 
 it.each(['Müller & Söhne', "<b>O'Neil</b>", '東京モータース'])('keeps the name %s as typed', (displayName) => {
   expect(inviteInput.parse({ email: 'a@b.example', role: 'dealer', displayName }).displayName).toBe(displayName);
+});
+
+it.each([
+  ['\u202apat@example.com\u202c', 'pat@example.com'],
+  ['ｐａｔ＠example．com', 'pat@example.com'],
+  ["O'Neil+lot@Пример.РФ", "o'neil+lot@пример.рф"],
+])('reads the address %j as %s', (email, clean) => {
+  expect(inviteInput.parse({ email, role: 'dealer' }).email).toBe(clean);
+});
+
+it('numbers a repeated name within the length of a name', () => {
+  const taken = (...names) => new Set(names.map(searchKey));
+  expect(unusedName('Apex', taken('Bay'))).toBe('Apex');
+  expect(unusedName('Apex', taken('APEX', 'apex(2)'))).toBe('Apex (3)');
+  const longest = `${'x'.repeat(95)}🚗xyz`;
+  expect(unusedName(longest, taken(longest))).toBe(`${'x'.repeat(95)} (2)`);
 });
 
 it('treats a blank optional field as not given', () => {

@@ -72,3 +72,8 @@ export async function furnishSite({ as, clock, settings: { setupCode } }, option
       (await manager.all(`/ledger?${query}`)).map((entry) => `${entry.kind} ${entry.amount}`),
   };
 }
+
+export const signIn = (who, email, password = PASSWORD) => who.outcome('POST', '/auth/login', { email, password });
+
+export const useLink = (who, link) =>
+  who.outcome('POST', '/auth/set-password', { token: tokenIn(link), password: 'a new password' });

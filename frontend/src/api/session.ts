@@ -76,6 +76,8 @@ export async function createOrganisation(input: z.output<typeof organisationInpu
 
 export const updateProfile = (input: z.output<typeof profileInput>) => patch('/me', meSchema, input);
 
+export const savePushToken = (pushToken: string | null) => patch('/me', meSchema, { pushToken }, { dispensable: true });
+
 /** Keeps the stored member current, so that a new role or a deactivation reaches this device. */
 export function useMemberRefresh(): void {
   const signedIn = useSession(({ session }) => session !== null);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { updateProfile } from '@/api/session';
+import { savePushToken } from '@/api/session';
 import { notifier } from '@/services/notifier';
 import { pushService } from '@/services/pushService';
 import { useDevice } from '@/store/device';
@@ -23,7 +23,7 @@ export function usePushRegistration(): void {
       useNotificationAccess.setState({ allowed: pushToken !== null });
       if (pushToken === savedToken) return;
       // If the server is away, the next resume saves it.
-      await updateProfile({ pushToken }).then(
+      await savePushToken(pushToken).then(
         () => (savedToken = pushToken),
         () => undefined,
       );

@@ -4,9 +4,11 @@ import type * as z from 'zod';
 import { withOwnerRights } from '../../db/restricted';
 import type { Transaction } from '../context';
 import { spelledEmail } from '../email';
+import type { Letter } from '../mail/letter';
+import { sendOnce } from '../mail/once';
 import { organisationOf } from '../organisation';
 import { forbidden, ruleRefuses } from '../refusals';
-import { AS_ROLE, invitationMail, resetMail } from './mails';
+import { adminLinkLetter, AS_ROLE, invitationLetter } from './letters';
 import { alreadyMember, changeMember, dealerIdFor } from './member-changes';
 import { findMemberRow, selectMembers, toMember, type MemberRow } from './members';
 import { endLinks, INVITE_LINK_MS, issueLink, RESET_LINK_MS } from './password-links';
@@ -57,7 +59,25 @@ async function invitationFor(work: Transaction, row: MemberRow) {
   await work.db.updateTable('members').set({ inviteExpiresAt }).where('id', '=', row.id).execute();
   const member = toMember({ ...row, inviteExpiresAt });
   const { name } = await organisationOf(work);
-  return { member, url, letter: invitationMail(member, work.actor.displayName, name, url) };
+  return { member, url, letter: invitationLetter(member, work.actor.displayName, name, url) };
+}
+
+async function resetFor(work: Transaction, row: MemberRow) {
+  const url = await freshLink(work, row, RESET_LINK_MS);
+  return { url, letter: adminLinkLetter(row.email, work.actor.displayName, url) };
+}
+
+/** Mails the link once it is saved. The reply then names that mail, so that the Admin can see what became of it. */
+function withMail<Reply extends { mailId?: string }>(
+  work: Transaction,
+  to: string,
+  letter: Letter,
+  reply: Reply,
+): Reply {
+  work.afterCommit(async (context) => {
+    reply.mailId = (await sendOnce(context, { orgId: work.actor.orgId, to, letter })).id;
+  });
+  return reply;
 }
 
 export async function inviteMember(work: Transaction, typed: Invite): Promise<Invitation> {
@@ -65,8 +85,7 @@ export async function inviteMember(work: Transaction, typed: Invite): Promise<In
   const before = await selectMembers(work).where('email', '=', invite.email).executeTakeFirst();
   const id = before ? await inviteAgain(work, before, invite) : await addMember(work, invite);
   const { member, url, letter } = await invitationFor(work, await findMemberRow(work, id));
-  work.afterCommit(({ postbox }) => postbox.post(letter, 500));
-  return { member, inviteUrl: url };
+  return withMail<Invitation>(work, member.email, letter, { member, inviteUrl: url });
 }
 
 /** A link that an Admin can pass on. None is made for an Admin, whose account no other may take over. */
@@ -75,7 +94,6 @@ export async function makePasswordLink(work: Transaction, id: string): Promise<P
   if (row.role === 'admin') throw forbidden('forbidden', 'An Admin resets their own password, with Forgot password');
   if (!row.active)
     throw ruleRefuses('deactivated', `${isolate(row.displayName)} is deactivated. Reactivate them first`);
-  const url = await freshLink(work, row, RESET_LINK_MS);
-  work.afterCommit(({ postbox }) => postbox.post(resetMail(row.email, url), 500));
-  return { url };
+  const { url, letter } = await (row.accepted ? resetFor(work, row) : invitationFor(work, row));
+  return withMail<PasswordLink>(work, row.email, letter, { url });
 }

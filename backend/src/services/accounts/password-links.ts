@@ -5,11 +5,12 @@ import type { WritingDb } from '../../db/database';
 import { writeAsOwner } from '../../db/transactions';
 import type { Context, Transaction } from '../context';
 import { spelledEmail } from '../email';
+import { sendOnce } from '../mail/once';
 import { ruleRefuses } from '../refusals';
-import { resetMail } from './mails';
+import { resetLetter } from './letters';
 import { digest, hashPassword, newToken } from '../secrets';
 import { findAccount, issueToken } from './sign-ins';
-import { addStrike, liftLockouts, resetMails, waitMs } from './strikes';
+import { addStrike, liftLockouts, resetMails, takeBackStrike, waitMs } from './strikes';
 
 export const INVITE_LINK_MS = 7 * DAY_MS;
 export const RESET_LINK_MS = HOUR_MS;
@@ -44,15 +45,17 @@ export async function revokeAccess(owner: WritingDb, accountId: string): Promise
 export async function requestReset(context: Context, typed: string): Promise<{ message: string }> {
   const email = spelledEmail(typed);
   const replyTime = pause(RESET_REPLY_MS);
-  const link = await writeAsOwner(context.db, async (db) => {
+  const mail = await writeAsOwner(context.db, async (db) => {
     const limit = resetMails(email);
     const nowMs = context.clock.now();
     const account = await findAccount(db, email);
     if (!account || account.active === false || (await waitMs(db, limit, nowMs)) > 0) return null;
-    await addStrike(db, limit, nowMs);
-    return issueLink({ db, nowMs, settings: context.settings }, account.id, RESET_LINK_MS);
+    const strikeId = await addStrike(db, limit, nowMs);
+    const url = await issueLink({ db, nowMs, settings: context.settings }, account.id, RESET_LINK_MS);
+    const onFailed = () => writeAsOwner(context.db, (owner) => takeBackStrike(owner, strikeId));
+    return { orgId: account.orgId, to: email, letter: resetLetter(email, url), onFailed };
   });
-  if (link) void context.postbox.post(resetMail(email, link));
+  if (mail) await sendOnce(context, mail);
   await replyTime;
   return { message: 'If that address has an account, a link to choose a new password is on its way.' };
 }

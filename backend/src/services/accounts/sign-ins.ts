@@ -25,12 +25,12 @@ export async function issueToken(owner: WritingDb, accountId: string, nowMs: num
   return { token };
 }
 
-/** `active` is null until the account has a member. */
+/** `active` and `orgId` are null until the account has a member. */
 export function findAccount(owner: WritingDb, email: string) {
   return owner
     .selectFrom('accounts as a')
     .leftJoin('members as m', 'm.accountId', 'a.id')
-    .select(['a.id', 'a.passwordHash', 'm.active'])
+    .select(['a.id', 'a.passwordHash', 'm.active', 'm.orgId'])
     .where('a.email', '=', email)
     .executeTakeFirst();
 }

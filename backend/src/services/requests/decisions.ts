@@ -1,8 +1,11 @@
 import { isStaff, type RequestStatus, type SpaceRequest } from '@lotkeeper/core';
+import { selectStays } from '../../db/assignment-rows';
 import { startAssignment } from '../assignments/start';
 import { onBehalfOf, type Transaction } from '../context';
 import { findSpace, setSpaceState } from '../lots/spaces';
+import { mailDealer, mailDealers, withdrawMail } from '../mail/queue';
 import { stateChanged } from '../refusals';
+import { approvalLetter, cancellationLetter, rejectionLetter, topicOf } from './letters';
 import { findRequest } from './requests';
 
 type Outcome = Exclude<RequestStatus, 'pending'>;
@@ -37,12 +40,25 @@ export async function decideRequest(
     throw stateChanged(`The request was already ${request.status}, and ${label} is now ${state}`);
   }
   const decided = await onBehalfOf(work, request.dealerId, () => close(work, request, outcome, reason ?? null));
+  await withdrawMail(work, [topicOf(request)]);
+  if (outcome === 'rejected') await mailDealer(work, request.dealerId, rejectionLetter(decided));
+  if (decided.assignmentId) {
+    const stay = await selectStays(work.db).where('a.id', '=', decided.assignmentId).executeTakeFirstOrThrow();
+    await mailDealer(work, request.dealerId, approvalLetter(decided, stay, work.actor));
+  }
   return decided;
 }
 
 /** The lot's own cancellation, of requests that it can no longer grant as they were made. */
 export async function cancelRequests(work: Transaction, requests: SpaceRequest[], reason: string): Promise<void> {
+  if (requests.length === 0) return;
   for (const request of requests) await close(work, request, 'cancelled', reason);
+  await withdrawMail(work, requests.map(topicOf));
+  const letters = [...new Set(requests.map(({ dealerId }) => dealerId))].map((dealerId) => {
+    const own = requests.filter((request) => request.dealerId === dealerId);
+    return { dealerId, letter: cancellationLetter(own, reason) };
+  });
+  await mailDealers(work, letters);
 }
 
 export async function dismissRequest(work: Transaction, id: string): Promise<SpaceRequest> {

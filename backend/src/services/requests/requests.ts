@@ -13,8 +13,10 @@ import { dealerScope, reading, type Call, type Reader, type Transaction } from '
 import { requireActiveDealer } from '../dealers/dealers';
 import { findLot, toLot } from '../lots/lots';
 import { findSpace, isFree } from '../lots/spaces';
+import { mailStaff } from '../mail/queue';
 import { pageBySeq } from '../paging';
 import { forbidden, found, Refusal, ruleRefuses, spaceUnavailable } from '../refusals';
+import { newRequestLetter } from './letters';
 
 const selectRequests = ({ db }: Reader) =>
   db
@@ -90,5 +92,7 @@ export async function requestSpace(
     .values({ orgId, spaceId, dealerId, note, createdAt: new Date(work.nowMs) })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return findRequest(work, id);
+  const request = await findRequest(work, id);
+  await mailStaff(work, newRequestLetter(request));
+  return request;
 }
