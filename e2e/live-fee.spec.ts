@@ -42,8 +42,8 @@ test('a phone that is 2 hours fast still has an hour of grace', async ({ server,
   const page = await open(site.dealer, `spaces/${site.spaces.A2}`, phoneClockOff(server, 2 * HOUR_MS));
   await expectFee(page, '$0.00');
   await expect(shown(page, 'fee-phase')).toHaveText('Grace');
-  await expect(shown(page, 'time-on-lot')).toHaveText(/^7 d 23 h 00:/);
-  await expect(shown(page, 'fee-next')).toHaveText(/^Becomes \$30\.00 after .*\(in\s59\smin/);
+  await expect(shown(page, 'time-on-lot')).toHaveText(/^7 d 23 h 0 min/);
+  await expect(shown(page, 'fee-next')).toHaveText(/^Becomes \$30\.00 after \d\d:\d\d to(day|morrow) \(in\s59\smin/);
   await expect(page.getByText(/^Leave by .* and pay nothing$/)).toBeVisible();
   await expect(page.getByText('so the fee starts at 2 days of $15.00: $30.00')).toBeVisible();
   await expect(shown(page, 'if-it-stays')).toHaveText(/\$30\.00.*\$60\.00.*\$120\.00$/);
@@ -55,7 +55,7 @@ test('a phone that is 5 minutes slow starts a new stay at zero, and ticks', asyn
   const page = await open(site.dealer, `spaces/${site.spaces.A2}`, phoneClockOff(server, -5 * MINUTE_MS));
   await expectFee(page, '$0.00');
   const clock = shown(page, 'time-on-lot');
-  await expect(clock).toHaveText(/^0 d 0 h 00:\d\d$/);
+  await expect(clock).toHaveText(/^0 d 0 h 0 min \d\d s$/);
   await expect(clock).not.toHaveText(await clock.innerText());
 });
 
@@ -71,7 +71,7 @@ for (const days of [3, -3]) {
     await askedAgain;
     const clock = shown(page, 'time-on-lot');
     await expect(clock).not.toHaveText(await clock.innerText());
-    await expect(clock).toHaveText(/^9 d 2 h 00:/);
+    await expect(clock).toHaveText(/^9 d 2 h 0 min/);
     await expectFee(page, '$45.00');
     expect((await feesSeen()).filter((seen) => seen.endsWith('Confirmed') && !seen.startsWith('$45.00'))).toEqual([]);
   });
@@ -120,7 +120,7 @@ test('grace that spans the end of daylight saving lasts 24 real hours', async ({
   const page = await open(site.dealer, `spaces/${site.spaces.A2}`, { timezoneId: 'America/New_York' });
   await expectFee(page, '$0.00');
   await expect(shown(page, 'grace-end')).toHaveText('4 Nov, 11:00');
-  await expect(shown(page, 'time-on-lot')).toHaveText(/^7 d 23 h 59:/);
+  await expect(shown(page, 'time-on-lot')).toHaveText(/^7 d 23 h 59 min/);
 });
 
 test('offline, the fee runs on as an estimate, nothing can be written, and it recovers', async ({

@@ -14,7 +14,7 @@ it('ends grace at 11:00 for a car that came at 12:00, when New York leaves dayli
   expect(dayAndTime(stay.startedAtMs, graceEndsAtMs)).toBe('27 Oct, 12:00');
   expect(dayAndTime(graceEndsAtMs, stay.startedAtMs)).toBe('4 Nov, 11:00');
   const { amountCents, elapsedMs } = feeAt(stay, graceEndsAtMs);
-  expect([amountCents, runningClock(elapsedMs)]).toEqual([0, '8 d 0 h 00:00']);
+  expect([amountCents, runningClock(elapsedMs)]).toEqual([0, '8 d 0 h 0 min 00 s']);
 });
 
 it('counts 59 min while the clocks of Berlin go back', () => {
@@ -27,8 +27,9 @@ it('counts 59 min while the clocks of Berlin go back', () => {
 it('still says "today" 24 hours into a day of 25', () => {
   setTimeZone('Europe/Berlin');
   const midnightMs = Date.parse('2024-10-26T22:00Z');
-  expect(nearDayAndTime(midnightMs + 24 * HOUR_MS, midnightMs)).toBe('today, 23:00');
-  expect(nearDayAndTime(midnightMs + 25 * HOUR_MS, midnightMs)).toBe('tomorrow, 00:00');
+  expect(nearDayAndTime(midnightMs + 24 * HOUR_MS, midnightMs)).toBe('23:00 today');
+  expect(nearDayAndTime(midnightMs + 25 * HOUR_MS, midnightMs)).toBe('00:00 tomorrow');
+  expect(nearDayAndTime(midnightMs + 49 * HOUR_MS, midnightMs)).toBe('00:00 on Tue 29 Oct');
 });
 
 it('never shows a negative time, or more time than is left', () => {

@@ -1,14 +1,26 @@
 import type { ById, PathsOf } from './shapes';
 
-export type StaysRoutes = {
+const ONE_STAY_PATHS = {
+  Move: 'assignments/:id/move',
+  Release: 'assignments/:id/release',
+  PutRight: 'assignments/:id/put-right',
+  CorrectTimes: 'assignments/:id/arrival',
+  CorrectTerms: 'assignments/:id/terms',
+  CorrectSpace: 'assignments/:id/space',
+  CorrectDealer: 'assignments/:id/dealer',
+  CorrectBilled: 'assignments/:id/billed',
+  CarDetails: 'assignments/:id/details',
+  Reopen: 'assignments/:id/reopen',
+  Void: 'assignments/:id/void',
+};
+export type AboutOneStay = keyof typeof ONE_STAY_PATHS;
+
+export type StaysRoutes = Record<AboutOneStay, ById> & {
   Space: ById;
   Assignment: ById;
   MarkSold: ById;
-  Assign: { lotId: string; spaceId?: string };
-  CorrectArrival: ById;
-  Move: ById;
-  Release: ById;
-  PutRight: ById;
+  /** `again` is a void stay to start from. */
+  Assign: { lotId: string; spaceId?: string; again?: string };
   CorrectMany: { change: 'terms' | 'dealer'; lotId?: string; dealerId?: string };
 };
 
@@ -17,9 +29,6 @@ export const STAYS_PATHS: PathsOf<StaysRoutes> = {
   Assignment: 'assignments/:id',
   MarkSold: 'vehicles/:id/sell',
   Assign: 'lots/:lotId/assign',
-  CorrectArrival: 'assignments/:id/arrival',
-  Move: 'assignments/:id/move',
-  Release: 'assignments/:id/release',
-  PutRight: 'assignments/:id/put-right',
   CorrectMany: 'correct-many/:change',
+  ...ONE_STAY_PATHS,
 };

@@ -2,19 +2,21 @@ import {
   assignmentDetailSchema,
   assignmentSchema,
   listOf,
+  releasedSchema,
   summarySchema,
-  type arrivalInput,
+  vehicleRecordSchema,
   type Assignment,
   type assignmentInput,
   type assignmentsQuery,
-  type List,
   type releaseInput,
+  type saleInput,
 } from '@lotkeeper/core';
-import { skipToken, type InfiniteData } from '@tanstack/react-query';
+import { skipToken } from '@tanstack/react-query';
 import type * as z from 'zod';
-import { get, patch, post, put } from './client';
-import { useScreenList, useScreenQuery, wholeList, type Remote } from './queries';
-import { queryClient } from './queryClient';
+import { saysTheSame } from '@/utils/shownFee';
+import { get, post, put } from './client';
+import { findHeld } from './held';
+import { SLOW_POLL_MS, useScreenList, useScreenQuery, wholeList, type Remote } from './queries';
 
 const PATH = '/assignments';
 const pageSchema = listOf(assignmentSchema);
@@ -23,6 +25,9 @@ export type AssignmentFilters = Omit<z.output<typeof assignmentsQuery>, 'limit' 
 
 export const useAssignments = (filters: AssignmentFilters, pollMs?: number) =>
   useScreenList(PATH, pageSchema, filters, { holdWhileLoading: !filters.spaceId, pollMs });
+
+export const useAllAssignments = (filters: AssignmentFilters) =>
+  useScreenQuery({ ...wholeList(PATH, assignmentSchema, filters), refetchInterval: SLOW_POLL_MS, gcTime: 0 });
 
 /** For a Dealer, who gets only their own. */
 export const ownRunningQuery = wholeList(PATH, assignmentSchema, { status: 'active' });
@@ -35,8 +40,8 @@ export const useSummary = (lotId?: string) =>
     queryFn: ({ signal }) => get(`${PATH}/summary`, summarySchema, { params: { lotId }, signal }),
   });
 
-const loadAssignment = (id: string, signal: AbortSignal, at?: string) =>
-  get(`${PATH}/${encodeURIComponent(id)}`, assignmentDetailSchema, { params: { at }, signal });
+const loadAssignment = (id: string, signal: AbortSignal) =>
+  get(`${PATH}/${encodeURIComponent(id)}`, assignmentDetailSchema, { signal });
 
 export const useAssignment = (id: string | null) =>
   useScreenQuery({
@@ -45,39 +50,31 @@ export const useAssignment = (id: string | null) =>
   });
 
 /**
- * The server's fee for leaving now, or at `at`. It is never taken from a cache, and it does not poll:
- * the amount must not change under a thumb that is about to confirm it.
+ * The stay as it stands, with the server's fee for leaving now. That fee is never taken from a cache, and does not
+ * poll: it must not change under a thumb that is about to confirm it. What was paid meanwhile does show.
  */
-export const useQuote = (id: string | null, at?: string) =>
-  useScreenQuery({
-    queryKey: ['quote', id, at],
-    queryFn: id ? ({ signal }) => loadAssignment(id, signal, at) : skipToken,
+export function useQuote(id: string | null) {
+  const stay = useAssignment(id);
+  const { data, error, dataUpdatedAt, isStale, isFetching, refetch } = useScreenQuery({
+    queryKey: ['quote', id],
+    queryFn: id ? ({ signal }) => loadAssignment(id, signal) : skipToken,
     refetchInterval: false,
     gcTime: 0,
   });
+  const quote = data && stay.data && stay.dataUpdatedAt > dataUpdatedAt ? { ...data, ...coverOf(stay.data) } : data;
+  return { data: quote, error, dataUpdatedAt, isStale, refetch, ready: !isFetching };
+}
 
-type CachedList = Assignment[] | InfiniteData<List<Assignment>>;
+const coverOf = ({ paid, waived, billedBefore }: Assignment) => ({ paid, waived, billedBefore });
 
-/** The freshest copy in any loaded list, to show a car at once, and offline, before its own page has loaded. */
-export function findListedAssignment(
-  matches: (assignment: Assignment) => boolean,
-): Pick<Remote<Assignment>, 'data' | 'dataUpdatedAt'> | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [PATH] })
-    .map(({ state }) => {
-      const list = (state.data ?? []) as CachedList;
-      const items = Array.isArray(list) ? list : list.pages.flatMap((page) => page.items);
-      return { data: items.find(matches), dataUpdatedAt: state.dataUpdatedAt };
-    })
-    .filter(({ data }) => data)
-    .sort((one, other) => other.dataUpdatedAt - one.dataUpdatedAt)[0];
+/** A list's copy of a stay, where it has news for a page: so a car shows at once, and offline is never older than its card. */
+export function newerInLists(page: Remote, own: Assignment | null | undefined, matches: (stay: Assignment) => boolean) {
+  const listed = findHeld(PATH, matches);
+  if (!listed || listed.dataUpdatedAt <= page.dataUpdatedAt) return undefined;
+  return own && saysTheSame(own, { ...own, ...listed.data }) ? undefined : listed;
 }
 
 export const assignSpace = (input: z.output<typeof assignmentInput>) => post(PATH, assignmentSchema, input);
-
-export const correctArrival = (id: string, input: z.output<typeof arrivalInput>) =>
-  patch(`${PATH}/${id}`, assignmentSchema, input);
 
 export const moveAssignment = (id: string, spaceId: string) =>
   post(`${PATH}/${id}/move`, assignmentSchema, { spaceId });
@@ -86,4 +83,7 @@ export const setRecharging = (id: string, recharging: boolean) =>
   put(`${PATH}/${id}/recharging`, assignmentSchema, { recharging });
 
 export const releaseAssignment = (id: string, input: z.output<typeof releaseInput>) =>
-  post(`${PATH}/${id}/release`, assignmentSchema, input);
+  post(`${PATH}/${id}/release`, releasedSchema, input);
+
+export const sellVehicle = (vehicleId: string, input: z.output<typeof saleInput>) =>
+  post(`/vehicles/${vehicleId}/sell`, vehicleRecordSchema, input);

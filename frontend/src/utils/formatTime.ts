@@ -20,10 +20,10 @@ function split(durationMs: number) {
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
-/** "9 d 2 h 00:17" */
+/** "9 d 2 h 0 min 07 s". Every number has its unit, since "00:07" reads as a time of day. */
 export function runningClock(durationMs: number): string {
   const { days, hours, minutes, seconds } = split(durationMs);
-  return `${days} d ${hours} h ${twoDigits(minutes)}:${twoDigits(seconds)}`;
+  return `${days} d ${hours} h ${minutes} min ${twoDigits(seconds)} s`;
 }
 
 /** "9 d 2 h 0 min", or "59 min" */
@@ -55,10 +55,10 @@ export const dayAndTime = (atMs: number, nowMs: number) => `${day(atMs, nowMs)},
 /** "Thu 7 Jan, 08:00" */
 export const weekdayAndTime = (atMs: number, nowMs: number) => `${format(atMs, 'EEE')} ${dayAndTime(atMs, nowMs)}`;
 
-/** "today, 12:14", or as `weekdayAndTime` when further off. */
+/** "12:14 today", or "08:00 on Thu 7 Jan". The time comes first, since "after tomorrow" reads as a day later. */
 export function nearDayAndTime(atMs: number, nowMs: number): string {
   const near = NEAR_DAYS[differenceInCalendarDays(atMs, nowMs)];
-  return near ? `${near}, ${timeOfDay(atMs)}` : weekdayAndTime(atMs, nowMs);
+  return `${timeOfDay(atMs)} ${near ?? `on ${format(atMs, 'EEE')} ${day(atMs, nowMs)}`}`;
 }
 
 /** "09:42" today, and with its date on any other day. */

@@ -1,3 +1,5 @@
 import type { Screens } from '../../routes';
+import { CorrectMany } from './CorrectMany';
+import { CorrectTerms } from './CorrectTerms';
 
-export const staysScreens: Screens = {};
+export const staysScreens: Screens = { CorrectTerms, CorrectMany };

@@ -1,54 +1,63 @@
-import { toDecimal, type VehicleRecord } from '@lotkeeper/core';
-import { useMutation } from '@tanstack/react-query';
-import { useQuote } from '@/api/assignments';
-import { sellVehicle, useVehicle } from '@/api/vehicles';
-import { Callout } from '@/components/ui/Callout';
+import { saleInput, type VehicleRecord } from '@lotkeeper/core';
+import { sellVehicle, useQuote } from '@/api/assignments';
+import { reopenAssignment } from '@/api/corrections';
+import { useVehicle } from '@/api/vehicles';
 import { FinalFee } from '@/components/fee/FinalFee';
 import { SaveButton } from '@/components/form/SaveButton';
+import { Callout } from '@/components/ui/Callout';
 import { Loaded } from '@/components/ui/Loaded';
+import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { Screen } from '@/components/ui/Screen';
-import { showToast } from '@/store/overlays';
+import { useMember } from '@/hooks/useMember';
+import { useServerForm } from '@/hooks/useServerForm';
 import { vehicleName } from '@/utils/wording';
 import type { ScreenOf } from '../../routes';
 
+const TITLE = 'Mark sold';
+
 function Confirmation({ vehicle, onSold }: { vehicle: VehicleRecord; onSold: () => void }) {
-  const parked = vehicle.status === 'on_lot';
-  const quote = useQuote(parked ? vehicle.assignmentId : null);
-  // Zero where it is not parked, so that a check-in meanwhile cannot post a fee that nobody saw.
-  const fee = quote.data?.fee.amount ?? toDecimal(0);
-  const sale = useMutation({ mutationFn: () => sellVehicle(vehicle.id, fee), onSuccess: onSold });
-  const form = { submit: sale.mutate, busy: sale.isPending, refusal: sale.error, problem: sale.error?.message };
+  const { staff } = useMember();
+  const assignmentId = vehicle.status === 'on_lot' ? vehicle.assignmentId : null;
+  const quote = useQuote(assignmentId);
+  const form = useServerForm({
+    schema: saleInput,
+    defaultValues: {},
+    send: () => sellVehicle(vehicle.id, { assignmentId, expectedFee: quote.data?.fee.amount }),
+    what: 'The sale',
+    success: 'Marked sold',
+    undo:
+      staff && assignmentId ? () => reopenAssignment(assignmentId, { reason: 'Marked sold by mistake' }) : undefined,
+    onDone: onSold,
+  });
 
   if (vehicle.status === 'sold') return <Callout tone="green" text="This vehicle is sold." />;
-  if (!parked) {
+  if (!assignmentId) {
     return (
       <>
         <Callout
           tone="amber"
           text="This vehicle is not checked in to a space. Selling it frees no space and stops no fee."
         />
-        <SaveButton form={form} label="Mark sold" />
+        <SaveButton form={form} label={TITLE} />
       </>
     );
   }
   return (
     <Loaded source={quote}>
-      {(assignment) => (
-        <FinalFee quote={assignment} requoting={quote.isFetching} leavingNow action="Mark sold" form={form} />
-      )}
+      {(assignment) => <FinalFee quote={assignment} requoting={!quote.ready} action={TITLE} form={form} />}
     </Loaded>
   );
 }
 
 export function MarkSold({ navigation, route }: ScreenOf<'MarkSold'>) {
   const record = useVehicle(route.params.id);
-  function leave() {
-    showToast('Marked sold');
-    navigation.goBack();
-  }
   return (
-    <Screen title="Mark sold" subtitle={record.data && vehicleName(record.data)} source={record}>
-      <Loaded source={record}>{(vehicle) => <Confirmation vehicle={vehicle} onSold={leave} />}</Loaded>
-    </Screen>
+    <LoadedScreen title={TITLE} source={record}>
+      {(vehicle) => (
+        <Screen title={TITLE} subtitle={vehicleName(vehicle)} source={record}>
+          <Confirmation vehicle={vehicle} onSold={() => navigation.goBack()} />
+        </Screen>
+      )}
+    </LoadedScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { findListedAssignment } from '@/api/assignments';
+import { newerInLists } from '@/api/assignments';
 import { useSpace } from '@/api/lots';
 import { Badge } from '@/components/ui/Badge';
 import { StayPanel } from '@/components/fee/StayPanel';
@@ -7,7 +7,8 @@ import { NotLoaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useMember } from '@/hooks/useMember';
 import { showToast } from '@/store/overlays';
-import { dotted, SPACE_MARKINGS, vehicleName } from '@/utils/wording';
+import { carName } from '@/utils/carName';
+import { dotted, SPACE_MARKINGS } from '@/utils/wording';
 import { RequestSheet } from '@/components/requests/RequestSheet';
 import { MoreActionsSheet, StaffActions } from '@/components/stays/StaffActions';
 import type { ScreenOf } from '../../routes';
@@ -22,9 +23,11 @@ export function SpacePage({ navigation, route }: ScreenOf<'Space'>) {
   const [sheet, setSheet] = useState<'request' | 'more' | null>(null);
   const closeSheet = () => setSheet(null);
 
-  const { space, lot } = detail.data ?? {};
-  const listed = detail.data ? undefined : findListedAssignment(({ spaceId, endedAt }) => spaceId === id && !endedAt);
-  const assignment = detail.data?.assignment ?? listed?.data;
+  const { space, lot, removed } = detail.data ?? {};
+  const listed = newerInLists(detail, detail.data?.assignment, ({ spaceId, endedAt }) => spaceId === id && !endedAt);
+  const assignment = listed?.data ?? detail.data?.assignment;
+  const state = listed && !detail.data?.assignment ? 'occupied' : space?.state;
+  const marking = removed ? ({ label: 'Removed', tone: 'grey' } as const) : state && SPACE_MARKINGS[state];
 
   function backToMap() {
     showToast(`${space?.label} is requested`);
@@ -34,8 +37,8 @@ export function SpacePage({ navigation, route }: ScreenOf<'Space'>) {
   return (
     <Screen
       title={`Space ${space?.label ?? assignment?.spaceLabel ?? ''}`}
-      subtitle={assignment ? dotted(vehicleName(assignment.vehicle), assignment.dealerName) : lot?.name}
-      accessory={space && <Badge {...SPACE_MARKINGS[space.state]} testID="space-state" />}
+      subtitle={assignment ? dotted(carName(assignment), assignment.dealerName, assignment.lotName) : lot?.name}
+      accessory={marking && <Badge {...marking} testID="space-state" />}
       source={listed ?? detail}
       overlay={
         sheet === 'request' && space && lot ? (

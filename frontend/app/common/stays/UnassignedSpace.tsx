@@ -1,5 +1,6 @@
 import type { SpaceDetail } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
+import { useTermsFor } from '@/api/dealers';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TermsCard } from '@/components/lots/TermsFields';
@@ -18,8 +19,10 @@ const STANDINGS = {
 export function UnassignedSpace({ detail, onRequest }: { detail: SpaceDetail; onRequest: () => void }) {
   const { navigate } = useNavigation();
   const { staff } = useMember();
-  const { space, lot, request } = detail;
-  const terms = <TermsCard terms={lot.terms} title="Terms for a new arrival" />;
+  const { space, lot, request, removed } = detail;
+  const applying = useTermsFor(lot, request?.dealerId);
+  const terms = applying && <TermsCard terms={applying} title="Terms for a new arrival" />;
+  if (removed) return <Card title="This space is no longer on the map" />;
   if (request) {
     return (
       <>

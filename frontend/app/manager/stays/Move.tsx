@@ -14,6 +14,7 @@ function MoveForm({ assignment, header, navigation }: AssignmentFormProps) {
     schema: moveInput,
     defaultValues: { spaceId: '' },
     send: ({ spaceId }) => moveAssignment(assignment.id, spaceId),
+    what: 'The move',
     onDone: ({ spaceId }) => navigation.popTo('Space', { id: spaceId }),
   });
   return (

@@ -5,11 +5,11 @@ import { useMoney } from '@/hooks/useMember';
 import { useTick } from '@/hooks/useTick';
 import { answerForAssignments } from '@/utils/feeCheck';
 import { countdown, nearDayAndTime } from '@/utils/formatTime';
-import { ENDED_MARKING, PHASE_MARKINGS } from '@/utils/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 import { FeeCheckLine } from './FeeCheckLine';
+import { stayMarking } from './stayMarking';
 
 // No-break spaces keep "(in 21 h 59 min)" on one line.
 const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
@@ -37,10 +37,10 @@ export function FeeHero({ assignment, source }: { assignment: Assignment; source
 
   return (
     <Hero
-      label={ended ? 'Overtime fee charged' : 'Overtime fee'}
+      label={ended && !assignment.voidedAt ? 'Overtime fee charged' : 'Overtime fee'}
       amount={money(amountCents)}
       amountTestID="fee-amount"
-      badge={<Badge {...(ended ? ENDED_MARKING : PHASE_MARKINGS[phase])} onBrand testID="fee-phase" />}
+      badge={<Badge {...stayMarking(assignment, phase)} onBrand testID="fee-phase" />}
     >
       {replacedCents !== null && (
         <Text variant="strong" ink="onBrand" role="alert">

@@ -1,4 +1,4 @@
-import { feeAt, stayOf, toInstant, type Cents, type Terms } from '@lotkeeper/core';
+import { dueCents, feeAt, stayOf, toCents, toInstant, type Decimal, type Terms } from '@lotkeeper/core';
 import { useMoney } from '@/hooks/useMember';
 import { useTick } from '@/hooks/useTick';
 import { duration, nearDayAndTime } from '@/utils/formatTime';
@@ -11,19 +11,19 @@ interface FeePreviewProps {
   terms: Terms;
   /** Undefined for a car that arrives now. */
   startedAt: string | undefined;
-  /** What the fee is without the change. */
-  currentCents?: Cents;
+  billedBefore?: Decimal;
 }
 
 /** The fee that an arrival would lead to, before it is saved. */
-export function FeePreview({ title, terms, startedAt, currentCents }: FeePreviewProps) {
+export function FeePreview({ title, terms, startedAt, billedBefore }: FeePreviewProps) {
   const money = useMoney();
-  const { phase, elapsed, amount, next } = useTick((nowMs) => {
+  const { phase, elapsed, amount, due, next } = useTick((nowMs) => {
     const fee = feeAt(stayOf({ terms, startedAt: startedAt ?? toInstant(nowMs), endedAt: null }), nowMs);
     return {
       phase: fee.phase,
       elapsed: duration(fee.elapsedMs),
       amount: money(fee.amountCents),
+      due: billedBefore && money(dueCents(fee.amountCents, toCents(billedBefore))),
       next: fee.next && `Becomes ${money(fee.next.amountCents)} after ${nearDayAndTime(fee.next.afterMs, nowMs)}`,
     };
   });
@@ -31,8 +31,9 @@ export function FeePreview({ title, terms, startedAt, currentCents }: FeePreview
   return (
     <Card title={title} edge={tone}>
       <Line label={`Time on lot (${label.toLowerCase()})`} value={elapsed} />
-      {currentCents !== undefined && <Line label="Fee before this change" value={money(currentCents)} />}
       <Line strong label="Fee now" value={amount} testID="fee-preview" />
+      {billedBefore && <Line ink="green" label="Billed before" value={`−${money(billedBefore)}`} />}
+      {!!due && <Line strong label="Still to bill" value={due} testID="due-preview" />}
       {next && <Text ink="secondary">{next}</Text>}
     </Card>
   );

@@ -1,7 +1,7 @@
-import { toCents, type Assignment, type Decimal } from '@lotkeeper/core';
+import { toCents, type Decimal, type Released } from '@lotkeeper/core';
 import { useState } from 'react';
 import { hasCode } from '@/api/client';
-import { useMoney } from '@/hooks/useMember';
+import { useMember, useMoney } from '@/hooks/useMember';
 import { duration, nearDayAndTime } from '@/utils/formatTime';
 import { counted } from '@/utils/wording';
 import { Callout } from '@/components/ui/Callout';
@@ -10,28 +10,30 @@ import { SaveButton, type SavingForm } from '@/components/form/SaveButton';
 import { Hero } from '@/components/ui/Hero';
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
+import { EffectCard } from '@/components/stays/EffectCard';
+import { Deductions, dueAt } from './Deductions';
 
 interface FinalFeeProps {
-  quote: Assignment;
+  quote: Released;
   /** A newer quote is on its way, so this one cannot be confirmed. */
   requoting: boolean;
-  leavingNow: boolean;
   /** What ends the assignment, as in "Release". */
   action: string;
   form: SavingForm & { refusal: Error | null };
 }
 
 /** The server's quote for ending an assignment, and the button that confirms it. A changed quote is said first. */
-export function FinalFee({ quote, requoting, leavingNow, action, form }: FinalFeeProps) {
+export function FinalFee({ quote, requoting, action, form }: FinalFeeProps) {
   const money = useMoney();
-  const { fee, paid, waived, due, dealerName, spaceLabel } = quote;
+  const { fee, effect, dealerName, spaceLabel } = quote;
+  const { staff } = useMember();
   const [quoted, setQuoted] = useState<{ now: Decimal; before?: Decimal }>({ now: fee.amount });
   if (quoted.now !== fee.amount) setQuoted({ now: fee.amount, before: quoted.now });
   const change =
     quoted.before &&
     `The fee has changed from ${money(quoted.before)} to ${money(fee.amount)}. Nothing was charged. Confirm the new amount to go on.`;
   const alreadySaid = hasCode(form.refusal, 'fee_changed') && (requoting || change);
-  const next = leavingNow ? fee.next : null;
+  const { next } = fee;
 
   return (
     <>
@@ -50,12 +52,14 @@ export function FinalFee({ quote, requoting, leavingNow, action, form }: FinalFe
       <Card>
         <Line label="Time on lot" value={duration(fee.elapsedMs)} />
         <Line label={`${counted(fee.chargedDays, 'day')} at ${money(quote.terms.rate)}`} value={money(fee.amount)} />
-        {toCents(paid) > 0 && <Line ink="green" label="Paid" value={`−${money(paid)}`} />}
-        {toCents(waived) > 0 && <Line ink="green" label="Waived" value={`−${money(waived)}`} />}
+        <Deductions assignment={quote} />
         <Rule />
-        <Line strong label={`Due from ${dealerName}`} value={money(due)} />
+        <Line strong label={`Due from ${dealerName}`} value={money(dueAt(toCents(fee.amount), quote))} />
       </Card>
-      <Text ink="secondary">This frees {spaceLabel} and posts the fee. It cannot be undone.</Text>
+      {effect && <EffectCard effect={effect} />}
+      <Text ink="secondary">
+        This frees {spaceLabel} and posts the fee.{staff ? '' : ' Only the lot’s staff can undo it.'}
+      </Text>
       <Callout tone="amber" text={change} />
       <SaveButton
         form={alreadySaid ? { ...form, problem: undefined } : form}

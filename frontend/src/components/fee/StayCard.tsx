@@ -1,17 +1,20 @@
-import { toCents, type Assignment } from '@lotkeeper/core';
+import type { Assignment } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useLiveFee, useReplacedAmount } from '@/hooks/useLiveFee';
 import { useMember, useMoney } from '@/hooks/useMember';
+import { carName, stockLabel } from '@/utils/carName';
 import { countdown, duration } from '@/utils/formatTime';
 import { agreesWithServer, ownFee, saysTheSame } from '@/utils/shownFee';
-import { dotted, ENDED_MARKING, PHASE_MARKINGS, vehicleName } from '@/utils/wording';
+import { dotted } from '@/utils/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
+import { deductionsOf, dueAt } from './Deductions';
 import { StayBar } from './StayBar';
+import { stayMarking } from './stayMarking';
 
 function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: string }) {
   const navigation = useNavigation();
@@ -19,13 +22,13 @@ function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: s
   const { staff } = useMember();
   const { phase, amountCents, nextAfterMs, nextAmountCents } = useLiveFee(assignment);
   const replacedCents = useReplacedAmount(assignment);
-  const { id, spaceId, spaceLabel, dealerName, vehicle, endedAt, paid } = assignment;
-  const marking = endedAt ? ENDED_MARKING : PHASE_MARKINGS[phase];
-  const whose = dotted(staff && dealerName, lotName);
+  const { id, spaceId, spaceLabel, dealerName, endedAt } = assignment;
+  const marking = stayMarking(assignment, phase);
+  const whose = dotted(staff && dealerName, lotName, stockLabel(assignment));
+  const deductions = deductionsOf(assignment).map(({ label, amount }) => `${money(amount)} ${label.toLowerCase()}`);
   const footnote = dotted(
     !agreesWithServer(assignment) && "Server's figure",
     replacedCents !== null && `Updated from ${money(replacedCents)}`,
-    toCents(paid) > 0 && `${money(paid)} paid`,
   );
   const open = () =>
     endedAt ? navigation.navigate('Assignment', { id }) : navigation.navigate('Space', { id: spaceId });
@@ -35,7 +38,7 @@ function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: s
       <Row style={layout.top}>
         <Column gap="none" grow>
           <Text variant="cardTitle" numberOfLines={1}>
-            {dotted(spaceLabel, vehicleName(vehicle))}
+            {dotted(spaceLabel, carName(assignment))}
           </Text>
           {!!whose && (
             <Text variant="caption" ink="secondary" numberOfLines={1}>
@@ -68,6 +71,11 @@ function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: s
           )}
         </Column>
       </Row>
+      {deductions.length > 0 && (
+        <Text variant="caption" ink="secondary" style={layout.rightText}>
+          {dotted(...deductions, `${money(dueAt(amountCents, assignment))} due`)}
+        </Text>
+      )}
     </Card>
   );
 }

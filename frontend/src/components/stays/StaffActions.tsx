@@ -1,9 +1,9 @@
-import { toCents, type Assignment, type Space } from '@lotkeeper/core';
-import { useNavigation } from '@react-navigation/native';
+import { toCents, waivableCents, type Assignment, type AssignmentDetail, type Space } from '@lotkeeper/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { setRecharging } from '@/api/assignments';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
@@ -14,31 +14,52 @@ function SettleButton({ assignment: { id, dealerId } }: { assignment: Assignment
   return <Button writes grow label="Settle" onPress={() => navigate('Settle', { dealerId, assignmentId: id })} />;
 }
 
-export function StaffActions({ assignment, onMore }: { assignment: Assignment; onMore: () => void }) {
+function PutRightButton({ id }: { id: string }) {
   const { navigate } = useNavigation();
   return (
-    <Row>
-      <SettleButton assignment={assignment} />
-      <Button
-        writes
-        grow
-        variant="outlined"
-        label="Release"
-        onPress={() => navigate('Release', { id: assignment.id })}
-      />
-      <IconButton outlined label="More actions" icon="ellipsis-horizontal" onPress={onMore} />
-    </Row>
+    <Button writes variant="text" icon="build-outline" label="Put right" onPress={() => navigate('PutRight', { id })} />
+  );
+}
+
+export function StaffActions({ assignment, onMore }: { assignment: Assignment; onMore: () => void }) {
+  const { navigate } = useNavigation();
+  const { id } = assignment;
+  return (
+    <Column gap="tight">
+      <Row>
+        <SettleButton assignment={assignment} />
+        <Button writes grow variant="outlined" label="Release" onPress={() => navigate('Release', { id })} />
+        <IconButton outlined label="More actions" icon="ellipsis-horizontal" onPress={onMore} />
+      </Row>
+      <PutRightButton id={id} />
+    </Column>
   );
 }
 
 export function EndedStayActions({ assignment }: { assignment: Assignment }) {
   const { navigate } = useNavigation();
-  if (toCents(assignment.due) === 0) return null;
+  const { id, fee, due, waived, billedBefore } = assignment;
   return (
-    <Row>
-      <SettleButton assignment={assignment} />
-      <Button writes grow variant="outlined" label="Waive" onPress={() => navigate('Waive', { id: assignment.id })} />
-    </Row>
+    <Column gap="tight">
+      {waivableCents(toCents(fee.amount), toCents(waived), toCents(billedBefore)) > 0 && (
+        <Row>
+          {toCents(due) > 0 && <SettleButton assignment={assignment} />}
+          <Button writes grow variant="outlined" label="Waive" onPress={() => navigate('Waive', { id })} />
+        </Row>
+      )}
+      <PutRightButton id={id} />
+    </Column>
+  );
+}
+
+export function VoidStayActions({ assignment }: { assignment: Assignment & Partial<AssignmentDetail> }) {
+  const navigation = useNavigation();
+  const { id, lotId, spaceId, replacedById } = assignment;
+  const openReplacement = () => navigation.dispatch(StackActions.push('Assignment', { id: replacedById }));
+  return replacedById ? (
+    <Button variant="outlined" label="Open the stay that replaced it" onPress={openReplacement} />
+  ) : (
+    <Button writes label="Enter again" onPress={() => navigation.navigate('Assign', { lotId, spaceId, again: id })} />
   );
 }
 
@@ -51,8 +72,11 @@ interface MoreActionsProps {
 export function MoreActionsSheet({ assignment: { id, vehicle, dealerId }, space, onClose }: MoreActionsProps) {
   const { navigate } = useNavigation();
   const offline = useIsOffline();
-  const recharge = useAction((on: boolean) => setRecharging(id, on));
   const recharging = space?.state === 'recharging';
+  const recharge = useAction((on: boolean) => setRecharging(id, on), undefined, {
+    what: 'Recharging',
+    success: recharging ? 'Recharging has stopped' : 'Recharging has started',
+  });
 
   const actions: (ComponentProps<typeof MenuRow> | null)[] = [
     {
@@ -64,11 +88,11 @@ export function MoreActionsSheet({ assignment: { id, vehicle, dealerId }, space,
       icon: 'flash-outline',
       title: recharging ? 'Stop recharging' : 'Start recharging',
       detail: space?.hasCharger === false ? 'This space has no charger' : undefined,
+      writes: true,
       disabled: offline || !space?.hasCharger,
       onPress: () => recharge.run(!recharging),
     },
     { icon: 'swap-horizontal-outline', title: 'Move to another space', onPress: () => navigate('Move', { id }) },
-    { icon: 'calendar-outline', title: 'Correct the arrival', onPress: () => navigate('CorrectArrival', { id }) },
     { icon: 'gift-outline', title: 'Waive part of the fee', onPress: () => navigate('Waive', { id }) },
     vehicle && {
       icon: 'pricetag-outline',
