@@ -20,6 +20,7 @@ import {
 } from './fields';
 import { entrySchema } from './ledger';
 import { lotSchema, spaceSchema, termsSchema } from './lots';
+import { noticeSchema } from './mail';
 import { spaceRequestSchema } from './requests';
 import { newVehicleInput, vehicleSchema } from './vehicles';
 
@@ -106,6 +107,8 @@ export type AssignmentEvent = z.infer<typeof assignmentEventSchema>;
 export const assignmentDetailSchema = assignmentSchema.extend({
   events: z.array(assignmentEventSchema),
   entries: z.array(entrySchema),
+  /** The fee notices that were sent for it. */
+  notices: z.array(noticeSchema),
   /** For staff: the stay that took over from this one, which was entered for the wrong dealer. */
   replacedById: id.nullable(),
 });

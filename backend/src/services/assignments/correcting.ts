@@ -5,8 +5,9 @@ import type { Transaction } from '../context';
 import { balancesOf } from '../ledger/balances';
 import { addOpeningBalances } from '../ledger/opening';
 import { reconcileStays } from '../ledger/reconcile';
+import { mailDealers } from '../mail/queue';
 import { detailOf, findAssignments } from './detail';
-import { type ChangedAccount, type ChangedStay } from './letters';
+import { correctionLetter, type ChangedAccount, type ChangedStay } from './letters';
 
 export interface Circumstances {
   /** Dealers read it. */
@@ -44,6 +45,13 @@ function byDealer(before: readonly AssignmentRow[], touched: AssignmentRow[]) {
   return [...dealers.values()];
 }
 
+async function tellDealers(work: Transaction, accounts: ChangedAccount[], { reason, mailTo }: Circumstances) {
+  const letters = accounts
+    .filter(({ dealerId, beforeCents, afterCents }) => beforeCents !== afterCents && (mailTo?.(dealerId) ?? true))
+    .map((account) => ({ dealerId: account.dealerId, letter: correctionLetter(work, account, reason) }));
+  if (letters.length > 0) await mailDealers(work, letters);
+}
+
 /** Gives the stays as they now stand, or those that replace them, in the order of `before`. */
 export async function correcting(
   work: Transaction,
@@ -74,6 +82,7 @@ export async function correcting(
     beforeCents: balancesBefore.get(dealer.dealerId) ?? 0,
     afterCents: balancesAfter.get(dealer.dealerId) ?? 0,
   }));
+  await tellDealers(work, accounts, circumstances);
 
   const withId = new Map(touched.map((row) => [row.id, row]));
   const stays = before.flatMap(({ id }) => withId.get(replacements.get(id) ?? id) ?? []);

@@ -5,6 +5,7 @@ import { isAnyOf } from '../../db/many-rows';
 import { momentInWords } from '../calendar';
 import { reading, type Call, type Reader } from '../context';
 import { entriesOfStay } from '../ledger/entries';
+import { noticesOf } from '../mail/notices';
 import { found, stateChanged } from '../refusals';
 import { eventsOf } from './events';
 import { toAssignment } from './present';
@@ -51,6 +52,7 @@ export async function detailOf(work: Reader, row: AssignmentRow, atMs?: number):
     ...toAssignment(row, work.nowMs, atMs === undefined ? undefined : feeAt(row, atMs)),
     events: await eventsOf(work, row.id),
     entries: await entriesOfStay(work, row.id),
+    notices: await noticesOf(work, row.id),
     replacedById: row.voidedAtMs === null ? null : await replacementOf(work, row),
   };
 }
