@@ -4,12 +4,10 @@ import {
   listOf,
   releasedSchema,
   summarySchema,
-  vehicleRecordSchema,
   type Assignment,
   type assignmentInput,
   type assignmentsQuery,
   type releaseInput,
-  type saleInput,
 } from '@lotkeeper/core';
 import { skipToken } from '@tanstack/react-query';
 import type * as z from 'zod';
@@ -84,6 +82,3 @@ export const setRecharging = (id: string, recharging: boolean) =>
 
 export const releaseAssignment = (id: string, input: z.output<typeof releaseInput>) =>
   post(`${PATH}/${id}/release`, releasedSchema, input);
-
-export const sellVehicle = (vehicleId: string, input: z.output<typeof saleInput>) =>
-  post(`/vehicles/${vehicleId}/sell`, vehicleRecordSchema, input);

@@ -61,7 +61,7 @@ export function ManyForm({ terms, stays, suggested, groupOf, nothingToDo, childr
         <EmptyState icon="checkmark-circle" title={nothingToDo} />
       ) : (
         <>
-          {!terms && <DealerField form={form} name="dealerId" />}
+          {!terms && <DealerField form={form} name="dealerId" label="Right dealer" exceptId={stays[0]?.dealerId} />}
           <CarChoice stays={stays} chosenIds={chosenIds} onChange={field.onChange} groupOf={groupOf} />
           <Callout tone="amber" text={correctionsInput.shape.ids.safeParse(chosenIds).error?.issues[0]?.message} />
           <CorrectionEnd

@@ -1,7 +1,7 @@
 import { saleInput, type VehicleRecord } from '@lotkeeper/core';
-import { sellVehicle, useQuote } from '@/api/assignments';
+import { useQuote } from '@/api/assignments';
 import { reopenAssignment } from '@/api/corrections';
-import { useVehicle } from '@/api/vehicles';
+import { sellVehicle, useVehicle } from '@/api/vehicles';
 import { FinalFee } from '@/components/fee/FinalFee';
 import { SaveButton } from '@/components/form/SaveButton';
 import { Callout } from '@/components/ui/Callout';

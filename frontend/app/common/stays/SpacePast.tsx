@@ -49,7 +49,7 @@ export function SpacePast({ detail: { space, moves } }: { detail: SpaceDetail })
       .filter(({ kind, automatic }) => kind !== 'overtime_charge' && !automatic)
       .map((entry) => ({
         at: entry.createdAt,
-        id: entry.assignmentId,
+        id: entry.assignmentId ?? entry.allocations.find(({ spaceId }) => spaceId === space.id)?.assignmentId,
         title: describeEntry(entry).title,
         detail: dotted(dateInWords(entry.date), entry.dealerName, entry.reference),
         amount: describeEntry(entry).sign + money(entry.amount),

@@ -24,6 +24,7 @@ import { useMoney } from '@/hooks/useMember';
 import { usePreview } from '@/hooks/usePreview';
 import { useServerForm } from '@/hooks/useServerForm';
 import { serverNow } from '@/services/serverClock';
+import { nextFreeSpace } from '@/utils/nextFreeSpace';
 import { vehicleName } from '@/utils/wording';
 import type { ScreenOf } from '../../routes';
 
@@ -31,12 +32,6 @@ const TITLE = 'Assign a space';
 const NO_CAR = { vehicle: undefined, stockNumber: '', description: '' };
 
 type Typed = z.input<typeof assignmentInput>;
-
-/** The next free space in walking order, for entering a row of cars that are already parked. */
-function nextFreeSpace({ spaces }: LotMap, afterId?: string): string {
-  const later = spaces.slice(spaces.findIndex(({ id }) => id === afterId) + 1);
-  return [...later, ...spaces].find(({ id, state }) => state === 'available' && id !== afterId)?.id ?? '';
-}
 
 const asEntered = ({ vin, make, model, year, verified }: Vehicle) => (verified ? { vin } : { vin, make, model, year });
 

@@ -1,11 +1,9 @@
 import { correctionInput, sameTerms, type Assignment } from '@lotkeeper/core';
-import { useWatch } from 'react-hook-form';
 import { correctAssignment } from '@/api/corrections';
 import { DealerField } from '@/components/dealers/DealerField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TermsCard } from '@/components/lots/TermsFields';
 import { CorrectionEnd, PRIVATE_REASON } from '@/components/stays/CorrectionEnd';
-import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { useCorrectionEnd, useEffectPreview } from '@/hooks/useCorrection';
 import { useServerForm } from '@/hooks/useServerForm';
@@ -19,20 +17,13 @@ function DealerForm({ assignment: { id, dealerId, dealerName, terms }, header }:
       correctAssignment(id, { ...correction, expectedFee: preview.data?.fee.amount }),
     ...useCorrectionEnd('The dealer is corrected'),
   });
-  const same = useWatch({ control: form.control, name: 'dealerId' }) === dealerId;
-  const preview = useEffectPreview(
-    form,
-    correctionInput,
-    (correction) => correctAssignment(id, correction),
-    (correction) => (same ? null : correction),
-  );
+  const preview = useEffectPreview(form, correctionInput, (correction) => correctAssignment(id, correction));
   return (
     <FormScreen form={form} {...header}>
       <Text ink="secondary">
         {`The right dealer takes over the car and its clock. Payments stay with ${dealerName}, and waivers end.`}
       </Text>
-      <DealerField form={form} name="dealerId" />
-      {same && <Callout tone="amber" text="The car is theirs already. Choose another dealer." />}
+      <DealerField form={form} name="dealerId" label="Right dealer" exceptId={dealerId} />
       {preview.data && !sameTerms(preview.data.terms, terms) && (
         <TermsCard terms={preview.data.terms} title="The terms change too" />
       )}

@@ -44,8 +44,8 @@ export function EventHistory({ events, notices }: Pick<AssignmentDetail, 'events
     text: WORDINGS[event.kind](event),
     detail: dotted(when(event.at), event.by, event.reason),
   }));
-  for (const { at, to, amount, freeUntil } of notices) {
-    const text = `Fee notice sent: ${money(amount)} after ${when(freeUntil)}`;
+  for (const { at, to, amount, after } of notices) {
+    const text = `Fee notice sent: ${money(amount)} after ${when(after)}`;
     const next = rows.findIndex((row) => row.at > at);
     rows.splice(next < 0 ? rows.length : next, 0, { at, text, detail: dotted(when(at), `to ${to.join(', ')}`) });
   }

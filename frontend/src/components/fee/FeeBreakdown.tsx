@@ -1,15 +1,15 @@
-import { chargedDayStartMs, dueCents, toCents, type Assignment, type Entry } from '@lotkeeper/core';
+import { chargedDayStartMs, toCents, type Assignment, type Entry } from '@lotkeeper/core';
 import { useState } from 'react';
 import { useLiveFee } from '@/hooks/useLiveFee';
 import { useMoney } from '@/hooks/useMember';
 import { serverNow } from '@/services/serverClock';
-import { day, dayAndTime } from '@/utils/formatTime';
-import { describeEntry, partOfPayment } from '@/utils/ledgerRows';
+import { dayAndTime } from '@/utils/formatTime';
 import { agreesWithServer, ownFee } from '@/utils/shownFee';
-import { counted, dotted, termsSentence } from '@/utils/wording';
+import { counted, termsSentence } from '@/utils/wording';
 import { Button } from '@/components/ui/Button';
 import { Card, Line, Rule } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { Deductions, dueAt } from './Deductions';
 
 const MOST_DAYS_UNFOLDED = 5;
 const LAST_DAYS_WHEN_FOLDED = 2;
@@ -49,38 +49,14 @@ function ChargedDays({ assignment, chargedDays }: { assignment: Assignment; char
   );
 }
 
-function Credits({ assignment, entries }: { assignment: Assignment; entries: Entry[] | undefined }) {
-  const money = useMoney();
-  // A list's copy of an assignment has the sums and not the entries.
-  if (!entries) {
-    return Object.entries({ Paid: assignment.paid, Waived: assignment.waived })
-      .filter(([, amount]) => toCents(amount) > 0)
-      .map(([label, amount]) => <Line key={label} ink="green" label={label} value={`−${money(amount)}`} />);
-  }
-  return entries
-    .filter(({ kind }) => kind !== 'overtime_charge')
-    .map((entry) => {
-      const { title, sign, ink } = describeEntry(entry);
-      return (
-        <Line
-          key={entry.id}
-          ink={ink}
-          label={dotted(title, day(Date.parse(entry.createdAt), serverNow()))}
-          detail={dotted(entry.reference, partOfPayment(entry, entry.amount, money), `by ${entry.createdByName}`)}
-          value={sign + money(entry.amount)}
-        />
-      );
-    });
-}
-
 export function FeeBreakdown({ assignment, entries }: { assignment: Assignment; entries: Entry[] | undefined }) {
   const money = useMoney();
   const { chargedDays, amountCents } = useLiveFee(assignment);
-  const due = dueCents(amountCents, toCents(assignment.paid), toCents(assignment.waived));
+  const due = dueAt(amountCents, assignment);
   return (
     <Card title="How this fee is made" testID="fee-breakdown">
       <Text variant="caption" ink="secondary">
-        {termsSentence(assignment.terms, money)} These terms were fixed at the arrival.
+        {termsSentence(assignment.terms, money)} Only a correction changes these terms.
       </Text>
       {!agreesWithServer(assignment) ? (
         <Line label={`${counted(chargedDays, 'day')}, by the server's figure`} value={money(amountCents)} />
@@ -89,7 +65,7 @@ export function FeeBreakdown({ assignment, entries }: { assignment: Assignment; 
       ) : (
         <ChargedDays assignment={assignment} chargedDays={chargedDays} />
       )}
-      <Credits assignment={assignment} entries={entries} />
+      <Deductions assignment={assignment} entries={entries} />
       <Rule />
       <Line strong label="Due" value={money(due)} testID="fee-due" />
     </Card>

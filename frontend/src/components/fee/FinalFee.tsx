@@ -10,6 +10,7 @@ import { SaveButton, type SavingForm } from '@/components/form/SaveButton';
 import { Hero } from '@/components/ui/Hero';
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
+import { ClockNotice } from '@/components/site/ClockNotice';
 import { EffectCard } from '@/components/stays/EffectCard';
 import { Deductions, dueAt } from './Deductions';
 
@@ -61,6 +62,7 @@ export function FinalFee({ quote, requoting, action, form }: FinalFeeProps) {
         This frees {spaceLabel} and posts the fee.{staff ? '' : ' Only the lot’s staff can undo it.'}
       </Text>
       <Callout tone="amber" text={change} />
+      <ClockNotice charging />
       <SaveButton
         form={alreadySaid ? { ...form, problem: undefined } : form}
         disabled={requoting}

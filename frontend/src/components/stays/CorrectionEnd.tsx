@@ -2,6 +2,7 @@ import { toCents, type Effect } from '@lotkeeper/core';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { SaveButton, type SavingForm } from '@/components/form/SaveButton';
 import { TextField, type FormHandle } from '@/components/form/TextField';
+import { ClockNotice } from '@/components/site/ClockNotice';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
@@ -68,6 +69,7 @@ export function CorrectionEnd<Typed extends FieldValues, Clean>(props: Correctio
       {effect && <EffectCard effect={effect} feeLabel={feeLabel} />}
       {effect && <OldBillOffer effect={effect} checked={!!adjust.value} onChange={adjust.onChange} />}
       <TextField form={form} name={'reason' as Path<Typed>} label="Reason" hint={reasonHint} last={ready} />
+      <ClockNotice charging />
       <SaveButton form={{ ...form, problem }} disabled={!ready} {...button} />
     </>
   );
