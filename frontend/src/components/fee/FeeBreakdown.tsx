@@ -6,6 +6,7 @@ import { serverNow } from '@/services/serverClock';
 import { dayAndTime } from '@/utils/formatTime';
 import { agreesWithServer, ownFee } from '@/utils/shownFee';
 import { counted, termsSentence } from '@/utils/wording';
+import { CreditCover } from '@/components/finance/CreditCover';
 import { Button } from '@/components/ui/Button';
 import { Card, Line, Rule } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -68,6 +69,7 @@ export function FeeBreakdown({ assignment, entries }: { assignment: Assignment; 
       <Deductions assignment={assignment} entries={entries} />
       <Rule />
       <Line strong label="Due" value={money(due)} testID="fee-due" />
+      {due > 0 && !assignment.endedAt && <CreditCover assignment={assignment} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { Assignment } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useIsCovered } from '@/api/ledger';
 import { useLiveFee, useReplacedAmount } from '@/hooks/useLiveFee';
 import { useMember, useMoney } from '@/hooks/useMember';
 import { carName, stockLabel } from '@/utils/carName';
@@ -26,6 +27,12 @@ function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: s
   const marking = stayMarking(assignment, phase);
   const whose = dotted(staff && dealerName, lotName, stockLabel(assignment));
   const deductions = deductionsOf(assignment).map(({ label, amount }) => `${money(amount)} ${label.toLowerCase()}`);
+  const dueCents = dueAt(amountCents, assignment);
+  const covered = useIsCovered(assignment.dealerId) && !endedAt && dueCents > 0;
+  const reckoning = dotted(
+    ...deductions,
+    covered ? 'Covered by credit' : deductions.length > 0 && `${money(dueCents)} due`,
+  );
   const footnote = dotted(
     !agreesWithServer(assignment) && "Server's figure",
     replacedCents !== null && `Updated from ${money(replacedCents)}`,
@@ -71,9 +78,9 @@ function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: s
           )}
         </Column>
       </Row>
-      {deductions.length > 0 && (
+      {!!reckoning && (
         <Text variant="caption" ink="secondary" style={layout.rightText}>
-          {dotted(...deductions, `${money(dueAt(amountCents, assignment))} due`)}
+          {reckoning}
         </Text>
       )}
     </Card>
