@@ -21,7 +21,7 @@ function joined(entries, newestFirst) {
   return [...groups.values()].map((parts) => {
     const { id, assignmentId, spaceId, spaceLabel, ...first } = parts.at(newestFirst ? -1 : 0);
     if (!first.paymentId) return parts[0];
-    const ids = first.kind === 'settlement' ? { id: first.paymentId } : { id, reversesId: first.paymentId };
+    const ids = first.kind === 'settlement' ? { id: first.paymentId } : { reversesId: first.paymentId };
     return { ...first, ...ids, amount: sum(parts) };
   });
 }

@@ -21,6 +21,10 @@ export const SHRINK_PAYMENTS = `
   from (select payment_id, sum(amount_cents) as cents from ledger_entries where kind = 'settlement' group by 1) parts
   where e.payment_id = parts.payment_id and e.payment_cents <> parts.cents`;
 
+/** A phone that sends a lost payment again must not be told that it is there. */
+export const freeLostIds = (table: string) => `delete from ${table}
+  where id in (select id from ${table} except select coalesce(payment_id, id) from ledger_entries)`;
+
 export interface Difference {
   name: string | null;
   what: string;

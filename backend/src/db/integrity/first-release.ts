@@ -1,5 +1,5 @@
 import { attempt, type Run } from '../session';
-import { SHRINK_PAYMENTS, UNREADABLE, type Books } from './books';
+import { freeLostIds, SHRINK_PAYMENTS, UNREADABLE, type Books } from './books';
 import { danglingRows } from './references';
 
 // Release 0.1.0 kept no count of its rows, so a loss shows only in what still speaks of them.
@@ -70,6 +70,7 @@ export const FIRST_RELEASE_BOOKS: Books = {
     from assignments same left join (${SUMS}) sums on assignment_id = same.id
     where a.id = same.id and (a.paid_cents, a.waived_cents) <> (coalesce(paid, 0), coalesce(waived, 0));
     ${SHRINK_PAYMENTS};
+    ${freeLostIds('receipts')};
     delete from dealer_debts;
     insert into dealer_debts select dealer_id, org_id, sum(charged_cents - paid_cents - waived_cents)
     from assignments where charged_cents is not null group by 1, 2`,

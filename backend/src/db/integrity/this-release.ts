@@ -1,5 +1,5 @@
 import { attempt, type Run } from '../session';
-import { SHRINK_PAYMENTS, UNREADABLE, type Books } from './books';
+import { freeLostIds, SHRINK_PAYMENTS, UNREADABLE, type Books } from './books';
 
 const COUNTED = `select quote_ident(relname) as name, rows from pg_trigger join pg_class on pg_class.oid = tgrelid
   left join row_counts on table_name = relname where tgname = 'count_added' order by 1`;
@@ -47,6 +47,7 @@ export const THIS_RELEASE_BOOKS: Books = {
     delete from allocations where source_id in (
       select source_id from allocations group by source_id, assignment_id, charge_id having sum(amount_cents) < 0);
     ${SHRINK_PAYMENTS};
+    ${freeLostIds('claimed_ids')};
     update ledger_entries e set later_part = false where later_part
       and not exists (select from ledger_entries where (payment_id, kind) = (e.payment_id, e.kind) and seq < e.seq);
     select recount_totals();
