@@ -10,6 +10,7 @@ import { openEngine } from './db/engine';
 import { databaseFolder } from './db/engine/embedded';
 import { markAsMoved } from './db/engine/moved';
 import { migrate } from './db/migrate';
+import { mailChores } from './jobs/mail';
 import { startJobs } from './jobs/runner';
 import { upkeepChores } from './jobs/upkeep';
 import { createMailer } from './mailer';
@@ -71,7 +72,7 @@ export async function startServer(
 
     const port = await listen(app, settings);
     if (settings.publicUrl === httpUrl(host, 0)) settings.publicUrl = httpUrl(host, port);
-    const jobs = startJobs(upkeepChores(app.context), { clock, log: app.log });
+    const jobs = startJobs([...mailChores(app.context), ...upkeepChores(app.context)], { clock, log: app.log });
 
     return {
       url: httpUrl(LOOPBACK_OF[host] ?? host, port),
