@@ -37,7 +37,8 @@ async function repair(session: Session, settings: Settings, nowMs: number): Prom
 
   const kept = path.join(dataDir, `damaged-${fileStamp(nowMs)}`);
   if (databaseUrl) {
-    await writeRows(await rowsSeenBy(run), path.join(kept, 'rows.sql'), nowMs);
+    // Not named as a backup is, so that it cannot be taken for a good one.
+    await writeRows(await rowsSeenBy(run), path.join(kept, 'rows.txt'), nowMs);
   } else {
     await cp(databaseFolder(dataDir), databaseFolder(kept), { recursive: true });
     await readPastDamage(run, databaseFolder(dataDir));

@@ -61,7 +61,7 @@ test("with the ledger's file cut to half, a start and a backup name the newest g
   expect(report).toContain(`the account of Apex Motors came to 350.00, but the ledger has ${305 + lostPayments}.00`);
   const kept = /are kept in (.+)/.exec(report)[1];
   expect(fs.readdirSync(kept).sort()).toEqual(
-    [onPostgres ? 'rows.sql' : 'database', 'lost.txt', path.basename(good)].sort(),
+    [onPostgres ? 'rows.txt' : 'database', 'lost.txt', path.basename(good)].sort(),
   );
   expect(fs.readdirSync(backups)).toEqual(names);
   if (onPostgres) await withDatabase(env, (query) => query('create database empty'));
@@ -69,7 +69,7 @@ test("with the ledger's file cut to half, a start and a backup name the newest g
     const restore = lotkeeper(
       { ...env, DATABASE_URL: env.DATABASE_URL.replace(/keeper$/, 'empty') },
       'restore',
-      `${kept}/rows.sql`,
+      `${kept}/rows.txt`,
     );
     expect(await lastLineOf(restore)).toMatch(/is damaged.*Nothing was restored\. The newest good backup is .*manual-/);
   }

@@ -42,6 +42,8 @@ const SUMS = `
     sum(case 'waiver' when e.kind then e.amount_cents when taken.kind then -e.amount_cents else 0 end) as waived
   from ledger_entries e left join ledger_entries taken on taken.id = e.reverses_id group by 1, 2`;
 
+const AUTHOR = `(select id from members order by role limit 1), 'Repair'`;
+
 export const FIRST_RELEASE_BOOKS: Books = {
   async missingRows(run) {
     const findings = await unlikeTheirIndex(run);
@@ -57,15 +59,18 @@ export const FIRST_RELEASE_BOOKS: Books = {
       lateral (values ('the fees', charged_cents, charged), ('the payments', paid_cents, paid),
         ('the waivers', waived_cents, waived), ('the debt for ended stays', 0, charged - paid - waived)) as total
     union all select dealer_id, 'the debt for ended stays', due_cents, 0 from dealer_debts`,
-  // A fee is the one entry that its stay can give back in full.
+  // A stay can give back its own fee and its first event.
   recount: `
     insert into ledger_entries
       (id, org_id, dealer_id, assignment_id, space_id, kind, amount_cents, created_by, created_by_name, created_at)
     select gen_random_uuid(), org_id, dealer_id, id, space_id, 'overtime_charge', charged_cents,
-      (select id from members order by role limit 1), 'Repair', ended_at
+      ${AUTHOR}, ended_at
     from assignments a where charged_cents is not null
       and not exists (select from ledger_entries where assignment_id = a.id and kind = 'overtime_charge')
     order by ended_at;
+    insert into assignment_events (org_id, dealer_id, assignment_id, kind, to_value, created_by, created_by_name, created_at)
+    select org_id, dealer_id, id, 'assigned', to_char(started_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), ${AUTHOR}, started_at
+    from assignments a where not exists (select from assignment_events where assignment_id = a.id);
     update assignments a set paid_cents = coalesce(paid, 0), waived_cents = coalesce(waived, 0)
     from assignments same left join (${SUMS}) sums on assignment_id = same.id
     where a.id = same.id and (a.paid_cents, a.waived_cents) <> (coalesce(paid, 0), coalesce(waived, 0));
