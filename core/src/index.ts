@@ -26,6 +26,7 @@ export * from './notices';
 export * from './search';
 export * from './statements';
 export * from './stay-times';
+export * from './stays-in-period';
 export * from './text';
 export * from './time';
 export * from './vin';

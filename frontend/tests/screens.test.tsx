@@ -1,5 +1,8 @@
 import { expectScreen, signInAs, startApp } from './support/app';
 import { expect, it } from '@jest/globals';
+import { adminScreens } from '../app/admin/screens';
+import { commonScreens } from '../app/common/screens';
+import { managerScreens } from '../app/manager/screens';
 import { linking } from '../app/routes';
 import { network } from './support/network';
 import { openLink } from './support/phone';
@@ -8,13 +11,17 @@ import { demoMember } from './support/site';
 const { Tabs, ...stacked } = linking.config.screens.Member.screens;
 const PATHS = { ...Tabs.screens, ...stacked };
 
-const EVERYONE = ['Map', 'Scan', 'Vehicles', 'Space', 'Assignment', 'CheckIn', 'Vehicle', 'MarkSold', 'Settings'];
+// Read from the app's own lists, so a new screen is opened without being named here.
 const SCREENS = {
-  harbor: [...EVERYONE, 'OwnFinance'],
-  manager: [...EVERYONE, 'Requests', 'Finance', 'Assign', 'CorrectArrival', 'Move', 'Release', 'Waive', 'Settle'],
+  harbor: ['Map', 'Scan', 'Vehicles', 'OwnFinance', ...Object.keys(commonScreens)],
+  manager: ['Map', 'Scan', 'Requests', 'Vehicles', ...Object.keys({ ...commonScreens, ...managerScreens })],
+  admin: Object.keys(adminScreens),
 };
-// The rest are the Admin's, so a new screen is opened without being listed here.
-SCREENS.admin = Object.keys(PATHS).filter((name) => ![...SCREENS.harbor, ...SCREENS.manager].includes(name));
+const OF_AN_ENDED_STAY = ['Assignment', 'Reopen'];
+
+it('has a screen for every address', () => {
+  expect(new Set(['Dashboard', ...Object.values(SCREENS).flat()])).toEqual(new Set(Object.keys(PATHS)));
+});
 
 async function linksToDemoScreens() {
   const { call } = await demoMember('harbor');
@@ -27,9 +34,11 @@ async function linksToDemoScreens() {
     lots: running.lotId,
     dealers: running.dealerId,
     users: running.dealerId,
+    statements: (await call('GET', '/statements')).items[0].id,
+    'correct-many': 'terms',
   };
   return (name) => {
-    const idOf = (resource) => (name === 'Assignment' ? ended.id : ids[resource]);
+    const idOf = (resource) => (OF_AN_ENDED_STAY.includes(name) ? ended.id : ids[resource]);
     return `lotkeeper://${PATHS[name].replace(/(\w+)\/:\w+/, (_, resource) => `${resource}/${idOf(resource)}`)}`;
   };
 }

@@ -4,6 +4,7 @@ import { correctAssignment } from '@/api/corrections';
 import { saveVehicle } from '@/api/vehicles';
 import type { Place } from '@/components/scan/places';
 import type { ScannedCar } from '@/components/scan/scanForm';
+import { carName } from '@/utils/carName';
 import { vehicleName } from '@/utils/wording';
 
 export interface Arrival {
@@ -24,7 +25,7 @@ export async function saveArrival(car: ScannedCar & { dealerId: string }, place:
 
   if (place.kind === 'free') {
     const stay = await assignSpace({ spaceId: place.spaceId, dealerId, vehicle, description, stockNumber });
-    return arrival(stay.vehicle ? vehicleName(stay.vehicle) : description);
+    return arrival(carName(stay));
   }
   const assignmentId = place.kind === 'none' ? undefined : place.assignmentId;
   if (vehicle) {

@@ -9,7 +9,8 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { page, useBottomRoom } from '@/components/ui/Screen';
 import { useMember } from '@/hooks/useMember';
 import { spacing } from '@/theme';
-import { dotted, SPACE_MARKINGS, vehicleName } from '@/utils/wording';
+import { carName, stockLabel } from '@/utils/carName';
+import { dotted, SPACE_MARKINGS } from '@/utils/wording';
 
 interface MapResultsProps {
   q: string;
@@ -28,23 +29,13 @@ export function MapResults({ q, map, severalLots, onShow }: MapResultsProps) {
   const listed = new Set(stays?.filter(({ endedAt }) => !endedAt).map(({ spaceId }) => spaceId));
   const space = map?.spaces.find(({ id, label }) => isExact(label) && !listed.has(id));
 
-  function row({
-    id,
-    lotId,
-    lotName,
-    spaceId,
-    spaceLabel,
-    dealerName,
-    vehicle,
-    description,
-    stockNumber,
-    endedAt,
-  }: Assignment) {
+  function row(stay: Assignment) {
+    const { id, lotId, lotName, spaceId, spaceLabel, dealerName, vehicle, endedAt } = stay;
     return (
       <MenuRow
         icon={endedAt ? 'time-outline' : 'location-outline'}
-        title={dotted(spaceLabel, (!vehicle && description) || vehicleName(vehicle))}
-        detail={dotted(staff && dealerName, severalLots && lotName, stockNumber, vehicle?.vin)}
+        title={dotted(spaceLabel, carName(stay))}
+        detail={dotted(staff && dealerName, severalLots && lotName, stockLabel(stay), vehicle?.vin)}
         trailing={endedAt && <Badge tone="grey" label="Left" />}
         onPress={() => (endedAt ? navigate('Assignment', { id }) : onShow({ lotId, spaceId }))}
       />
