@@ -74,7 +74,7 @@ export async function sendTestMail(work: Transaction): Promise<Mail> {
     subject: 'A test mail from Lotkeeper',
     blocks: [
       'You asked for this test. If it is in your inbox, notices and statements can reach your dealers too.',
-      { button: { label: 'Open Lotkeeper', path: '/app/mails' } },
+      { button: { label: 'Open Lotkeeper', path: '/app/mail' } },
     ],
   });
   return findMail(work, id);

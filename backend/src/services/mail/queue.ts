@@ -14,25 +14,26 @@ export type MailRow = Selectable<Tables['mails']>;
 export const KEEP_TRYING_MS = 3 * DAY_MS;
 export const NO_LONGER_TRUE = 'It was no longer true when its turn came';
 
-type Envelope = Pick<MailRow, 'orgId' | 'kind' | 'audience' | 'dealerId'>;
+type Envelope = Pick<MailRow, 'orgId' | 'letterId' | 'kind' | 'audience' | 'dealerId' | 'address'>;
 
-/** The rows of a letter, one an address. */
-export function copiesOf(letter: Letter, envelope: Envelope, addresses: readonly string[], nowMs: number) {
-  const shared = {
-    ...envelope,
-    letterId: randomUUID(),
-    subject: letter.subject.replace(/\s+/g, ' '),
-    topic: letter.topic ?? null,
-    letter: envelope.kind === 'letter' ? letter : null,
-    createdAt: new Date(nowMs),
-    dueAt: new Date(nowMs),
-    giveUpAt: new Date(nowMs + KEEP_TRYING_MS),
-  };
-  return addresses.map((address) => ({ ...shared, id: randomUUID() as string, address }));
+export const mailRow = (letter: Letter, envelope: Envelope, nowMs: number) => ({
+  ...envelope,
+  id: randomUUID(),
+  subject: letter.subject.replace(/\s+/g, ' '),
+  topic: letter.topic ?? null,
+  letter: envelope.kind === 'letter' ? letter : null,
+  createdAt: new Date(nowMs),
+  dueAt: new Date(nowMs),
+  giveUpAt: new Date(nowMs + KEEP_TRYING_MS),
+});
+
+type Audience = 'staff' | 'person' | { dealerId: string };
+
+function copiesOf({ actor, nowMs }: Transaction, letter: Letter, to: Audience, addresses: readonly string[]) {
+  const audience = typeof to === 'string' ? { audience: to, dealerId: null } : { audience: 'dealer' as const, ...to };
+  const envelope = { orgId: actor.orgId, letterId: randomUUID(), kind: 'letter' as const, ...audience };
+  return addresses.map((address) => mailRow(letter, { ...envelope, address }, nowMs));
 }
-
-const envelopeFor = ({ actor }: Transaction, audience: MailRow['audience'], dealerId: string | null = null) =>
-  ({ orgId: actor.orgId, kind: 'letter', audience, dealerId }) as const;
 
 /** Gives the number of copies of each letter: none for a dealer with no address. */
 export function mailDealers(work: Transaction, letters: { dealerId: string; letter: Letter }[]): Promise<number[]> {
@@ -40,7 +41,7 @@ export function mailDealers(work: Transaction, letters: { dealerId: string; lett
     const dealerIds = letters.map(({ dealerId }) => dealerId);
     const addresses = await dealerAddresses(work.db, work.actor.orgId, dealerIds);
     const copies = letters.map(({ dealerId, letter }) =>
-      copiesOf(letter, envelopeFor(work, 'dealer', dealerId), addresses.get(dealerId) ?? [], work.nowMs),
+      copiesOf(work, letter, { dealerId }, addresses.get(dealerId) ?? []),
     );
     await insertRows(work.db, 'mails', copies.flat());
     return copies.map(({ length }) => length);
@@ -55,14 +56,14 @@ export async function mailDealer(work: Transaction, dealerId: string, letter: Le
 export function mailStaff(work: Transaction, letter: Letter): Promise<void> {
   return withOwnerRights(work.db, async () => {
     const addresses = await staffAddresses(work.db, work.actor.orgId);
-    await insertRows(work.db, 'mails', copiesOf(letter, envelopeFor(work, 'staff'), addresses, work.nowMs));
+    await insertRows(work.db, 'mails', copiesOf(work, letter, 'staff', addresses));
   });
 }
 
 /** Goes whether or not that person has mail on. Gives the mail's id. */
 export function mailPerson(work: Transaction, address: string, letter: Letter): Promise<string> {
   return withOwnerRights(work.db, async () => {
-    const copies = copiesOf(letter, envelopeFor(work, 'person'), [address], work.nowMs);
+    const copies = copiesOf(work, letter, 'person', [address]);
     return (await work.db.insertInto('mails').values(copies).returning('id').executeTakeFirstOrThrow()).id;
   });
 }
