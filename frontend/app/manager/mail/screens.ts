@@ -1,3 +1,4 @@
 import type { Screens } from '../../routes';
+import { Mails } from './Mails';
 
-export const mailScreens: Screens = {};
+export const mailScreens: Screens = { Mails };

@@ -1,3 +1,4 @@
 import type { Screens } from '../../routes';
+import { Report } from './Report';
 
-export const reportsScreens: Screens = {};
+export const reportsScreens: Screens = { Report };
