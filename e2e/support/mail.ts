@@ -1,13 +1,14 @@
-import { once } from 'node:events';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { startSmtp } from '../../backend/tests/support/smtp';
 import { test } from './fixtures';
+
+const linkIn = (text) => /^http\S+/m.exec(text)?.[0];
 
 async function read(message) {
   const { to, subject, text } = await simpleParser(message);
-  return { to: to.text, subject, link: /^http\S+/m.exec(text)[0] };
+  return { to: to.text, subject, link: linkIn(text) };
 }
 
 /** What a server with no SMTP_URL has written, oldest first. */
@@ -21,17 +22,11 @@ export async function outboxOf({ dataDir }) {
 export const testWithSmtp = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   smtp: async ({}, provide) => {
-    const received = [];
-    const smtp = new SMTPServer({
-      authOptional: true,
-      disabledCommands: ['STARTTLS'],
-      disableReverseLookup: true,
-      onData: (stream, _session, done) => read(stream).then((mail) => done(void received.push(mail)), done),
-    });
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    await provide({ url: `smtp://127.0.0.1:${smtp.server.address().port}`, received });
-    await new Promise((resolve) => smtp.close(resolve));
+    const smtp = await startSmtp();
+    smtp.onMail = (mail) => void (mail.link = linkIn(mail.text));
+    await provide(smtp);
+    await smtp.close();
   },
 
-  serverEnv: ({ smtp }, provide) => provide({ SMTP_URL: smtp.url, MAIL_FROM: 'lots@example.com' }),
+  serverEnv: ({ smtp }, provide) => provide(smtp.env),
 });

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { serverNow } from '@/services/serverClock';
 import { dayAndTime, recentTime } from '@/utils/formatTime';
-import { orUnknown, plainMarking } from '@/utils/unknownKinds';
-import { dotted, type Marking } from '@/utils/wording';
+import { orUnknown } from '@/utils/unknownKinds';
+import { dotted, plainMarking, type Marking } from '@/utils/wording';
 
 export const MAIL_MARKINGS = orUnknown<MailStatus, Marking>(plainMarking, {
   waiting: { label: 'Waiting', tone: 'blue' },

@@ -2,13 +2,15 @@ import { comingFees } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useOwnRunning } from '@/api/assignments';
+import { useLots } from '@/api/lots';
 import { useMoney } from '@/hooks/useMember';
 import { useTick } from '@/hooks/useTick';
 import { notifier } from '@/services/notifier';
 import { serverNow, toServerTime } from '@/services/serverClock';
 import { useNotificationAccess } from '@/store/notifications';
+import { carName } from '@/utils/carName';
 import { nearDayAndTime } from '@/utils/formatTime';
-import { counted, dotted, vehicleName } from '@/utils/wording';
+import { counted, dotted } from '@/utils/wording';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +21,7 @@ const MOST_ROWS = 3;
 export function ComingFeesCard() {
   const navigation = useNavigation();
   const money = useMoney();
+  const severalLots = (useLots().data?.length ?? 0) > 1;
   const { data: running, dataUpdatedAt } = useOwnRunning();
   const reminded = useNotificationAccess(({ allowed }) => notifier.canSchedule && allowed !== false);
   const coming = useMemo(() => comingFees(running ?? [], toServerTime(dataUpdatedAt)), [running, dataUpdatedAt]);
@@ -33,7 +36,11 @@ export function ComingFeesCard() {
         <MenuRow
           key={assignment.id}
           title={`${assignment.spaceLabel}: ${money(step.amountCents)} after ${nearDayAndTime(step.afterMs, serverNow())}`}
-          detail={dotted(assignment.vehicle && vehicleName(assignment.vehicle), 'Leave by then and pay nothing')}
+          detail={dotted(
+            severalLots && assignment.lotName,
+            (assignment.vehicle ?? assignment.description) && carName(assignment),
+            'Leave by then and pay nothing',
+          )}
           onPress={() => navigation.navigate('Space', { id: assignment.spaceId })}
         />
       ))}
