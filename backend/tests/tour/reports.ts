@@ -1,3 +1,3 @@
-export const allowed = {};
+export const allowed = { staff: ['GET /reports/months'] };
 
 export const rights = {};
