@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { simpleParser } from 'mailparser';
-import { startSmtp } from '../../backend/tests/support/smtp';
+import { startSmtp } from '../../backend/tests/mail/smtp';
 import { test } from './fixtures';
 
 const linkIn = (text) => /^http\S+/m.exec(text)?.[0];

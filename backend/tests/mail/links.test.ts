@@ -1,11 +1,11 @@
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { DAY_MS } from '@lotkeeper/core';
 import { simpleParser } from 'mailparser';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { useDatabase } from '../support/database';
 import { PASSWORD, tokenIn } from '../support/furnish';
-import { smtpError } from '../support/smtp';
+import { smtpError } from './smtp';
 import { siteWithSmtp } from './support';
 
 const database = useDatabase();
@@ -56,7 +56,6 @@ test('one that fails is not tried again, and a refusal that quotes the link leak
 test('with no mail server the file holds a link that works as it stands, and is cleared after 30 days', async () => {
   const site = await siteWithSmtp(database, { env: { SMTP_URL: undefined } });
   const outbox = path.join(site.settings.dataDir, 'outbox');
-  onTestFinished(() => rmSync(site.settings.dataDir, { recursive: true }));
   site.clock.advance(2 * DAY_MS);
   const { inviteUrl } = await site.admin.post('/members', INVITE);
 

@@ -1,9 +1,8 @@
 import { HOUR_MS, toInstant } from '@lotkeeper/core';
-import { rm } from 'node:fs/promises';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { useDatabase } from '../support/database';
 import { HONDA } from '../support/site';
-import { smtpError } from '../support/smtp';
+import { smtpError } from './smtp';
 import { PUBLIC_URL, siteWithSmtp, summaries } from './support';
 
 const database = useDatabase();
@@ -109,6 +108,16 @@ test('after an outage each dealer gets one mail, of what is still true', async (
   expect(await manager.get('/mails/health')).toMatchObject({ failing: 0 });
 });
 
+test('a notice that was given up is planned again, and goes when the mail server is back', async () => {
+  const { park, mailAt, smtp, latestMail } = await siteWithSmtp(database);
+  await park('A1', 170);
+  smtp.down = true;
+  for (const time of ['06 09:15', '09 09:15']) await mailAt(time);
+  expect((await latestMail()).status).toBe('failed');
+  smtp.down = false;
+  expect(summaries(await mailAt('09 09:30'))).toEqual(['apex@example.com: A fee has begun on one of your cars']);
+});
+
 test('after days of downtime, two servers that start together send one mail between them', async () => {
   const { park, mailAt, anotherServer } = await siteWithSmtp(database);
   for (const [label, hours] of [
@@ -175,7 +184,6 @@ test('a notice waits for the zone and for an address, and follows an address tha
 test('with no mail server nothing says that a dealer was told, and they are told once there is one', async () => {
   const site = await siteWithSmtp(database, { env: { SMTP_URL: undefined } });
   const { manager, park, mailAt } = site;
-  onTestFinished(() => rm(site.settings.dataDir, { recursive: true }));
   const stay = await park('A1', 140);
   for (const time of ['07 08:00', '07 14:00', '08 08:00']) await mailAt(time);
   const filed = (await manager.all('/mails')).filter(({ dealerId }) => dealerId);

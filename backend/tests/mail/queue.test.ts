@@ -2,7 +2,7 @@ import { DAY_MS } from '@lotkeeper/core';
 import { expect, test, vi } from 'vitest';
 import { claimNext } from '../../src/services/mail/claims';
 import { useDatabase } from '../support/database';
-import { smtpError } from '../support/smtp';
+import { smtpError } from './smtp';
 import { siteWithSmtp } from './support';
 
 const database = useDatabase();

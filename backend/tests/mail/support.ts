@@ -1,9 +1,12 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { onTestFinished } from 'vitest';
 import { createMailer } from '../../src/mailer';
 import { readSettings } from '../../src/settings';
 import { fakeClock, startServer } from '../support/server';
 import { openSite } from '../support/site';
-import { startSmtp } from '../support/smtp';
+import { startSmtp } from './smtp';
 
 export const PUBLIC_URL = 'https://lot.example.com';
 
@@ -11,9 +14,11 @@ export const PUBLIC_URL = 'https://lot.example.com';
 export async function siteWithSmtp(database, { start = '2027-01-06T09:00:00-06:00', ...options } = {}) {
   const smtp = await startSmtp();
   onTestFinished(smtp.close);
+  const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'lotkeeper-mail-'));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
   const clock = fakeClock(start);
   const serverWith = (more) => {
-    const env = { ...smtp.env, PUBLIC_URL, ...more };
+    const env = { ...smtp.env, PUBLIC_URL, DATA_DIR, ...more };
     return { clock, env, mailer: createMailer(readSettings(env)) };
   };
   const site = await openSite(database, { timeZone: 'America/Chicago', ...options, ...serverWith(options.env) });

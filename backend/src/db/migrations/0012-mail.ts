@@ -37,6 +37,7 @@ create index on mails (org_id, status, seq);
 create index on mails (letter_id);
 create index on mails (topic) where topic is not null;
 create index waiting_mails on mails (due_at) where status = 'waiting';
+create index failed_mails on mails (org_id, tried_at) where status = 'failed';
 create index sent_mails on mails (address, tried_at) where status = 'sent';
 
 -- What a mail says of a stay's first fee. It repeats the address and the time, since a Dealer cannot read mails.

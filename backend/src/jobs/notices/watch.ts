@@ -25,16 +25,17 @@ const selectOrganisations = ({ db }: Context) =>
     .selectFrom('organisations as o')
     .leftJoin('noticeRounds as r', 'r.orgId', 'o.id')
     .select(['o.id', 'o.timeZone', 'r.morningOn'])
+    .select(sql`(select max(tried_at) from mails where org_id = o.id and status = 'failed')`.as('lastGivenUpAt'))
     .select(sql<number>`(select coalesce(max(revision), 0) from assignments where org_id = o.id)`.as('revision'));
 type Organisation = InferResult<ReturnType<typeof selectOrganisations>>[number];
 
 async function look(context: Context, organisation: Organisation, last: Look | undefined): Promise<Look> {
   const { db, clock, mailer } = context;
-  const { id, timeZone, morningOn, revision } = organisation;
+  const { id, timeZone, morningOn, lastGivenUpAt, revision } = organisation;
   const atMs = clock.now();
   const { date, lastMorningMs } = morningsAround(atMs, timeZone ?? 'UTC');
   const book = await dealerAddresses(db, id);
-  const seen = { atMs, revision, circumstances: JSON.stringify([timeZone, date, ...book]) };
+  const seen = { atMs, revision, circumstances: JSON.stringify([timeZone, date, lastGivenUpAt, ...book]) };
 
   if (last && last.atMs <= atMs && morningOn && !isMorningDue(date, morningOn)) {
     let dueMs = seen.circumstances === last.circumstances ? last.dueMs : Math.min(last.dueMs, last.atMs);
