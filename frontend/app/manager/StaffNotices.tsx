@@ -1,3 +1,4 @@
+import { MailNotice } from '@/components/mail/MailNotice';
 import { ClockNotice } from '@/components/site/ClockNotice';
 import { FutureStaysNotice } from '@/components/site/FutureStaysNotice';
 import { CloseMonthNotice } from '@/components/statements/CloseMonthNotice';
@@ -9,6 +10,7 @@ export function StaffNotices() {
       <ClockNotice />
       <FutureStaysNotice />
       <CloseMonthNotice />
+      <MailNotice />
     </>
   );
 }
