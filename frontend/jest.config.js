@@ -7,7 +7,6 @@ const NEED_BABEL = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
-  'uuid',
 ];
 
 const onPlatform = (platform) => ({

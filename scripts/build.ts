@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, wri
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { bundleServer } from './lib/bundle-server';
-import { addServiceWorker } from './lib/finish-web';
+import { finishWeb } from './lib/finish-web';
 import { inProject, runExpo } from './lib/project';
 
 const SHARED_SOURCES = [
@@ -52,7 +52,7 @@ await refresh('web', 'frontend', async (folder) => {
     env: { LOTKEEPER_WEB: '1' },
     stdio: ['ignore', 2, 2],
   });
-  await addServiceWorker(folder);
+  await finishWeb(folder);
   for (const file of filesIn(folder).filter((name) => COMPRESSIBLE.test(name))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));

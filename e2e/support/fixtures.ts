@@ -7,7 +7,7 @@ import { furnishSite } from '../../backend/tests/support/furnish';
 
 export { expect };
 
-async function withFolder(work) {
+export async function withFolder(work) {
   const folder = await mkdtemp(path.join(tmpdir(), 'lotkeeper-e2e-'));
   try {
     await work(folder);
@@ -17,7 +17,7 @@ async function withFolder(work) {
 }
 
 /** What the app keeps in a browser once `member` has signed in there. */
-async function signedInState(url, member) {
+export async function signedInState(url, member) {
   const session = { token: member.token, me: await member.get('/me') };
   const stored = { name: 'lotkeeper.session', value: JSON.stringify({ state: { session }, version: 0 }) };
   return { cookies: [], origins: [{ origin: url, localStorage: [stored] }] };

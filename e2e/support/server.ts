@@ -18,12 +18,12 @@ function movableClock() {
 }
 
 /** The real server and the built app on loopback, with a clock that the test can move. */
-export async function serve(dataDir, env = {}) {
-  const { startServer } = await backend.import('../../backend/src/server.ts', import.meta.url);
-  const { readSettings } = await backend.import('../../backend/src/settings.ts', import.meta.url);
+export async function serve(dataDir, env = {}, { checkout = '../..', ...options } = {}) {
+  const { startServer } = await backend.import(`${checkout}/backend/src/server.ts`, import.meta.url);
+  const { readSettings } = await backend.import(`${checkout}/backend/src/settings.ts`, import.meta.url);
   const clock = movableClock();
   const settings = readSettings({ ...env, DATA_DIR: dataDir, PORT: '0' });
-  let running = await startServer(settings, { clock });
+  let running = await startServer(settings, { clock, ...options });
   const { url } = running;
   const port = Number(new URL(url).port);
   return {
@@ -37,7 +37,7 @@ export async function serve(dataDir, env = {}) {
       running = undefined;
     },
     async startAgain() {
-      running = await startServer({ ...settings, port }, { clock });
+      running = await startServer({ ...settings, port }, { clock, ...options });
     },
   };
 }

@@ -35,7 +35,11 @@ function tapAgain(delayMs) {
   return { done };
 }
 
-const isWrite = (request) => request.method() !== 'GET' && request.postDataJSON()?.dryRun !== true;
+/** Not a preview, nor the push token, which the app saves by itself. */
+function isWrite(request) {
+  const body = request.postDataJSON();
+  return body !== null && body.dryRun !== true && !('pushToken' in body);
+}
 
 /** The server gets the next write, and its reply never arrives. Later ones wait for `mend`. */
 export async function loseNextReply(page) {

@@ -11,6 +11,7 @@ import { serverAddress } from '@/services/serverAddress';
 import { useDevice } from '@/store/device';
 import { useSession } from '@/store/session';
 import { EntryNavigator } from './auth/EntryNavigator';
+import { fetchMemberScreens } from './auth/Member';
 import { NoServerAddress } from './auth/NoServerAddress';
 
 export function Lotkeeper() {
@@ -18,7 +19,10 @@ export function Lotkeeper() {
 
   useEffect(() => {
     // The clock's offset must be back before any fee is drawn.
-    void Promise.all([useSession.persist.rehydrate(), useDevice.persist.rehydrate()]).then(() => setRestored(true));
+    void Promise.all([useSession.persist.rehydrate(), useDevice.persist.rehydrate()]).then(() => {
+      if (useSession.getState().session) fetchMemberScreens();
+      setRestored(true);
+    });
   }, []);
   useEffect(() => staySynced(), []);
   useEffect(() => forgetOnIdentityChange(), []);

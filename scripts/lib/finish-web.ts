@@ -1,8 +1,27 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
-/** Adds the service worker to Expo's export. It has a list of the app's own files and no other route, so it keeps no reply of the API. */
-export async function addServiceWorker(folder: string): Promise<void> {
+const SCRIPTS = '_expo/static/js/web';
+
+/** A browser that is signed in fetches the members' screens beside the first script, and not after it. */
+function addHeadStart(folder: string): void {
+  const screens = readdirSync(path.join(folder, SCRIPTS)).find((name) => /^MemberShell-\w+\.js$/.test(name));
+  if (!screens) throw new Error("Expo's export has no script of the members' screens");
+  const link = JSON.stringify({ rel: 'preload', as: 'script', href: `/app/${SCRIPTS}/${screens}` });
+  // A file, since the content security policy allows no script in the page.
+  const script = `${SCRIPTS}/preload-${screens}`;
+  writeFileSync(
+    path.join(folder, script),
+    `if (localStorage.getItem('lotkeeper.session')?.includes('"token"'))
+  document.head.append(Object.assign(document.createElement('link'), ${link}));\n`,
+  );
+  const page = path.join(folder, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `<script async src="/app/${script}"></script>$&`));
+}
+
+/** It has a list of the app's own files and no other route, so it keeps no reply of the API. */
+async function addServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(folder, 'service-worker.js'),
     globDirectory: folder,
@@ -20,4 +39,10 @@ export async function addServiceWorker(folder: string): Promise<void> {
   });
   // A file that is left out would show only on a start with no signal.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+/** Adds to Expo's export what makes it start quickly, and with no signal. */
+export async function finishWeb(folder: string): Promise<void> {
+  addHeadStart(folder);
+  await addServiceWorker(folder);
 }

@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense } from 'react';
 import { useMemberRefresh } from '@/api/session';
 import { guardPresses } from '@/store/pressGuard';
 import { identityOf, useSession } from '@/store/session';
@@ -8,26 +7,13 @@ import { colors } from '@/theme';
 import { linking, type EntryRoutes } from '../routes';
 import { CreateOrganisation } from './CreateOrganisation';
 import { ForgotPassword } from './ForgotPassword';
-import { LoadGuard, Opening } from './LoadGuard';
+import { Member } from './Member';
 import { SetPassword } from './SetPassword';
 import { SignIn } from './SignIn';
 import { SignUp } from './SignUp';
 
-// One import for all signed-in screens. With two, Metro would put the code they share in the first download.
-const MemberShell = lazy(() => import('../MemberShell'));
-
 const Stack = createNativeStackNavigator<EntryRoutes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page } };
-
-function Member() {
-  return (
-    <LoadGuard>
-      <Suspense fallback={<Opening />}>
-        <MemberShell />
-      </Suspense>
-    </LoadGuard>
-  );
-}
 
 export function EntryNavigator() {
   const signedIn = useSession(({ session }) => session !== null);

@@ -23,7 +23,7 @@ jest.mock(
 );
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
-jest.mock('expo-crypto/build/ExpoCrypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
