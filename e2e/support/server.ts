@@ -36,8 +36,8 @@ export async function serve(dataDir, env = {}, { checkout = '../..', ...options 
       await running?.close();
       running = undefined;
     },
-    async startAgain() {
-      running = await startServer({ ...settings, port }, { clock, ...options });
+    async startAgain(changed = {}) {
+      running = await startServer({ ...settings, port }, { clock, ...options, ...changed });
     },
   };
 }

@@ -18,10 +18,11 @@ import { ManagerTabs } from './manager/StaffTabs';
 
 const Stack = createNativeStackNavigator();
 
+// Functions, so that a Dealer's start runs none of the staff's modules.
 const SCREENS = {
-  dealer: { Tabs: DealerTabs, ...commonScreens },
-  manager: { Tabs: ManagerTabs, ...commonScreens, ...managerScreens },
-  admin: { Tabs: AdminTabs, ...commonScreens, ...managerScreens, ...adminScreens },
+  dealer: () => ({ Tabs: DealerTabs, ...commonScreens }),
+  manager: () => ({ Tabs: ManagerTabs, ...commonScreens, ...managerScreens }),
+  admin: () => ({ Tabs: AdminTabs, ...commonScreens, ...managerScreens, ...adminScreens }),
 };
 
 function screenOnShow({ routes, index }: NavigationState): string {
@@ -44,7 +45,7 @@ export function MemberNavigator() {
         </View>
       )}
     >
-      {Object.entries(SCREENS[member.role]).map(([name, screen]) => (
+      {Object.entries(SCREENS[member.role]()).map(([name, screen]) => (
         <Stack.Screen key={name} name={name} component={screen as ComponentType} />
       ))}
     </Stack.Navigator>

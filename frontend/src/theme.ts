@@ -61,7 +61,6 @@ export const sizes = {
   control: 48,
   content: 800,
   form: 480,
-  wideScreen: 900,
   desk: 1024,
   table: 1200,
 } as const;

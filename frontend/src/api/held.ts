@@ -1,5 +1,5 @@
 // What can be answered from the lists already loaded, at once or with no signal.
-import { feeAt, matchesSearch, searchKey, stayOf, type Assignment, type List } from '@lotkeeper/core';
+import { exactLabelTest, feeAt, matchesSearch, stayOf, type Assignment, type List } from '@lotkeeper/core';
 import { serverNow } from '@/services/serverClock';
 import { identify, type Dated, type Pages } from './pages';
 import { queryClient } from './queryClient';
@@ -59,14 +59,10 @@ function passes(fields: Fields, { q, sort: _sort, ...wanted }: Filters, passed: 
   );
 }
 
-/** An exact label first, then parked cars, then the chosen order. */
-function rank(fields: Fields, { q, sort = '' }: Filters): number[] {
-  const exact = !q || searchKey(String(fields.spaceLabel)) === searchKey(q);
-  return [
-    exact ? 0 : 1,
-    q && fields.endedAt ? 1 : 0,
-    (fields.order as Record<string, number> | undefined)?.[sort] ?? 0,
-  ];
+/** In a search, parked cars first and then an exact label. After that, the chosen order. */
+function rank({ endedAt, spaceLabel, order }: Fields, { q, sort = '' }: Filters): number[] {
+  const chosen = (order as Record<string, number> | undefined)?.[sort] ?? 0;
+  return q ? [endedAt ? 1 : 0, exactLabelTest(q)(spaceLabel as string | null) ? 0 : 1, chosen] : [chosen];
 }
 
 /** The items of `url` that are held and pass the filters, dated by the oldest list that was read. */

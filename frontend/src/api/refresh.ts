@@ -7,6 +7,7 @@ type Subject = 'lots' | 'requests' | 'stays' | 'vehicles' | 'money' | 'statement
 const SHOWS: Record<string, Subject[]> = {
   assignment: ['stays', 'vehicles', 'money'],
   assignments: ['stays', 'vehicles', 'money'],
+  backups: [],
   balance: ['money'],
   balances: ['money'],
   dealers: ['people'],
@@ -18,10 +19,12 @@ const SHOWS: Record<string, Subject[]> = {
   preview: [],
   requests: ['requests'],
   statements: ['statements', 'money', 'mail'],
+  stays: ['stays', 'vehicles'],
   summary: ['stays'],
+  'time-zones': [],
   vehicle: ['vehicles'],
   vehicles: ['vehicles'],
-  vin: [],
+  vin: ['vehicles'],
 };
 
 const A_STAY: Subject[] = ['stays', 'vehicles', 'money', 'requests'];
@@ -44,7 +47,7 @@ function refresh(url: string, alsoPreviews: boolean): void {
   if (changed?.length === 0) return;
   void queryClient.invalidateQueries({
     predicate({ queryKey }) {
-      const name = /\w+/.exec(String(queryKey[0]))?.[0] ?? '';
+      const name = /[\w-]+/.exec(String(queryKey[0]))?.[0] ?? '';
       if (name === 'preview' && alsoPreviews) return true;
       return SHOWS[name]?.some((subject) => changed?.includes(subject) ?? true) ?? true;
     },

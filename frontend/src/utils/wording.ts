@@ -1,6 +1,5 @@
 import {
   isolate,
-  type Member,
   type Phase,
   type Role,
   type Space,
@@ -63,8 +62,3 @@ export function termsSentence({ includedDays, graceHours, rate }: Terms, money: 
 }
 
 export const describeSpace = ({ state, hasCharger }: Space) => `${state}${hasCharger ? ', with a charger' : ''}`;
-
-export function memberStanding({ active, accepted }: Member): Marking | null {
-  if (!active) return { label: 'Deactivated', tone: 'grey' };
-  return accepted ? null : { label: 'Invited', tone: 'amber' };
-}

@@ -23,8 +23,8 @@ export function Hero({ label, amount, amountTestID, badge, link, children }: Her
   const Frame = link ? Touchable : View;
   return (
     <Frame {...(link && { onPress: link.onPress })} style={styles.hero}>
-      <Row>
-        <Text ink="onBrand" style={layout.grow}>
+      <Row style={[layout.spread, layout.wrap]}>
+        <Text ink="onBrand" style={layout.shrink}>
           {label}
         </Text>
         {badge}

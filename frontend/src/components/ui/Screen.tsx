@@ -29,11 +29,11 @@ function Header({ title, subtitle, accessory, wide }: Omit<ScreenProps, 'childre
       <Row gap="tight" style={[page.width, wide && page.wide, styles.bar, isTab ? styles.tabBar : styles.stackBar]}>
         {!isTab && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
         <Column gap="none" grow>
-          <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
+          <Text variant="title" role="heading" aria-level={1} numberOfLines={3}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" ink="secondary" numberOfLines={1}>
+            <Text variant="caption" ink="secondary" numberOfLines={3}>
               {subtitle}
             </Text>
           )}
