@@ -76,10 +76,11 @@ test('a change to any column of any table that an assignment is read with reache
       .sql.matchAll(/(?:from|join) "(\w+)"/g),
   ].map(([, name]) => name);
   const theirs = `any ('{${tables}}'::regclass[])`;
-  const checks = `select conrelid::regclass::text as table, conname from pg_constraint where conrelid = ${theirs}`;
-  for (const { table, conname } of await database.sql(`${checks} and contype = 'c'`)) {
-    await database.sql(`alter table ${table} drop constraint ${conname}`);
-  }
+  const checks = await database.sql(`
+    select format(case contype when 'c' then 'alter table %s drop constraint %I' else 'drop trigger %2$I on %1$s' end,
+      conrelid::regclass, conname) as removal
+    from pg_constraint where conrelid = ${theirs} and contype in ('c', 't')`);
+  for (const { removal } of checks) await database.sql(removal);
   const columns = await database.sql(`
     select attrelid::regclass::text as table, quote_ident(attname) as column, typname as type
     from pg_attribute join pg_type on pg_type.oid = atttypid

@@ -93,7 +93,11 @@ describe('a stay that was billed through a day that ended at its 200th hour', ()
     expect([stay.billedBefore, stay.due, await balance()]).toEqual(['30.00', '15.00', '15.00']);
     const { billedBefore, effect } = await correct(stay, { terms: rate('20.00') });
     expect([billedBefore, effect.balances[0].oldBillDifference, await balance()]).toEqual(['40.00', '10.00', '20.00']);
-    expect(await correct(stay, { billedThrough: null })).toMatchObject({ billedBefore: '0.00', due: '60.00' });
+    expect(await correct(stay, { billedThrough: null })).toMatchObject({
+      billedBefore: '0.00',
+      due: '60.00',
+      effect: { balances: [{ oldBillDifference: '0.00' }] },
+    });
   });
 
   test("can have each dealer's old bill put right with the correction", async () => {

@@ -1,5 +1,5 @@
 // What all corrections share: the ledger is made to agree, the effect is measured, and the dealers are told.
-import { standingFee, toDecimal, type Cents, type Corrected, type Effect } from '@lotkeeper/core';
+import { feeAt, feeSoFar, toDecimal, type Cents, type Corrected, type Effect } from '@lotkeeper/core';
 import type { AssignmentRow } from '../../db/assignment-rows';
 import type { Transaction } from '../context';
 import { balancesOf } from '../ledger/balances';
@@ -25,8 +25,13 @@ type Change = () => Promise<Map<string, string> | void>;
 const sum = <Item>(items: readonly Item[], centsOf: (item: Item) => Cents) =>
   items.reduce((total, item) => total + centsOf(item), 0);
 
+/** A corrected billed-through date says that our record of the old bill was wrong, and not the bill. */
 const oldBillDifference = (stays: ChangedStay[]) =>
-  sum(stays, ({ before, after }) => after.billedBeforeCents - (before?.billedBeforeCents ?? 0));
+  sum(stays, ({ before, after: { billedBeforeCents, billedThroughMs } }) =>
+    before && billedThroughMs !== null
+      ? billedBeforeCents - feeAt(before, billedThroughMs).amountCents
+      : billedBeforeCents,
+  );
 
 const toStanding = (cents: Cents) => ({
   outstanding: toDecimal(Math.max(0, cents)),
@@ -86,7 +91,7 @@ export async function correcting(
 
   const withId = new Map(touched.map((row) => [row.id, row]));
   const stays = before.flatMap(({ id }) => withId.get(replacements.get(id) ?? id) ?? []);
-  const feesOf = (rows: readonly AssignmentRow[]) => sum(rows, (row) => standingFee(row, work.nowMs).amountCents);
+  const feesOf = (rows: readonly AssignmentRow[]) => sum(rows, (row) => feeSoFar(row, work.nowMs));
   const balances = accounts.map((account) => ({
     dealerId: account.dealerId,
     dealerName: account.dealerName,

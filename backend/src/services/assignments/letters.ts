@@ -1,4 +1,4 @@
-import { dateInWords, isolate, standingFee, type Cents } from '@lotkeeper/core';
+import { dateInWords, feeSoFar, isolate, type Cents } from '@lotkeeper/core';
 import type { AssignmentRow } from '../../db/assignment-rows';
 import { momentInWords } from '../calendar';
 import type { Reader } from '../context';
@@ -22,7 +22,7 @@ export interface ChangedAccount {
 }
 
 function factsOf({ actor, nowMs }: Reader, row: AssignmentRow): Record<string, string> {
-  const Fee = moneyText(standingFee(row, nowMs).amountCents, actor.currency);
+  const Fee = moneyText(feeSoFar(row, nowMs), actor.currency);
   if (row.voidedAtMs !== null) return { Stay: 'Void', Fee };
   const billed = moneyText(row.billedBeforeCents, actor.currency);
   return {
@@ -57,7 +57,7 @@ function stayBlock(work: Reader, { before, after }: ChangedStay): Block {
 /** One mail for all of a dealer's stays in a correction. It speaks of no other dealer. */
 export function correctionLetter(work: Reader, account: ChangedAccount, reason: string | undefined): Letter {
   const { beforeCents, afterCents } = account;
-  const feeOf = (row: AssignmentRow) => standingFee(row, work.nowMs).amountCents;
+  const feeOf = (row: AssignmentRow) => feeSoFar(row, work.nowMs);
   const stays = account.stays.filter(
     ({ before, after }) =>
       !before ||
