@@ -2,7 +2,6 @@ import { dateInWords } from '@lotkeeper/core';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useMember, useMoney } from '@/hooks/useMember';
 import { serverNow } from '@/services/serverClock';
 import { stockLabel } from '@/utils/carName';
@@ -15,7 +14,7 @@ const when = (instant: string) => dayAndTime(Date.parse(instant), serverNow());
 function Mistakes({ assignment, header, navigation }: AssignmentFormProps) {
   const money = useMoney();
   const admin = useMember().member.role === 'admin';
-  const { id, startedAt, endedAt, terms, spaceLabel, dealerName, billedThrough, description } = assignment;
+  const { id, startedAt, endedAt, terms, spaceLabel, dealerName, billedThrough, description, vehicle } = assignment;
   return (
     <Screen {...header}>
       <Card title="What is wrong?">
@@ -59,6 +58,14 @@ function Mistakes({ assignment, header, navigation }: AssignmentFormProps) {
         />
       </Card>
       <Card title="Details">
+        {vehicle && (
+          <MenuRow
+            icon="barcode-outline"
+            title="VIN, make, model or year"
+            detail={vehicle.vin}
+            onPress={() => navigation.navigate('CorrectVehicle', { id: vehicle.id })}
+          />
+        )}
         <MenuRow
           icon="pricetag-outline"
           title="Stock number and description"
@@ -72,7 +79,6 @@ function Mistakes({ assignment, header, navigation }: AssignmentFormProps) {
           onPress={() => navigation.navigate('CorrectBilled', { id })}
         />
       </Card>
-      <Text ink="secondary">You see the fee and the balance, before and after, ahead of saving.</Text>
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ function ReopenForm({ assignment: { id, spaceId, spaceLabel }, header }: Assignm
         form={form}
         name="spaceId"
         label="Where it is now"
-        hint={`It left ${spaceLabel}. Only spaces that have been free since then are offered`}
+        hint={`It was in ${spaceLabel}. Only spaces that have been free ever since are offered`}
         spaces={spaces}
         isFree={() => true}
       />
