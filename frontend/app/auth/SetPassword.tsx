@@ -17,14 +17,15 @@ import { NewPasswordField } from './NewPasswordField';
 const passwordInput = setPasswordInput.pick({ password: true });
 
 function DeadLink({ children }: { children: ReactNode }) {
-  const { navigate } = useNavigation();
+  const { reset } = useNavigation();
+  const askAgain = () => reset({ index: 1, routes: [{ name: 'SignIn' }, { name: 'ForgotPassword' }] });
   const signedIn = useSession(({ session }) => session !== null);
   return (
     <EntryPage
       title="This link no longer works"
       intro="The link has expired or was already used. If you have set a password, sign in with it."
     >
-      {!signedIn && <Button label="Ask for a new link" onPress={() => navigate('ForgotPassword')} />}
+      {!signedIn && <Button label="Ask for a new link" onPress={askAgain} />}
       {children}
     </EntryPage>
   );

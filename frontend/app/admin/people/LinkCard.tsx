@@ -1,8 +1,10 @@
 import type { PasswordLink } from '@lotkeeper/core';
 import { setStringAsync } from 'expo-clipboard';
+import { MailOutcome } from '@/components/mail/MailOutcome';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useWorkInHand } from '@/hooks/useWorkInHand';
 import { showToast } from '@/store/overlays';
 
 const copy = (url: string) =>
@@ -15,7 +17,8 @@ interface LinkCardProps extends PasswordLink {
 }
 
 /** A link that was just made, and what became of its mail. */
-export function LinkCard({ title, life, url }: LinkCardProps) {
+export function LinkCard({ title, life, url, mailId }: LinkCardProps) {
+  useWorkInHand(!!url);
   if (!url) {
     return (
       <Card edge="amber" title={title}>
@@ -25,6 +28,7 @@ export function LinkCard({ title, life, url }: LinkCardProps) {
   }
   return (
     <Card edge="green" title={title}>
+      {!!mailId && <MailOutcome id={mailId} />}
       <Text>You can pass this link on yourself. It works once, for {life}.</Text>
       <Text variant="caption" ink="brand" selectable testID="invite-link">
         {url}

@@ -1,4 +1,5 @@
 import { organisationChangeInput, type Organisation as Settings } from '@lotkeeper/core';
+import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { changeOrganisation, useFreshOrganisation } from '@/api/organisation';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -25,11 +26,12 @@ function OrganisationForm({ name, currency, timeZone, timeZoneChosen, paymentDay
     what: 'The organisation',
     success: 'The organisation is saved',
   });
+  const picked = useWatch({ control: form.control, name: 'timeZone' });
   return (
     <FormScreen form={form} title={TITLE}>
       <TextField form={form} name="name" kind="name" icon="business-outline" label="Organisation name" />
       <TimeZoneField form={form} name="timeZone" />
-      {!timeZoneChosen && (
+      {!picked && (
         <Callout tone="amber" text="No time zone is chosen yet. Days are counted in UTC, and timed mail waits." />
       )}
       <TextField

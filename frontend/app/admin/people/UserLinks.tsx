@@ -22,7 +22,7 @@ export function InviteLink({ user, made }: { user: Member; made?: Invitation }) 
           mailId={latest.mailId}
         />
       )}
-      {!(works && latest?.inviteUrl) && (
+      {!(made && works && latest?.inviteUrl) && (
         <Button writes variant="outlined" label="New invite link" busy={renew.busy} onPress={() => renew.run()} />
       )}
     </>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useAssignments } from '@/api/assignments';
 import { useBalances } from '@/api/ledger';
+import { useLots } from '@/api/lots';
 import { WithDealer } from '@/components/dealers/WithDealer';
 import { FeeCheckLine } from '@/components/fee/FeeCheckLine';
 import { StayCard } from '@/components/fee/StayCard';
@@ -31,8 +32,12 @@ function DealerView({ dealer }: { dealer: Dealer }) {
   const stays = useAssignments(
     view === 'ended' ? { dealerId, status: view } : { dealerId, status: 'active', sort: 'fee' },
   );
+  const lots = useLots().data;
+  const onlyLotId = lots?.length === 1 ? lots[0]?.id : undefined;
   const { checked } = stays;
   const answer = useMemo(() => (checked.length > 0 ? answerForAssignments(checked) : null), [checked]);
+  // The list keeps the last view's cars until the new ones have come.
+  const isOfView = stays.data?.items.every(({ endedAt }) => (endedAt !== null) === (view === 'ended'));
   const views: { value: typeof view; label: string }[] = [
     { value: 'active', label: `Parked ${balances.data?.items[0]?.parked ?? ''}` },
     { value: 'ended', label: 'Past stays' },
@@ -45,9 +50,11 @@ function DealerView({ dealer }: { dealer: Dealer }) {
       subtitle={dealer.email ?? undefined}
       accessory={!dealer.active && <Badge label="Inactive" tone="grey" />}
       source={view === 'profile' ? { ...stays, loadMore: undefined } : stays}
-      items={view === 'profile' ? [] : stays.data?.items}
+      items={view === 'profile' ? [] : isOfView ? stays.data?.items : undefined}
       keyOf={({ id }) => id}
-      renderItem={(assignment) => <StayCard assignment={assignment} />}
+      renderItem={(assignment) => (
+        <StayCard assignment={assignment} lotName={onlyLotId === assignment.lotId ? undefined : assignment.lotName} />
+      )}
       empty={NO_CARS[view]}
     >
       <BalanceHero
