@@ -100,20 +100,22 @@ test('each role of another organisation, a deactivated member and a stranger can
   }
 });
 
-test("within a row that they may change, members cannot reach the Admin's columns, frozen terms or totals", async () => {
+test("within a row that they may change, members cannot reach the Admin's columns or the totals", async () => {
   const { admin, manager, dealer, attempt } = await filledSite();
   for (const [who, statement] of [
     [dealer, "update members set role = 'admin'"],
     [manager, "update members set role = 'admin'"],
     [manager, 'update spaces set has_charger = true'],
-    [admin, 'update assignments set rate_cents = 0'],
+    [manager, 'update assignments set rate_cents = 0'],
     [admin, 'update assignments set paid_cents = 1'],
     [admin, 'select push_token from members'],
   ]) {
     expect(await attempt(who.id, statement), statement).toBe(DENIED);
   }
   expect(await attempt(manager.id, "update members set display_name = 'x'")).toBe(1);
-  expect(await attempt(admin.id, 'update assignments set started_at = started_at where ended_at is not null')).toBe(0);
+  const [{ id }] = await admin.all('/assignments');
+  await admin.post(`/assignments/${id}/void`, { reason: 'Never came' });
+  expect(await attempt(admin.id, 'update assignments set started_at = started_at where voided_at is not null')).toBe(0);
 });
 
 test('the ledger and the events refuse a change even from their owner', async () => {
