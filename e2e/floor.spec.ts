@@ -163,7 +163,7 @@ test('a search leads to its place on a large map, which one control fits on the 
     .click();
   await expect(button(page, 'AD30, available')).toBeInViewport({ ratio: 1 });
 
-  await fill(page, { [SEARCH]: 'apex' });
+  await fill(page, { 'Find a car or a space': 'apex' });
   await expect(shown(page, 'map-results').getByRole('button')).toHaveText([/T22/, /A1.*Left/]);
   await look(page, 'map-search');
   await row(page, 'T22').click();

@@ -105,7 +105,7 @@ function MapOfLot({ lot, lots = [], soughtId }: { lot: Lot; lots?: Lot[]; sought
         instead={search.q && <MapResults q={search.q} map={map.data} severalLots={severalLots} onShow={show} />}
         onPress={({ space }) => space && navigate('Space', { id: space.id })}
       >
-        <CarSearchBox search={search} />
+        <CarSearchBox label="Find a car or a space" search={search} />
         {!search.q && controls}
       </MapScreen>
     );

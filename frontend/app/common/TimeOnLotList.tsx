@@ -9,11 +9,12 @@ import { StayCard } from '@/components/fee/StayCard';
 import { TotalsHero } from '@/components/fee/TotalsHero';
 import { ExportButton } from '@/components/files/ExportButton';
 import { Chooser } from '@/components/form/Picker';
-import { layout, Row } from '@/components/ui/Layout';
+import { Column, layout, Row } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { LotPicker } from '@/components/lots/LotPicker';
 import { CarSearchBox, useCarSearch } from '@/components/vehicles/CarSearchBox';
 import { chooseLot } from '@/hooks/useCurrentLot';
+import { useMember } from '@/hooks/useMember';
 import { useShowOnMap } from '@/hooks/useShowOnMap';
 import { answerForAssignments } from '@/utils/feeCheck';
 import { counted, dotted, PHASE_MARKINGS } from '@/utils/wording';
@@ -41,6 +42,7 @@ interface TimeOnLotListProps {
 
 /** The dashboard that staff and dealers share. The server limits a dealer to their own. */
 export function TimeOnLotList({ lots = [], whose, onOpenFinance, empty, accessory, children }: TimeOnLotListProps) {
+  const { staff } = useMember();
   const [lotId, setLotId] = useState<string>();
   const [phase, setPhase] = useState<Phase>();
   const [sort, setSort] = useState<AssignmentSort>('next');
@@ -105,7 +107,19 @@ export function TimeOnLotList({ lots = [], whose, onOpenFinance, empty, accessor
         <>
           <LotPicker withAll lots={lots} value={lotId} onChange={showLot} />
           <Chips label="Phase" options={phases} value={phase} onChange={setPhase} />
-          <CarSearchBox search={search} />
+          <Row>
+            <Column grow>
+              <CarSearchBox label={staff ? 'Car, space, VIN or dealer' : 'Car, space or VIN'} search={search} />
+            </Column>
+            <ExportButton
+              url="/exports/assignments.csv"
+              params={filters}
+              fileName="stays.csv"
+              variant="text"
+              label="CSV"
+              description="Export CSV"
+            />
+          </Row>
         </>
       )}
       {answer && (
@@ -122,14 +136,6 @@ export function TimeOnLotList({ lots = [], whose, onOpenFinance, empty, accessor
               />
             )}
           </Chooser>
-          <ExportButton
-            url="/exports/assignments.csv"
-            params={filters}
-            fileName="stays.csv"
-            variant="text"
-            label="CSV"
-            description="Export CSV"
-          />
         </Row>
       )}
     </ListScreen>

@@ -64,7 +64,7 @@ export function Vehicles() {
         </Card>
       )}
     >
-      <CarSearchBox search={search} />
+      <CarSearchBox label="Search vehicles" search={search} />
       {!q && <Chips label="Status" options={STATUSES} value={status} onChange={setStatus} />}
     </ListScreen>
   );

@@ -1,5 +1,5 @@
 import { isolate, readVin, type Lot, type VehicleRecord } from '@lotkeeper/core';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAssignment } from '@/api/assignments';
 import { useTermsFor } from '@/api/dealers';
@@ -44,12 +44,16 @@ function lastHereWarning(records: VehicleRecord[] = [], dealerId?: string): stri
 
 function ArrivalForm({ lot, lots }: { lot: Lot; lots: Lot[] | undefined }) {
   const money = useMoney();
+  // Not the form's own result, which is gone as soon as the next save starts.
+  const [last, setLast] = useState<Arrival>();
   const form = useServerForm({
     schema: arrivalInput,
     defaultValues: { vin: '', stockNumber: '', dealerId: '' },
     async send({ dealerId = '', ...car }): Promise<Arrival> {
       if (!place) throw new Error('Choose a space.');
-      return saveArrival({ ...car, dealerId }, place, replaced?.vehicle?.id ?? null);
+      const saved = await saveArrival({ ...car, dealerId }, place, replaced?.vehicle?.id ?? null);
+      setLast(saved);
+      return saved;
     },
     // A scanner may have sent the next VIN while this one was being saved.
     nextValues: (saved, { vin, dealerId }) => ({
@@ -63,9 +67,9 @@ function ArrivalForm({ lot, lots }: { lot: Lot; lots: Lot[] | undefined }) {
   const { setValue } = form;
   const [dealerId, description] = useWatch({ control: form.control, name: ['dealerId', 'description'] });
   const described = description !== undefined;
-  const scan = useScan(form, true, form.result);
+  const scan = useScan(form, true, last);
   const entered = described || !!scan.vin;
-  const { places, place, lapsed, choose } = usePlaces({ lotId: lot.id, dealerId, last: form.result, entered });
+  const { places, place, lapsed, choose } = usePlaces({ lotId: lot.id, dealerId, last, entered });
   const replaced = useAssignment(place?.kind === 'taken' ? place.assignmentId : null).data;
   const terms = useTermsFor(lot, dealerId || undefined);
   const warning = lastHereWarning(scan.records, dealerId);

@@ -6,6 +6,7 @@ export interface CellTarget {
   top: number;
   label: string | undefined;
   description: string;
+  held?: boolean;
   onPress: () => void;
 }
 

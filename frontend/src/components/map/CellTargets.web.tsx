@@ -15,8 +15,8 @@ export function CellTargets({ targets, size }: CellTargetsProps) {
       <style href="cell-targets" precedence="default">
         {RULE}
       </style>
-      {targets.map(({ key, left, top, label, description, onPress }) => (
-        <button key={key} aria-label={description} onClick={onPress} style={{ left, top }}>
+      {targets.map(({ key, left, top, label, description, held, onPress }) => (
+        <button key={key} aria-label={description} aria-disabled={held} onClick={onPress} style={{ left, top }}>
           {label}
         </button>
       ))}

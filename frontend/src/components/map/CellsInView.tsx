@@ -5,7 +5,7 @@ import type { SpaceLook } from './cellLooks';
 import { CellShapes, type CellShape } from './CellShapes';
 import { CellTargets } from './CellTargets';
 import type { CellTarget } from './CellTargets.shared';
-import { GAP, type Span } from './gridGeometry';
+import { GAP, type Cell, type Span } from './gridGeometry';
 
 const NOT_A_SPACE: SpaceLook = { look: 'gap', description: 'not a space' };
 
@@ -19,11 +19,13 @@ export interface CellsInViewProps {
   lookOf: (space: Space) => SpaceLook;
   /** Draws the cells that are not spaces too, and lets them be tapped. */
   withGaps?: boolean;
+  /** Such a cell ignores taps for now. */
+  isHeld?: (cell: Cell) => boolean;
   onPress: (cell: { row: number; col: number; space: Space | undefined }) => void;
 }
 
 /** A part of the lot, in its place on a sheet the size of the whole. */
-export function CellsInView({ map, pitch, rowSpan, colSpan, lookOf, withGaps, onPress }: CellsInViewProps) {
+export function CellsInView({ map, pitch, rowSpan, colSpan, lookOf, withGaps, isHeld, onPress }: CellsInViewProps) {
   const { lot, spaces } = map;
   const byCell = useMemo(() => new Map(spaces.map((space) => [cellKey(space.row, space.col), space])), [spaces]);
   const lengthOf = (cells: number) => Math.max(0, cells * pitch - GAP);
@@ -50,6 +52,7 @@ export function CellsInView({ map, pitch, rowSpan, colSpan, lookOf, withGaps, on
         top,
         label: space?.label,
         description: `${space?.label ?? `Row ${row}, column ${col}`}, ${description}`,
+        held: isHeld?.({ row, col }),
         onPress: () => onPress({ row, col, space }),
       });
     }

@@ -6,7 +6,7 @@ import { MARGIN, pitchFor, spanInView, type Cell, type Room } from './gridGeomet
 /** Drawn beyond the edge once scrolling has begun, so that a flick shows no blank. */
 const SPARE_CELLS = 3;
 
-export interface LotGridProps extends Pick<CellsInViewProps, 'map' | 'lookOf' | 'withGaps' | 'onPress'> {
+export interface LotGridProps extends Pick<CellsInViewProps, 'map' | 'lookOf' | 'withGaps' | 'isHeld' | 'onPress'> {
   room: Room;
   /** Where it opens, if not at the first corner. */
   centre?: Cell;

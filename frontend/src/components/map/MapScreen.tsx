@@ -12,7 +12,8 @@ import { fitsIn, type Cell, type Room } from './gridGeometry';
 import { LotGrid, type LotGridProps } from './LotGrid';
 import { WholeLot } from './WholeLot';
 
-interface MapScreenProps extends Omit<ScreenProps, 'source'>, Pick<LotGridProps, 'withGaps' | 'onPress' | 'centre'> {
+interface MapScreenProps
+  extends Omit<ScreenProps, 'source'>, Pick<LotGridProps, 'withGaps' | 'isHeld' | 'onPress' | 'centre'> {
   lotId: string;
   source: Remote<LotMap>;
   lookOf?: LotGridProps['lookOf'];
@@ -23,7 +24,18 @@ interface MapScreenProps extends Omit<ScreenProps, 'source'>, Pick<LotGridProps,
 }
 
 export function MapScreen(props: MapScreenProps) {
-  const { lotId, source, lookOf = lookOfState, centre, withGaps, onPress, instead, children, ...header } = props;
+  const {
+    lotId,
+    source,
+    lookOf = lookOfState,
+    centre,
+    withGaps,
+    isHeld,
+    onPress,
+    instead,
+    children,
+    ...header
+  } = props;
   const [room, setRoom] = useState<Room>();
   // A zoom holds only until another lot or space is asked for.
   const asked = `${lotId} ${centre?.row} ${centre?.col}`;
@@ -50,7 +62,16 @@ export function MapScreen(props: MapScreenProps) {
     if (!room) return null;
     if (shown === 'whole') return <WholeLot map={map} room={room} lookOf={lookOf} onZoom={zoomTo} />;
     return (
-      <LotGrid key={asked} map={map} room={room} centre={shown} lookOf={lookOf} withGaps={withGaps} onPress={onPress} />
+      <LotGrid
+        key={asked}
+        map={map}
+        room={room}
+        centre={shown}
+        lookOf={lookOf}
+        withGaps={withGaps}
+        isHeld={isHeld}
+        onPress={onPress}
+      />
     );
   }
 

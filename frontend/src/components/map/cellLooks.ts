@@ -1,5 +1,6 @@
 import type { Phase, Space, SpaceState } from '@lotkeeper/core';
 import { colors, tones } from '@/theme';
+import { orUnknown } from '@/utils/unknownKinds';
 import { describeSpace } from '@/utils/wording';
 import type { MARKS } from './gridGeometry';
 
@@ -7,10 +8,15 @@ import type { MARKS } from './gridGeometry';
 export type CellLook = SpaceState | Phase | 'gap' | 'free' | 'taken';
 
 // Each colour comes with a mark, for sunlight and for those who see colours otherwise.
-export const LOOKS: Record<CellLook, { fill: string; stroke: string; mark?: keyof typeof MARKS }> = {
+const OCCUPIED: { fill: string; stroke: string; mark?: keyof typeof MARKS } = {
+  fill: tones.grey.fill,
+  stroke: tones.grey.fill,
+  mark: 'car',
+};
+export const LOOKS = orUnknown<CellLook, typeof OCCUPIED>(() => OCCUPIED, {
   available: { fill: tones.green.fill, stroke: tones.green.fill },
   requested: { fill: tones.amber.tint, stroke: tones.amber.fill, mark: 'hourglass' },
-  occupied: { fill: tones.grey.fill, stroke: tones.grey.fill, mark: 'car' },
+  occupied: OCCUPIED,
   recharging: { fill: tones.blue.fill, stroke: tones.blue.fill, mark: 'car' },
   included: { fill: tones.green.fill, stroke: tones.green.fill, mark: 'tick' },
   grace: { fill: tones.amber.fill, stroke: tones.amber.fill, mark: 'warning' },
@@ -18,7 +24,7 @@ export const LOOKS: Record<CellLook, { fill: string; stroke: string; mark?: keyo
   gap: { fill: colors.inset, stroke: colors.inset, mark: 'plus' },
   free: { fill: colors.surface, stroke: colors.hairline },
   taken: { fill: colors.hairline, stroke: colors.hairline, mark: 'car' },
-};
+});
 
 /** How a view shows one space, and says so to a screen reader. */
 export interface SpaceLook {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { SearchBox } from '@/components/form/Input';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useMember } from '@/hooks/useMember';
 
 /** `q` follows the typing after a pause, and is gone as soon as the box is empty. */
 export function useCarSearch() {
@@ -10,7 +9,6 @@ export function useCarSearch() {
   return { typed, setTyped, q: (typed.trim() && settled) || undefined };
 }
 
-export function CarSearchBox({ search }: { search: ReturnType<typeof useCarSearch> }) {
-  const label = useMember().staff ? 'Car, space, VIN or dealer' : 'Car, space or VIN';
+export function CarSearchBox({ label, search }: { label: string; search: ReturnType<typeof useCarSearch> }) {
   return <SearchBox label={label} value={search.typed} onChangeText={search.setTyped} />;
 }
