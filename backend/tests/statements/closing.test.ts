@@ -83,6 +83,7 @@ test('a statement is mailed with its PDF, and reopening tells only those who had
     { number: 3, replaces: [1] },
     { number: 4, replaces: [2] },
   ]);
+  expect(await textOf(await dealer.get(`/statements/${again[0].id}/pdf`))).toContain('Replaces Statement 1');
   expect(brief(again[0])).toEqual(['0.00', 'overtime 210.00', 'waiver -10.00', '200.00']);
   await reopen('2026-11');
   expect((await close('2026-11'))[0]).toMatchObject({ number: 5, replaces: [3] });

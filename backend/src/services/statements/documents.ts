@@ -2,7 +2,6 @@ import {
   closingOf,
   dateInWords,
   periodInWords,
-  replacesInWords,
   subtotalsOf,
   toCents,
   type Cents,
@@ -31,10 +30,9 @@ const figure = (amount: Cents | Decimal) =>
 const paperFor = (currency: string) => (['USD', 'CAD', 'MXN'].includes(currency) ? 'LETTER' : 'A4');
 const AMOUNT_COLUMN = { heading: 'Amount', width: 66 };
 
-function howToPay({ number, closing, dueOn, details, replaces }: Statement): string[] {
+function howToPay({ number, closing, dueOn, details }: Statement): string[] {
   const request = `Please pay by ${dateInWords(dueOn)}, and quote statement ${number}.`;
-  const replacement = replaces.length > 0 ? `${replacesInWords(replaces)}.` : '';
-  return [toCents(closing) > 0 ? request : 'There is nothing to pay.', details, replacement].filter(Boolean);
+  return [toCents(closing) > 0 ? request : 'There is nothing to pay.', details].filter(Boolean);
 }
 
 export async function statementDocument(work: Reader, id: string): Promise<Document> {
@@ -80,6 +78,7 @@ export async function statementDocument(work: Reader, id: string): Promise<Docum
     total: [totalLabel, `${currency} ${figure(totalCents)}`],
     closingWords: { heading: 'How to pay', paragraphs: howToPay(statement) },
   };
+  if (statement.replaces.length > 0) sheet.facts.push(['Replaces', `Statement ${statement.replaces.join(', ')}`]);
   return { name: `statement-${number}`, sheet };
 }
 
