@@ -46,7 +46,7 @@ test('a charge that is taken back after its statement leaves the older debt as o
 });
 
 test('each statement says what is unpaid of it, however old it is', async () => {
-  const { dealer, goTo, charge, pay, close } = await openOffice(database);
+  const { dealer, goTo, charge, pay, close, ageing } = await openOffice(database);
   const standings = async () =>
     (await dealer.all('/statements/summaries?limit=2')).map(({ status, unpaid }) => `${status} ${unpaid}`);
   for (const [month, wall] of [
@@ -60,6 +60,7 @@ test('each statement says what is unpaid of it, however old it is', async () => 
     await close(month);
   }
   await charge('7.00');
+  expect(await standings()).toEqual(['due 400.00', 'overdue 300.00', 'overdue 200.00', 'overdue 100.00']);
   await pay('130.00');
   expect(await standings()).toEqual(['due 270.00', 'overdue 170.00', 'overdue 70.00', 'paid 0.00']);
   expect((await dealer.get('/reports/ageing')).items).toMatchObject([
@@ -71,4 +72,8 @@ test('each statement says what is unpaid of it, however old it is', async () => 
       lastStatement: { number: 4, unpaid: '270.00' },
     },
   ]);
+
+  // It counts as the oldest charge, so the payment now pays it and no statement.
+  await charge('150.00', { opening: true, date: '2027-11-10' });
+  expect(await ageing()).toMatchObject({ notDue: '100.00', overdue1to30: '20.00', overdueOver60: '300.00' });
 });

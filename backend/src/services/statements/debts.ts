@@ -1,12 +1,15 @@
 import { addDays, OLDEST_AGE_DAYS, planAccount, type Bill, type Debt } from '@lotkeeper/core';
 import { sql } from 'kysely';
-import { lastClosedMonth } from '../../db/closed-months';
+import { lastClosedMonth, type ClosedMonth } from '../../db/closed-months';
 import { wholeEntries } from '../../db/entry-rows';
 import { isAnyOf } from '../../db/many-rows';
 import { dateAt } from '../calendar';
 import type { Reader } from '../context';
 import { balancesOf } from '../ledger/balances';
 import { activityByDealer } from './activity';
+
+/** Most debts lie within this many of a dealer's newest statements. */
+const FIRST_STATEMENTS = 3;
 
 interface StatementBill extends Bill {
   id: string;
@@ -45,7 +48,12 @@ async function firstDueSince({ db, actor }: Reader, date: string): Promise<numbe
 }
 
 /** Each dealer's statements that stand, newest first, down to the first that is numbered under its `since`. */
-async function statementsOf({ db }: Reader, dealerIds: string[], since: number[]): Promise<StatementBill[]> {
+async function statementsOf(
+  { db }: Reader,
+  dealerIds: string[],
+  since: number[],
+  limit: number | null,
+): Promise<StatementBill[]> {
   const { rows } = await sql<StatementBill>`
     select s.* from unnest(${dealerIds}::uuid[], ${since}::bigint[]) as d (id, since), lateral (
       select id, dealer_id, number, due_on, closing_cents, stay_charges_cents + (
@@ -60,46 +68,65 @@ async function statementsOf({ db }: Reader, dealerIds: string[], since: number[]
         select number from statements where dealer_id = d.id and withdrawn_at is null and number < d.since
         order by number desc limit 1
       ), 0)
-      offset 0
+      order by number desc limit ${limit}
     ) as s
     order by s.number desc`.execute(db);
   return rows;
 }
 
+async function newChargesOf(work: Reader, last: ClosedMonth | undefined, dealerIds: string[]) {
+  const period = { startMs: last?.endMs ?? -Infinity, endMs: work.nowMs };
+  const charges = new Map<string, number>();
+  for (const [dealerId, activity] of await activityByDealer(work, { last, dealerIds })) {
+    const { stayChargesCents, movements } = planAccount(activity, period);
+    const others = movements.filter(({ kind, opening, reversed }) => kind === 'other_charge' && !opening && !reversed);
+    charges.set(
+      dealerId,
+      others.reduce((cents, { amountCents }) => cents + amountCents, stayChargesCents),
+    );
+  }
+  return charges;
+}
+
+const reachesFurtherBack = ({ outstandingCents, newChargesCents, statements }: Debt) =>
+  statements.length === FIRST_STATEMENTS &&
+  statements.reduce((cents, { chargesCents }) => cents + chargesCents, newChargesCents) < outstandingCents;
+
 /**
- * What ageing needs to know of each dealer. Past the oldest age, one statement stands for all before it, so a site's
- * past costs nothing. Those from `sinceNumber` on are always there.
+ * What ageing needs to know of each dealer, without reading the site's past. Statements that hold none of a debt are
+ * left out. So are those past the oldest age and under `sinceNumber`, but for one that stands for them all.
  */
 export async function debtsOf(work: Reader, dealerIds: string[], sinceNumber = Infinity) {
   const { db, actor, nowMs } = work;
-  const oldBefore = addDays(dateAt(nowMs, actor.timeZone), -OLDEST_AGE_DAYS);
   const balances = await balancesOf(work, dealerIds);
   const openingCharges = await openingChargesOf(work, dealerIds);
   const last = await lastClosedMonth(db, actor.orgId);
-
-  const firstRecent = Math.min(sinceNumber, await firstDueSince(work, oldBefore));
-  // An opening charge comes after every statement, so one that is not yet old needs them all.
-  const needAll = new Set(openingCharges.filter(({ dueOn }) => dueOn >= oldBefore).map(({ dealerId }) => dealerId));
-  const since = dealerIds.map((id) => (needAll.has(id) ? 0 : firstRecent));
-  const statements = await statementsOf(work, dealerIds, since);
-
   // Before the first close, only an opening charge can make any part of a balance billed.
-  const toPlan = last ? dealerIds : [...new Set(openingCharges.map(({ dealerId }) => dealerId))];
-  const activities = await activityByDealer(work, { last, dealerIds: toPlan });
+  const newCharges = await newChargesOf(work, last, last ? dealerIds : openingCharges.map(({ dealerId }) => dealerId));
+  let statements = await statementsOf(
+    work,
+    dealerIds,
+    dealerIds.map(() => 0),
+    FIRST_STATEMENTS,
+  );
 
-  function newChargesOf(dealerId: string): number {
-    const activity = activities.get(dealerId);
-    if (!activity) return 0;
-    const { stayChargesCents, movements } = planAccount(activity, { startMs: last?.endMs ?? -Infinity, endMs: nowMs });
-    return movements
-      .filter(({ kind, opening, reversed }) => kind === 'other_charge' && !opening && !reversed)
-      .reduce((cents, { amountCents }) => cents + amountCents, stayChargesCents);
-  }
-
-  return (id: string): DealerDebt => ({
+  const debtOf = (id: string): DealerDebt => ({
     outstandingCents: Math.max(0, balances.get(id) ?? 0),
-    newChargesCents: newChargesOf(id),
+    newChargesCents: newCharges.get(id) ?? 0,
     statements: statements.filter(({ dealerId }) => dealerId === id),
     openingCharges: openingCharges.filter(({ dealerId }) => dealerId === id),
   });
+
+  const behind = dealerIds.filter((id) => reachesFurtherBack(debtOf(id)));
+  if (behind.length > 0) {
+    const oldBefore = addDays(dateAt(nowMs, actor.timeZone), -OLDEST_AGE_DAYS);
+    const firstRecent = Math.min(sinceNumber, await firstDueSince(work, oldBefore));
+    // An opening charge comes after every statement, so one that is not yet old needs them all.
+    const since = behind.map((id) =>
+      debtOf(id).openingCharges.some(({ dueOn }) => dueOn >= oldBefore) ? 0 : firstRecent,
+    );
+    const others = statements.filter(({ dealerId }) => !behind.includes(dealerId));
+    statements = [...others, ...(await statementsOf(work, behind, since, null))];
+  }
+  return debtOf;
 }

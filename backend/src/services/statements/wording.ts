@@ -1,5 +1,5 @@
 import { dateInWords, entryTitle, toDecimal, type AccountPlan, type StayLine } from '@lotkeeper/core';
-import { isAnyOf } from '../../db/many-rows';
+import { sql } from 'kysely';
 import type { StoredLine } from '../../db/tables/statements';
 import { correctionReasons } from '../assignments/events';
 import { dateAt } from '../calendar';
@@ -18,7 +18,8 @@ async function carsOf({ db }: Reader, ids: string[]) {
     .leftJoin('vehicles as v', 'v.id', 'a.vehicleId')
     .select(['a.id', 'a.description', 'a.stockNumber', 's.label', 'l.name as lotName'])
     .select(['v.vin', 'v.year', 'v.make', 'v.model'])
-    .where(isAnyOf('a.id', ids))
+    // The select hides how many ids there are. Told of hundreds, the planner would read every stay and vehicle.
+    .where(sql<boolean>`a.id = any ((select ${ids}::uuid[])::uuid[])`)
     .execute();
   return new Map(
     rows.map(({ id, description, stockNumber, label, lotName, vin, year, make, model }) => {
