@@ -105,6 +105,5 @@ create table billed_stays (
 ${dealersReadTheirOwn('billed_stays')}
 create trigger append_only before update or delete or truncate on billed_stays execute function refuse_change();
 
-create index assignments_by_departure on assignments (org_id, ended_at);
 create index other_charges_by_dealer on ledger_entries (dealer_id, dated_at) where kind = 'other_charge';
 `);

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useMonths } from '@/api/statements';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { Picker } from '@/components/form/Picker';
-import { ZoneQuestion } from '@/components/statements/ZoneQuestion';
+import { TimeZoneNotice } from '@/components/people/TimeZoneNotice';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useMember } from '@/hooks/useMember';
 import { Drafts } from './Drafts';
 
@@ -53,7 +54,8 @@ function OpenMonths({ months }: { months: Months }) {
   if (admin && !organisation.timeZoneChosen) {
     return (
       <Screen title={TITLE}>
-        <ZoneQuestion />
+        <TimeZoneNotice />
+        <Text ink="secondary">A month ends at midnight in that zone. The drafts follow once it is chosen.</Text>
       </Screen>
     );
   }
@@ -71,12 +73,7 @@ function OpenMonths({ months }: { months: Months }) {
           onChange={setStart}
         />
       )}
-      {!organisation.timeZoneChosen && (
-        <Callout
-          tone="amber"
-          text="The month ends at midnight in UTC, since no time zone is set. Ask an Admin to set it first."
-        />
-      )}
+      <TimeZoneNotice />
       {!admin && !organisation.details && (
         <Callout tone="amber" text="The statements will not say how to pay. Ask an Admin to add that first." />
       )}
