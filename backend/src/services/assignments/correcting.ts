@@ -1,5 +1,5 @@
 // What all corrections share: the ledger is made to agree, the effect is measured, and the dealers are told.
-import { feeAt, feeSoFar, toDecimal, type Cents, type Corrected, type Effect } from '@lotkeeper/core';
+import { feeAt, standingFee, toDecimal, type Cents, type Corrected, type Effect } from '@lotkeeper/core';
 import type { AssignmentRow } from '../../db/assignment-rows';
 import type { Transaction } from '../context';
 import { balancesOf } from '../ledger/balances';
@@ -15,7 +15,7 @@ export interface Circumstances {
   /** The dealer that the stays are going to. */
   dealerId?: string;
   adjustOldBill?: boolean;
-  /** Narrows who is told. Only a dealer whose balance changed ever is. */
+  /** Who is told, in place of those whose balance changed. */
   mailTo?: (dealerId: string) => boolean;
 }
 
@@ -52,7 +52,7 @@ function byDealer(before: readonly AssignmentRow[], touched: AssignmentRow[]) {
 
 async function tellDealers(work: Transaction, accounts: ChangedAccount[], { reason, mailTo }: Circumstances) {
   const letters = accounts
-    .filter(({ dealerId, beforeCents, afterCents }) => beforeCents !== afterCents && (mailTo?.(dealerId) ?? true))
+    .filter(({ dealerId, beforeCents, afterCents }) => mailTo?.(dealerId) ?? beforeCents !== afterCents)
     .map((account) => ({ dealerId: account.dealerId, letter: correctionLetter(work, account, reason) }));
   if (letters.length > 0) await mailDealers(work, letters);
 }
@@ -91,7 +91,7 @@ export async function correcting(
 
   const withId = new Map(touched.map((row) => [row.id, row]));
   const stays = before.flatMap(({ id }) => withId.get(replacements.get(id) ?? id) ?? []);
-  const feesOf = (rows: readonly AssignmentRow[]) => sum(rows, (row) => feeSoFar(row, work.nowMs));
+  const feesOf = (rows: readonly AssignmentRow[]) => sum(rows, (row) => standingFee(row, work.nowMs).amountCents);
   const balances = accounts.map((account) => ({
     dealerId: account.dealerId,
     dealerName: account.dealerName,

@@ -1,4 +1,4 @@
-import { dateInWords, feeSoFar, isolate, type Cents } from '@lotkeeper/core';
+import { dateInWords, isolate, standingFee, type Cents } from '@lotkeeper/core';
 import type { AssignmentRow } from '../../db/assignment-rows';
 import { momentInWords } from '../calendar';
 import type { Reader } from '../context';
@@ -22,7 +22,7 @@ export interface ChangedAccount {
 }
 
 function factsOf({ actor, nowMs }: Reader, row: AssignmentRow): Record<string, string> {
-  const Fee = moneyText(feeSoFar(row, nowMs), actor.currency);
+  const Fee = moneyText(standingFee(row, nowMs).amountCents, actor.currency);
   if (row.voidedAtMs !== null) return { Stay: 'Void', Fee };
   const billed = moneyText(row.billedBeforeCents, actor.currency);
   return {
@@ -57,7 +57,7 @@ function stayBlock(work: Reader, { before, after }: ChangedStay): Block {
 /** One mail for all of a dealer's stays in a correction. It speaks of no other dealer. */
 export function correctionLetter(work: Reader, account: ChangedAccount, reason: string | undefined): Letter {
   const { beforeCents, afterCents } = account;
-  const feeOf = (row: AssignmentRow) => feeSoFar(row, work.nowMs);
+  const feeOf = (row: AssignmentRow) => standingFee(row, work.nowMs).amountCents;
   const stays = account.stays.filter(
     ({ before, after }) =>
       !before ||
@@ -69,12 +69,14 @@ export function correctionLetter(work: Reader, account: ChangedAccount, reason: 
   const balance = (cents: Cents) => moneyText(Math.abs(cents), work.actor.currency) + (cents < 0 ? ' in credit' : '');
   const what =
     stays.length === 1 ? `Your stay in ${stays[0]?.after.spaceLabel} was` : `${stays.length} of your stays were`;
+  const change =
+    beforeCents === afterCents ? 'is unchanged' : `goes from ${balance(beforeCents)} to ${balance(afterCents)}`;
   const unlisted = stays.length - STAYS_LISTED;
   return {
     subject: `${what} corrected`,
     tone: afterCents > beforeCents ? 'warning' : 'good',
     blocks: [
-      `This takes the balance of ${isolate(account.dealerName)} from ${balance(beforeCents)} to ${balance(afterCents)}.`,
+      `The balance of ${isolate(account.dealerName)} ${change}.`,
       ...(reason ? [{ note: reason }] : []),
       ...stays.slice(0, STAYS_LISTED).map((stay) => stayBlock(work, stay)),
       ...(unlisted > 0 ? [`The app shows the other ${unlisted}.`] : []),
