@@ -70,7 +70,9 @@ export function useWrite<Input, Result>(send: (input: Input) => Promise<Result>,
   }
 
   function fail(refusal: Error) {
-    if (!inFront()) return showFailure(failureOf(reactions.what ?? 'Your change', refusal));
+    // A doubt must outlast the screen, which a sign-out may be about to remove.
+    if (!inFront() || hasCode(refusal, 'unconfirmed'))
+      return showFailure(failureOf(reactions.what ?? 'Your change', refusal));
     reactions.onRefused(refusal);
     if (!(refusal instanceof ApiError && refusal.status === 409)) return;
     const untilMs = Date.now() + RELOAD_MS;

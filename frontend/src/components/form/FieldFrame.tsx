@@ -46,5 +46,6 @@ export const field = StyleSheet.create({
   },
   focused: { borderWidth: 2, borderColor: colors.brand, paddingHorizontal: spacing.gap - 1 },
   invalid: { borderColor: tones.red.text },
+  multiline: { paddingVertical: spacing.gap },
   input: { flex: 1, minWidth: 0, minHeight: sizes.target, color: colors.text, ...typography.input },
 });

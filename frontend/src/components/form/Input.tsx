@@ -26,7 +26,7 @@ export function Input({ label, icon, invalid, trailing, Control = TextInput, ...
         {...props}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[field.input, layout.unringed]}
+        style={[field.input, props.multiline && field.multiline, layout.unringed]}
       />
       {trailing}
     </View>
