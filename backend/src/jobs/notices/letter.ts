@@ -67,7 +67,7 @@ function firstFeeBlock({ actor, nowMs }: Moment, car: AssignmentRow & Told): Blo
 function accountBlocks({ actor, nowMs }: Moment, { running, balanceCents, overdueCents, howToPay }: Account): Block[] {
   const money = (cents: Cents) => moneyText(cents, actor.currency);
   const fees = running.map((car): Fact => [
-    [placeOf(car), carInWords(car)].filter(Boolean).join(' · '),
+    [carInWords(car), placeOf(car)].filter(Boolean).join(' in '),
     `${money(feeAt(car, nowMs).amountCents)}, at ${money(car.rateCents)} a day`,
   ]);
   const blocks: Block[] = fees.length > 0 ? [{ title: 'Running fees so far', facts: fees }] : [];
@@ -79,7 +79,7 @@ function accountBlocks({ actor, nowMs }: Moment, { running, balanceCents, overdu
 
 const INTRODUCTIONS = {
   coming:
-    'A car that leaves by the time shown pays nothing. After it the first fee is due, and each started day adds the daily rate.',
+    'A car that leaves by the time shown pays nothing. After that time the first fee is due, and then grows by the daily rate.',
   begun: 'The free time shown below is over. Each started day adds the daily rate, until the car leaves.',
   free: 'The lot has corrected its terms, and the fee announced earlier will not be charged.',
 };
