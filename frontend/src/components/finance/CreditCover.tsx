@@ -8,10 +8,11 @@ export function CreditCover({ assignment: { dealerId, endedAt, due } }: { assign
   const money = useMoney();
   const balance = useBalances(dealerId).data?.items[0];
   if (!balance || endedAt || toCents(due) === 0 || toCents(balance.covered) === 0) return null;
+  const left = toCents(balance.credit) > 0 ? ` ${money(balance.credit)} of credit is left.` : '';
   return (
     <Text ink="green" testID="credit-cover">
       {toCents(balance.outstanding) === 0
-        ? `Covered by credit, so there is nothing to pay. ${money(balance.credit)} of credit is left.`
+        ? `Covered by credit, so there is nothing to pay.${left}`
         : `Credit covers ${money(balance.covered)} of this dealer's running fees.`}
     </Text>
   );

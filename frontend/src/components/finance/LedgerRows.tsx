@@ -71,7 +71,7 @@ export function entryRow(entry: Entry, { money, bySpace, onOpen, onReverse }: En
     title: dotted(title, spacesOf(entry)),
     date: dateInWords(entry.date),
     dealerName: entry.dealerName,
-    car: carAndLot(entry),
+    car: carAndLot(entry) || dotted(...new Set(entry.allocations.map(({ lotName }) => lotName))),
     note: dotted(entry.reference, partOfPayment(entry, entry.amount, money), excess),
     amount: (
       <Text variant="cardTitle" ink={ink}>

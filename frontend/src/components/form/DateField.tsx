@@ -1,3 +1,4 @@
+import { dateInput } from '@lotkeeper/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -12,6 +13,9 @@ interface DateInputProps extends FieldFrameProps {
   max?: string;
 }
 
+/** While a year is typed, a browser gives the years 2, 20 and 202 on the way. */
+const wholeDate = (ms: number) => !Number.isNaN(ms) && dateInput.safeParse(format(ms, 'yyyy-MM-dd')).data;
+
 /** Holds a date such as "2026-11-30", and must start with one. It is blank while a browser's is half typed. */
 export function DateInput(props: DateInputProps & { value: string; onChange: (date: string) => void }) {
   const today = useToday();
@@ -22,7 +26,7 @@ export function DateInput(props: DateInputProps & { value: string; onChange: (da
         label={frame.label}
         days={{ first: min ? parseISO(min) : undefined, last: parseISO(max) }}
         valueMs={parseISO(value).getTime()}
-        onChange={(chosenMs) => onChange(Number.isNaN(chosenMs) ? '' : format(chosenMs, 'yyyy-MM-dd'))}
+        onChange={(chosenMs) => onChange(wholeDate(chosenMs) || '')}
       />
     </FieldFrame>
   );
