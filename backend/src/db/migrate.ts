@@ -18,7 +18,7 @@ import { statements } from './migrations/0011-statements';
 import { mail } from './migrations/0012-mail';
 import { integrity } from './migrations/0013-integrity';
 import { script } from './migrations/script';
-import { inSession, type Session } from './session';
+import { inSession, type Run, type Session } from './session';
 import { WRITE_LOCK } from './transactions';
 
 /** A released migration never changes: add another. */
@@ -66,6 +66,15 @@ export async function runMigrations({ pool }: Session, last?: string): Promise<v
     throw new StartError(message, { cause: error });
   }
   if (error) throw error;
+}
+
+/** For a database that has lost its list of migrations. */
+export async function markAsRun(run: Run, last: string): Promise<void> {
+  const names = Object.keys(MIGRATIONS).filter((name) => name <= last);
+  await run('insert into migrations select unnest($1::text[]), $2 on conflict do nothing', [
+    names,
+    new Date().toISOString(),
+  ]);
 }
 
 export async function upgrade(session: Session): Promise<void> {

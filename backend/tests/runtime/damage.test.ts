@@ -14,10 +14,12 @@ async function harmable() {
   const postgres = onPostgres && (await startThrowawayPostgres(['fsync=off']));
   if (postgres) atEnd(() => postgres.remove());
   const env = { DATA_DIR: scratchFolder(), ...(postgres && { DATABASE_URL: postgres.url }) };
-  async function harm(table, change) {
-    const [{ file }] = await withDatabase(env, (query) => query('select pg_relation_filepath($1) as file', [table]));
+  async function harm(changes) {
+    const list = 'select name, pg_relation_filepath(name) as file from unnest($1::text[]) as name';
+    const files = await withDatabase(env, (query) => query(list, [Object.keys(changes)]));
     if (postgres) await postgres.stop('fast');
-    change(path.join(postgres ? postgres.dataFolder : `${env.DATA_DIR}/database`, file));
+    for (const { name, file } of files)
+      changes[name](path.join(postgres ? postgres.dataFolder : `${env.DATA_DIR}/database`, file));
     if (postgres) await postgres.start();
   }
   return { env, harm, backups: path.join(env.DATA_DIR, 'backups') };
@@ -48,7 +50,7 @@ test("with the ledger's file cut to half, a start and a backup name the newest g
   );
   const names = fs.readdirSync(backups);
 
-  await harm('ledger_entries', cutToHalf);
+  await harm({ ledger_entries: cutToHalf });
   const line = await lastLineOf(lotkeeper(env));
   expect(line).toContain(`The newest good backup is ${good} `);
   expect(await lastLineOf(lotkeeper(env, 'backup'))).toBe(line);
@@ -99,7 +101,7 @@ describe('damage from before the upgrade', () => {
     );
 
     await withDatabase(env, (query) => asFirstReleaseLeftIt(query));
-    await harm('ledger_entries', cutToHalf);
+    await harm({ ledger_entries: cutToHalf });
     expect(await lastLineOf(lotkeeper(env))).toMatch(
       new RegExp(`rows of ledger_entries are missing.*backup is ${good} `),
     );
@@ -115,15 +117,20 @@ describe('damage from before the upgrade', () => {
   });
 });
 
-test.skipIf(onPostgres)('a page that is garbled and a file that is gone are found and repaired too', async () => {
-  const { env, harm } = await harmable();
-  await lotkeeper(env, 'restore', BUSY_SITE).ended;
-  await harm('vehicles', (file) => fs.writeFileSync(file, Buffer.alloc(8192, 7)));
-  await harm('space_requests', fs.rmSync);
-  expect(await lastLineOf(lotkeeper(env))).toContain('vehicles, which had 3 rows, cannot be read');
-  expect(await repair(env)).toMatch(
-    /3 of 3 rows of space_requests[^]*assignments: 3 unlinked from lost rows of vehicles/,
-  );
-  const { url } = await serve(env, { clock: fakeClock(MADE_AT) });
-  expect((await clientAt(url, recordOf(BUSY_SITE).tokens['admin@example.com']).get('/balances')).total).toBe('2036.00');
-});
+test.skipIf(onPostgres)(
+  'a garbled page, a file that is gone and lost spaces are repaired with no loss of money',
+  async () => {
+    const { env, harm } = await harmable();
+    await lotkeeper(env, 'restore', BUSY_SITE).ended;
+    await harm({ vehicles: (file) => fs.writeFileSync(file, Buffer.alloc(8192, 7)) });
+    expect(await lastLineOf(lotkeeper(env))).toContain('vehicles, which had 3 rows, cannot be read');
+    await harm({ space_requests: fs.rmSync, migrations: cutToHalf, organisations: cutToHalf, spaces: cutToHalf });
+    expect(await repair(env)).toMatch(
+      /3 of 3 rows of space_requests[^]*assignments: 3 unlinked from lost rows of vehicles/,
+    );
+    const { url } = await serve(env, { clock: fakeClock(MADE_AT) });
+    const admin = clientAt(url, recordOf(BUSY_SITE).tokens['admin@example.com']);
+    for (const { id } of await admin.all('/assignments?status=active')) await admin.post(`/assignments/${id}/release`);
+    expect((await admin.get('/balances')).total).toBe('2036.00');
+  },
+);

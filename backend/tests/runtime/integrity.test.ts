@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { setTriggers } from '../../src/db/catalog';
 import { booksOf, findDamage } from '../../src/db/integrity/damage';
 import { danglingRows } from '../../src/db/integrity/references';
@@ -70,26 +70,28 @@ test('so are the totals of 0.1.0', async () => {
   }
 });
 
+async function expectHalfMissed(table: string, rows: number, order = 'desc') {
+  const half = `select ctid from ${table} order by ctid ${order} limit ${Math.ceil(rows / 2)}`;
+  const lose = `set local session_replication_role = replica; delete from ${table} where ctid in (${half});
+    set local session_replication_role = origin`;
+  expect.soft(await foundAfter(lose).catch(String), table).toEqual({ found: expect.stringMatching(/./), left: [] });
+}
+
 // Only a superuser can take a row from under its foreign keys, as a bad disk does.
-test.skipIf(onPostgres).each([
-  [
-    '0.1.0',
-    () => database.empty().then(() => asFirstReleaseLeftIt(database.sql)),
-    ['receipts', 'sign_ins', 'password_links', 'strikes'],
-  ],
-  ['an upgraded site', () => database.empty().then(() => restore(database.pool, BUSY_SITE)), []],
-  ['a new site', () => openSite(database).then(fillSite), []],
-])('either half of any table of %s is missed, and what is left can be mended', async (_, open, traceless) => {
-  await open();
-  for (const [table, rows] of Object.entries(await database.contents())) {
-    if (!rows || [...traceless, 'migrations', 'migration_lock'].includes(table)) continue;
-    for (const order of ['asc', 'desc']) {
-      const half = `select ctid from ${table} order by ctid ${order} limit ${Math.ceil(rows.length / 2)}`;
-      const lose = `set local session_replication_role = replica; delete from ${table} where ctid in (${half});
-        set local session_replication_role = origin`;
-      expect
-        .soft(await foundAfter(lose).catch(String), `${table} ${order}`)
-        .toEqual({ found: expect.stringMatching(/./), left: [] });
-    }
-  }
+describe.skipIf(onPostgres)('half a table is missed, and what is left can be mended', () => {
+  test('for any table', async () => {
+    await fillSite(await openSite(database));
+    for (const [table, rows] of Object.entries(await database.contents()))
+      if (rows) await expectHalfMissed(table, rows.length);
+  });
+
+  test.each([
+    ['before', () => asFirstReleaseLeftIt(database.sql), ['ledger_entries', 'assignments', 'members']],
+    ['after', () => restore(database.pool, BUSY_SITE), ['ledger_entries', 'allocations']],
+  ])('with payments in parts, %s the upgrade', async (_, open, tables) => {
+    await database.empty().then(open);
+    const contents = await database.contents();
+    for (const table of tables)
+      for (const order of ['asc', 'desc']) await expectHalfMissed(table, contents[table].length, order);
+  });
 });

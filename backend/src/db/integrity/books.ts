@@ -3,6 +3,7 @@ import type { Run } from '../session';
 
 /** How the tables of one release are checked and mended. Each finding is a clause that says what is wrong. */
 export interface Books {
+  lastMigration: string;
   missingRows(run: Run): Promise<string[]>;
   /** Selects rows of `dealer_id, what, stored, entered`. A dealer's stored and entered cents have equal sums. */
   totals: string;

@@ -45,6 +45,7 @@ const SUMS = `
 const AUTHOR = `(select id from members order by role limit 1), 'Repair'`;
 
 export const FIRST_RELEASE_BOOKS: Books = {
+  lastMigration: '0004-policies',
   async missingRows(run) {
     const findings = await unlikeTheirIndex(run);
     for (const [fault, search] of Object.entries(TRACES)) {

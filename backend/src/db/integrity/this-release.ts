@@ -18,6 +18,7 @@ async function missingRows(run: Run): Promise<string[]> {
 }
 
 export const THIS_RELEASE_BOOKS: Books = {
+  lastMigration: '0013-integrity',
   missingRows,
   dealers: 'select id, name from dealers',
   // One pass over each table, since every start waits for it.

@@ -25,7 +25,7 @@ async function reconcileAll({ pool }: Session, settings: Settings, nowMs: number
   while (ids.length > 0) await reconcileStays(work, ids.splice(0, STAYS_A_BATCH));
 }
 
-/** Makes what is left of a damaged site agree with itself, and says which rows had to go for that. */
+/** Makes what is left of a damaged site agree with itself, and says what it changed for that. */
 export async function mendSite(session: Session, books: Books, settings: Settings, nowMs: number): Promise<string[]> {
   const cut = await mend(session.run, books);
   if (books === THIS_RELEASE_BOOKS) await reconcileAll(session, settings, nowMs);
