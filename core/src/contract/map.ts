@@ -8,7 +8,7 @@ const stayOnMapSchema = z.object({
   dealerId: id,
   startedAt: instant,
   terms: termsSchema,
-  /** A vehicle or a description has been entered. */
+  /** A vehicle, a description or a stock number has been entered. */
   hasCar: z.boolean(),
 });
 export type StayOnMap = z.infer<typeof stayOnMapSchema>;

@@ -13,7 +13,7 @@ export async function staysOnMap(call: Call, lotId: string): Promise<{ items: St
       dealerId: row.dealerId,
       startedAt: toInstant(row.startedAtMs),
       terms: toTerms(row),
-      hasCar: row.vehicleId !== null || row.description !== null,
+      hasCar: (row.vehicleId ?? row.description ?? row.stockNumber) !== null,
     })),
   };
 }

@@ -11,6 +11,7 @@ import { SaveButton } from '@/components/form/SaveButton';
 import { TextField } from '@/components/form/TextField';
 import { LotPicker } from '@/components/lots/LotPicker';
 import { NoLots } from '@/components/lots/NoLots';
+import type { Place } from '@/components/scan/places';
 import { ReplacementWarning } from '@/components/scan/ReplacementWarning';
 import { scannedCarInput } from '@/components/scan/scanForm';
 import { useScan } from '@/components/scan/useScan';
@@ -24,6 +25,8 @@ import { Text } from '@/components/ui/Text';
 import { chooseLot, useCurrentLot } from '@/hooks/useCurrentLot';
 import { useMoney } from '@/hooks/useMember';
 import { useServerForm } from '@/hooks/useServerForm';
+import { serverNow } from '@/services/serverClock';
+import { dayAndTime } from '@/utils/formatTime';
 import { termsSentence } from '@/utils/wording';
 import { saveArrival, type Arrival } from './saveArrival';
 import { usePlaces } from './usePlaces';
@@ -40,6 +43,12 @@ function lastHereWarning(records: VehicleRecord[] = [], dealerId?: string): stri
     .sort((a, b) => Date.parse(b.leftAt ?? '') - Date.parse(a.leftAt ?? ''));
   if (!last || last.dealerId === dealerId) return undefined;
   return `This VIN was last here for ${dealerId ? 'another dealer, ' : ''}${isolate(last.dealerName)}.`;
+}
+
+function runningClockNotice(place: Place | undefined): string | undefined {
+  if (place?.kind !== 'waiting') return undefined;
+  const since = dayAndTime(Date.parse(place.startedAt), serverNow());
+  return `${place.label} has been this dealer's since ${since}, and keeps that clock. For a new one, choose a free space.`;
 }
 
 function ArrivalForm({ lot, lots }: { lot: Lot; lots: Lot[] | undefined }) {
@@ -118,6 +127,7 @@ function ArrivalForm({ lot, lots }: { lot: Lot; lots: Lot[] | undefined }) {
         )}
       </Row>
       <ReplacementWarning assignment={replaced} />
+<Callout tone="blue" text={runningClockNotice(place)} />
       <SaveButton form={form} label="Save" disabled={!described && !scan.settled} />
       <Row style={[layout.spread, layout.wrap]}>
         {!described && (
@@ -127,7 +137,6 @@ function ArrivalForm({ lot, lots }: { lot: Lot; lots: Lot[] | undefined }) {
       </Row>
       <Text variant="caption" ink="secondary">
         {place?.kind === 'free' && terms && `The clock starts on Save: ${termsSentence(terms, money)}`}
-        {place?.kind === 'waiting' && `${place.label} is already this dealer's, and its clock keeps running.`}
       </Text>
     </Screen>
   );

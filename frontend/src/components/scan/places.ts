@@ -5,7 +5,7 @@ import type { Option } from '@/components/form/Picker';
 export type Place = Option &
   (
     | { kind: 'free'; spaceId: string }
-    | { kind: 'waiting' | 'taken'; spaceId: string; assignmentId: string }
+    | { kind: 'waiting' | 'taken'; spaceId: string; assignmentId: string; startedAt: string }
     | { kind: 'none' }
   );
 
@@ -19,7 +19,7 @@ export function placesFor(dealerId: string | undefined, spaces: Space[], stays: 
     const stay = own.get(spaceId);
     if (stay) {
       const kind = stay.hasCar ? 'taken' : 'waiting';
-      return [{ kind, value: `${kind} ${stay.id}`, label, detail: DETAILS[kind], spaceId, assignmentId: stay.id }];
+      return [{ kind, value: `${kind} ${stay.id}`, label, detail: DETAILS[kind], spaceId, assignmentId: stay.id, startedAt: stay.startedAt }];
     }
     const detail = hasCharger ? 'Has a charger' : undefined;
     return state === 'available' ? [{ kind: 'free', value: spaceId, label, detail, spaceId }] : [];
