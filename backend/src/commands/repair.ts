@@ -16,7 +16,7 @@ import type { Settings } from '../settings';
 import { requireDatabase } from './errand';
 
 const FILES = `select pg_relation_filepath(oid) as file from pg_class
-  where relnamespace = 'public'::regnamespace and relkind in ('r', 'i')`;
+  where relnamespace::regnamespace::text in ('public', 'pg_toast') and relkind in ('r', 't', 'i')`;
 
 /** Has a broken page or a missing file read as empty. On a PostgreSQL server only its administrator can. */
 async function readPastDamage(run: Run, folder: string): Promise<void> {

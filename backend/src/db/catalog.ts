@@ -5,7 +5,7 @@ import type { Run } from './session';
 /** Leaves out what a hosted PostgreSQL puts in the public schema through its extensions. */
 const notFromExtension = (oid: string) => `not exists (select from pg_depend where objid = ${oid} and deptype = 'e')`;
 
-const relations = (kind: string) => `(select oid, format('public.%I', relname) as name from pg_class
+const relations = (kind: string) => `(select oid, reltoastrelid, format('public.%I', relname) as name from pg_class
   where relkind = '${kind}' and relnamespace = 'public'::regnamespace and ${notFromExtension('pg_class.oid')}) as relation`;
 
 export interface Table {
@@ -13,12 +13,16 @@ export interface Table {
   name: string;
   /** Those that take a value, quoted and with commas between them. */
   columns: string;
+  /** It keeps long values, such as a statement's lines, in a second file. */
+  spills: boolean;
 }
 
 export const listTables = (run: Run) =>
   run<Table>(`select name, (select string_agg(quote_ident(attname), ', ' order by attnum) from pg_attribute
-      where attrelid = relation.oid and attnum > 0 and not attisdropped and attgenerated = '') as columns
-    from ${relations('r')} order by name`);
+      where attrelid = relation.oid and attnum > 0 and not attisdropped and attgenerated = '') as columns,
+      coalesce(pg_relation_size(long_values_index) > current_setting('block_size')::int, false) as spills
+    from ${relations('r')}, lateral (select min(indexrelid) from pg_index where indrelid = reltoastrelid) toast (long_values_index)
+    order by name`);
 
 export const hasTable = async (run: Run, name: string) =>
   (await run('select where to_regclass($1) is not null', [name])).length > 0;

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
@@ -118,12 +118,22 @@ describe('damage from before the upgrade', () => {
 });
 
 test.skipIf(onPostgres)(
-  'a garbled page, a file that is gone and lost spaces are repaired with no loss of money',
+  'a garbled page, a long value cut short, a file that is gone and lost spaces are repaired with no loss of money',
   async () => {
     const { env, harm } = await harmable();
     await lotkeeper(env, 'restore', BUSY_SITE).ended;
-    await harm({ vehicles: (file) => fs.writeFileSync(file, Buffer.alloc(8192, 7)) });
-    expect(await lastLineOf(lotkeeper(env))).toContain('vehicles, which had 3 rows, cannot be read');
+    const [{ longValues }] = await withDatabase(env, async (query) => {
+      await query("update assignment_events set reason = $1 where kind = 'moved'", [
+        randomBytes(20_000).toString('hex'),
+      ]);
+      return query(
+        `select reltoastrelid::regclass::text as "longValues" from pg_class where relname = 'assignment_events'`,
+      );
+    });
+    await harm({ [longValues]: cutToHalf, vehicles: (file) => fs.writeFileSync(file, Buffer.alloc(8192, 7)) });
+    expect(await lastLineOf(lotkeeper(env))).toMatch(
+      /assignment_events, which had .*; vehicles, which had 3 rows, cannot be read/,
+    );
     await harm({ space_requests: fs.rmSync, migrations: cutToHalf, organisations: cutToHalf, spaces: cutToHalf });
     expect(await repair(env)).toMatch(
       /3 of 3 rows of space_requests[^]*assignments: 3 unlinked from lost rows of vehicles/,

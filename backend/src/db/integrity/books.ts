@@ -16,6 +16,9 @@ export interface Books {
 /** A page that cannot be read, an index that is broken, a file that is gone. */
 export const UNREADABLE = /^(XX00[12]|58P01)$/;
 
+/** True of any row `t`, but only once all of it has been read. */
+export const READS_EVERY_VALUE = 'pg_column_size(t.*) > 0';
+
 /** Release 0.1.0 stored a payment in parts, each with the whole amount. What is left of them is now the whole. */
 export const SHRINK_PAYMENTS = `
   update ledger_entries e set payment_cents = parts.cents

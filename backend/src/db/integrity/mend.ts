@@ -1,7 +1,7 @@
 import { listTables, withRulesLifted } from '../catalog';
 import { markAsRun } from '../migrate';
 import type { Run } from '../session';
-import type { Books } from './books';
+import { READS_EVERY_VALUE, type Books } from './books';
 import { cutDanglingRows, listReferences } from './references';
 import { addStandIns } from './stand-ins';
 
@@ -11,13 +11,24 @@ const FREE_WHAT_NOTHING_HOLDS = `
     union all select space_id from space_requests where status = 'pending');
   update lots set revision = default`;
 
+const IS_READABLE = `
+  create function pg_temp.is_readable(source regclass, place tid) returns boolean language plpgsql as $$
+  begin
+    execute format('select from %s t where ctid = $1 and ${READS_EVERY_VALUE}', source) using place;
+    return true;
+  exception when data_corrupted or index_corrupted or undefined_file then return false;
+  end $$`;
+
 /** The old files have torn pages, and indexes that would find other rows in place of the lost ones. */
 async function moveToNewFiles(run: Run): Promise<void> {
-  for (const { name, columns } of await listTables(run)) {
-    await run(`create temporary table survivors as table ${name}; truncate ${name};
+  await run(IS_READABLE);
+  for (const { name, columns, spills } of await listTables(run)) {
+    const survives = spills ? 'pg_temp.is_readable(tableoid, ctid)' : true;
+    await run(`create temporary table survivors as select * from ${name} where ${survives}; truncate ${name};
       insert into ${name} (${columns}) overriding system value select ${columns} from survivors;
       drop table survivors; analyze ${name}`);
   }
+  await run('drop function pg_temp.is_readable');
 }
 
 /** Makes what is left agree with itself, taking the ledger's word for every total. Says what it changed for that. */

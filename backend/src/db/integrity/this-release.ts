@@ -1,5 +1,6 @@
+import { listTables } from '../catalog';
 import { attempt, type Run } from '../session';
-import { freeLostIds, SHRINK_PAYMENTS, UNREADABLE, type Books } from './books';
+import { freeLostIds, READS_EVERY_VALUE, SHRINK_PAYMENTS, UNREADABLE, type Books } from './books';
 
 const COUNTED = `select quote_ident(relname) as name, rows from pg_trigger join pg_class on pg_class.oid = tgrelid
   left join row_counts on table_name = relname where tgname = 'count_added' order by 1`;
@@ -7,9 +8,11 @@ const COUNTED = `select quote_ident(relname) as name, rows from pg_trigger join 
 async function missingRows(run: Run): Promise<string[]> {
   const tables = await attempt<{ name: string; rows: number }>(run, COUNTED, UNREADABLE);
   if (!tables || tables.some(({ rows }) => rows === null)) return ['the count of rows in each table is missing'];
+  const spilling = (await listTables(run)).filter(({ spills }) => spills).map(({ name }) => name);
   const findings = [];
   for (const { name, rows } of tables) {
-    const found = (await attempt<{ count: number }>(run, `select count(*) from ${name}`, UNREADABLE))?.[0]?.count;
+    const count = `select count(*) from ${name} t where ${spilling.includes(`public.${name}`) ? READS_EVERY_VALUE : true}`;
+    const found = (await attempt<{ count: number }>(run, count, UNREADABLE))?.[0]?.count;
     if (found === undefined) findings.push(`${name}, which had ${rows} rows, cannot be read`);
     else if (found < rows) findings.push(`${rows - found} of ${rows} rows of ${name} are missing`);
     else if (found > rows) findings.push(`${name} has ${found} rows, where ${rows} were written`);
