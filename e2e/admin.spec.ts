@@ -1,6 +1,7 @@
+import { inspect } from './support/inspect';
 import { expect, test } from './support/fixtures';
 import { button, choose, field, fill, look, openTab, pick, press, shown } from './support/screen';
-import { expectAlert, expectTitle, pressInDialog, row, toast, words } from './support/steps';
+import { expectAlert, expectTitle, justBeforeWrite, pressInDialog, row, toast, words } from './support/steps';
 
 test('the dashboard counts lots and users, totals what is owed, and leads on', async ({ site, open }) => {
   await site.park('A2', 218);
@@ -102,4 +103,72 @@ test('rental terms are checked, saved for one lot, and spare the cars already th
   await site.admin.patch(`/lots/${site.lot.id}`, { terms: { includedDays: 3, graceHours: 0, rate: '20' } });
   await row(page, 'Rental terms').click();
   await expect(field(page, RATE)).toHaveValue('20.00');
+});
+
+test("one Admin's change to a lot never undoes another's, and an empty lot is put away", async ({ site, open }) => {
+  const path = `/lots/${site.lot.id}`;
+  const page = await open(site.admin, 'rental-terms');
+  await fill(page, { 'Grace hours': '0' });
+  await justBeforeWrite(page, `**${path}`, () =>
+    site.admin.patch(path, { rows: 5, terms: { ...site.lot.terms, rate: '20' } }),
+  );
+  await press(page, 'Save terms');
+  await expectAlert(page, 'Someone has just changed this');
+  await expect(field(page, 'Rate per started day (USD)')).toHaveValue('20.00');
+  await page.unrouteAll();
+  await press(page, 'Save terms');
+  await expect(toast(page)).toHaveText('The terms are saved');
+
+  await page.goto(`.${path}/size`);
+  await fill(page, { 'Lot name': 'Front' });
+  await justBeforeWrite(page, `**${path}`, () => site.admin.patch(path, { cols: 6 }));
+  await press(page, 'Save');
+  await expectTitle(page, 'Dashboard');
+  expect(await site.admin.all('/lots')).toMatchObject([
+    { name: 'Front', rows: 5, cols: 6, terms: { graceHours: 0, rate: '20.00' } },
+  ]);
+
+  await site.addLot({ name: 'Overflow' });
+  await row(page, /Lots$/).click();
+  await row(page, 'Front').click();
+  await press(page, 'Name and size');
+  await press(page, 'Archive lot');
+  await pressInDialog(page, 'Archive');
+  await expect(row(page, ' × ')).toHaveText([/^Overflow/]);
+  await inspect(page, 'archived');
+  await press(page, 'Restore Front');
+  await expect(row(page, ' × ')).toHaveText([/^Front/, /^Overflow/]);
+});
+
+test('the Admin is asked for the time zone, and changes the organisation', async ({ site, open }) => {
+  const page = await open(site.admin, '', { timezoneId: 'Europe/Berlin' });
+  await expect(shown(page, 'time-zone-notice')).toContainText(/timed mail wait.*Use Europe\/Berlin/);
+  await look(page, 'asked');
+  await press(page, 'Choose another');
+  await expectAlert(page, 'No time zone is chosen yet');
+  await press(page, 'Time zone: choose');
+  await fill(page, { Search: 'new york' });
+  await page.getByRole('button', { name: 'America/New York' }).click();
+  const details = '1 Dock Road\nPay by transfer';
+  await fill(page, {
+    'Organisation name': 'South Yard',
+    Currency: 'UDS',
+    'Days to pay': '14',
+    'Address and how to pay': details,
+  });
+  await press(page, 'Save');
+  await expectAlert(page, 'No currency has this code');
+  await inspect(page, 'organisation');
+  await fill(page, { Currency: 'eur' });
+  await press(page, 'Save');
+  await expect(toast(page)).toHaveText('The organisation is saved');
+  await press(page, 'Back');
+  await expect(shown(page, 'outstanding')).toHaveText('€0.00');
+  await expect(shown(page, 'time-zone-notice')).toBeHidden();
+  expect((await site.admin.get('/me')).organisation).toMatchObject({
+    name: 'South Yard',
+    timeZone: 'America/New_York',
+    paymentDays: 14,
+    details,
+  });
 });

@@ -32,6 +32,39 @@ test('a request carries its note, and its rejection the reason', async ({ site, 
 
   await openTab(dealer, 'Dashboard');
   await expect(shown(dealer, 'own-requests')).toContainText('A2 · MainBeing repaintedRejected');
+  await look(dealer, 'rejected');
+  await press(dealer, 'Dismiss A2 · Main');
+  await expect(shown(dealer, 'own-requests')).toBeHidden();
+});
+
+test('a request is made only under terms that the dealer saw, and ends when they change', async ({ site, open }) => {
+  const dealer = await open(site.dealer, `spaces/${site.spaces.A1}`);
+  await press(dealer, 'Request');
+  await expect(dialog(dealer)).toContainText('then $15.00 a started day');
+  await site.admin.patch(`/lots/${site.lot.id}`, { terms: { ...site.lot.terms, rate: '20' } });
+  await press(dealer, 'Send request');
+  await expectAlert(dealer, 'The terms have just changed');
+  await expect(dialog(dealer)).toContainText('then $20.00 a started day');
+  await look(dealer, 'terms-changed');
+  await press(dealer, 'Send request');
+  await expect(button(dealer, 'A1, requested')).toBeVisible();
+
+  await site.admin.patch(`/dealers/${site.rival.id}`, { terms: { includedDays: 30, graceHours: 0, rate: '5' } });
+  const rival = await open(site.rival, `spaces/${site.spaces.A2}`);
+  await press(rival, 'Request');
+  await expect(dialog(rival)).toContainText('30 days included, no grace, then $5.00');
+  await press(rival, 'Send request');
+  await expect(button(rival, 'A2, requested')).toBeVisible();
+
+  const admin = await open(site.admin, 'rental-terms');
+  await fill(admin, { 'Rate per started day (USD)': '99' });
+  await expectAlert(admin, 'This cancels 1 waiting request.');
+  await look(admin, 'cancels');
+  await press(admin, 'Save terms');
+  await expect(toast(admin)).toHaveText('The terms are saved');
+  await openTab(dealer, 'Dashboard');
+  await expect(shown(dealer, 'own-requests')).toContainText(/A1 · MainThe terms changed.*Cancelled/);
+  expect(await site.stateOf('A2')).toBe('requested');
 });
 
 test('the eleventh request is refused until one is cancelled', async ({ site, open }) => {

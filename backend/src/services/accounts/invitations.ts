@@ -88,7 +88,7 @@ export async function inviteMember(work: Transaction, typed: Invite): Promise<In
   return withMail<Invitation>(work, member.email, letter, { member, inviteUrl: url });
 }
 
-/** A link that an Admin can pass on. None is made for an Admin, whose account no other may take over. */
+/** A link that an Admin can pass on to someone whom no mail reaches. */
 export async function makePasswordLink(work: Transaction, id: string): Promise<PasswordLink> {
   const row = await findMemberRow(work, id);
   if (row.role === 'admin') throw forbidden('forbidden', 'An Admin resets their own password, with Forgot password');

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { setCell, useLotMap } from '@/api/lots';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
+import type { Cell } from '@/components/map/gridGeometry';
 import { MapScreen } from '@/components/map/MapScreen';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
@@ -15,19 +16,21 @@ const TOOLS = [
   { value: 'charger', label: 'Chargers', hint: 'Tap a space to give it a charger, or to take it away.' },
 ];
 
+const nameOf = ({ row, col }: Cell) => `${row} ${col}`;
+
 export function LotEditor({ navigation, route }: ScreenOf<'LotEditor'>) {
   const { id } = route.params;
   const map = useLotMap(id);
   const offline = useIsOffline();
   const [tool, setTool] = useState('space');
   const toggle = useAction(
-    ({ row, col, space }: { row: number; col: number; space: Space | undefined }) =>
+    ({ row, col, space }: Cell & { space: Space | undefined }) =>
       setCell(id, row, col, {
         isSpace: tool === 'charger' || !space,
         hasCharger: tool === 'charger' && !space?.hasCharger,
       }),
     undefined,
-    { what: 'The change to the lot', toggles: ({ row, col }) => `${row} ${col}` },
+    { what: 'The change to the lot', toggles: nameOf },
   );
 
   return (
@@ -40,6 +43,7 @@ export function LotEditor({ navigation, route }: ScreenOf<'LotEditor'>) {
       lotId={id}
       source={map}
       withGaps
+      isHeld={(cell) => toggle.held.includes(nameOf(cell))}
       onPress={(cell) => !offline && toggle.run(cell)}
     >
       <Chips label="What a tap changes" options={TOOLS} value={tool} onChange={setTool} />

@@ -1,0 +1,101 @@
+import { inspect } from './support/inspect';
+import { expect, test } from './support/fixtures';
+import { button, choose, fill, look, press, shown } from './support/screen';
+import { dialog, expectAlert, expectTitle, pressInDialog, row, toast, words } from './support/steps';
+
+test('a Manager adds a dealer from inside Assign, finds it among many and looks after it', async ({ site, open }) => {
+  for (let number = 1; number <= 40; number++) await site.manager.post('/dealers', { name: `Motors ${number}` });
+  const page = await open(site.manager, `lots/${site.lot.id}/assign`);
+  await press(page, 'Dealer: choose');
+  await fill(page, { Search: 'motors-40' });
+  await expect(dialog(page).getByRole('button')).toHaveText([/^Motors 40/, 'Cancel']);
+  await fill(page, { Search: 'Peña & Sons' });
+  await look(page, 'add-in-picker');
+  await press(page, 'Add “Peña & Sons” as a dealer');
+  await expect(button(page, 'Dealer: Peña & Sons')).toBeVisible();
+  await press(page, 'Save');
+  await expect(shown(page, 'fee-amount')).toHaveText('$0.00');
+  const [added] = await site.manager.all('/dealers?q=pena');
+  await site.park('B1', 218, added);
+  await site.release(await site.park('B2', 200, added));
+
+  await page.goto('dealers');
+  await expect(shown(page, 'dealer-row').first()).toContainText('Apex Motors0 cars parked$0.00');
+  await inspect(page, 'dealers');
+  await fill(page, { 'Search dealers': 'sons pena' });
+  await expect(shown(page, 'dealer-row')).toHaveText([/Peña & Sons2 cars parked · no address\$75.00/]);
+  await row(page, 'Peña & Sons').click();
+  await expect(shown(page, 'outstanding')).toHaveText('$75.00');
+  await expect(shown(page, 'stay-card')).toHaveText([/B1/, /A1/]);
+  await inspect(page, 'dealer');
+  await choose(page, 'Past stays');
+  await expect(shown(page, 'stay-card')).toHaveText([/B2/]);
+  await look(page, 'past-stays');
+
+  await choose(page, 'People and terms');
+  await expectAlert(page, 'No mail reaches this dealer');
+  await expect(row(page, 'Own terms')).toBeHidden();
+  await row(page, 'Name and e-mail').click();
+  await fill(page, { 'Dealer name': 'apex motors', 'E-mail (optional)': 'office@example.com' });
+  await press(page, 'Save');
+  await expectAlert(page, 'There is already a dealer named Apex Motors');
+  await inspect(page, 'details');
+  await fill(page, { 'Dealer name': 'Peña Motors' });
+  await press(page, 'Save');
+  await expectTitle(page, 'Peña Motors');
+  await press(page, 'Make inactive');
+  await pressInDialog(page, 'Make inactive');
+  await expect(button(page, 'Make active')).toBeVisible();
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await press(page, 'Back');
+  await fill(page, { 'Search dealers': 'motors' });
+  await expect(shown(page, 'dealer-row').first()).toContainText('Apex Motorsapex@example.com');
+  await press(page, 'Add dealer');
+  await fill(page, { 'Dealer name': 'Corner Cars' });
+  await inspect(page, 'new-dealer');
+  await press(page, 'Add dealer');
+  await expectTitle(page, 'Corner Cars');
+});
+
+test('an Admin gives a dealer terms of its own and a second person', async ({ site, open }) => {
+  await site.park('A1', 218);
+  await site.dealer.post('/requests', { spaceId: site.spaces.A2 });
+  const page = await open(site.admin, `dealers/${site.dealer.id}`);
+  await choose(page, 'People and terms');
+  await row(page, 'Own terms').click();
+  await fill(page, { 'Included days': '3', 'Grace hours': '0', 'Rate per started day (USD)': '9' });
+  await expectAlert(page, 'This cancels 1 waiting request.');
+  await inspect(page, 'own-terms');
+  await press(page, 'Save terms');
+  await expect(toast(page)).toHaveText('The terms are saved');
+  await press(page, 'Apply to parked cars');
+  await expect(page).toHaveURL(new RegExp(`correct-many/terms.*${site.dealer.id}`));
+  await expect(button(page, 'Apply to 1 car')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Back');
+  await expect(row(page, 'Own terms')).toContainText('3 days included, no grace, then $9.00');
+
+  await press(page, 'Invite someone');
+  await fill(page, { 'E-mail': 'sales@example.com', 'Name (optional)': 'Sales desk' });
+  await press(page, 'Send invitation');
+  const colleague = await open(null, await shown(page, 'invite-link').innerText());
+  await fill(colleague, { 'New password': 'a password of their own' });
+  await press(colleague, 'Set password');
+  await expect(shown(colleague, 'stay-card')).toHaveText([/A1.*\$45.00/]);
+  await press(colleague, 'Settings');
+  await colleague.getByRole('switch', { name: 'Mail' }).click();
+  await expect(colleague.getByRole('switch', { name: 'Mail' })).not.toBeChecked();
+  await inspect(colleague, 'settings');
+
+  await press(page, 'Back');
+  await expect(row(page, 'Sales desk')).toContainText('sales@example.com · mail off');
+  await inspect(page, 'people-and-terms');
+  await row(page, 'Own terms').click();
+  await press(page, 'Remove its own terms');
+  await pressInDialog(page, 'Remove');
+  await expect(words(page, 'This dealer gets the terms of each lot')).toBeVisible();
+  await press(page, 'Back');
+  await row(page, 'Move cars to another dealer').click();
+  await expect(page).toHaveURL(new RegExp(`correct-many/dealer.*${site.dealer.id}`));
+});
