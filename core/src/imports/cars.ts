@@ -62,7 +62,8 @@ function whyNoDate(what: 'arrival' | 'departure', cell: string, order: DateOrder
 function readVehicle(cell: (column: ImportColumn) => string, { decode }: CarReading) {
   const typedVin = cell('vin');
   const vin = readVin(typedVin).vin ?? null;
-  const said = { year: cell('year'), make: cell('make'), model: cell('model') };
+  // Some programs write every number with a decimal.
+  const said = { year: cell('year').replace(/[.,]0+$/, ''), make: cell('make'), model: cell('model') };
   const decoded = vin ? decode(vin) : null;
   const details = vin ? (decoded ?? typedVehicleInput.safeParse(said).data) : null;
   if (vin && details) {
