@@ -1,5 +1,5 @@
-import { expectScreen, press, signInAs } from './support/app';
 import { expect, it, jest } from '@jest/globals';
+import { expectScreen, press, signInAs } from './support/app';
 import { DAY_MS, toInstant } from '@lotkeeper/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';

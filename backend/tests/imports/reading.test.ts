@@ -89,7 +89,11 @@ test('lines are numbered as a spreadsheet shows them, past empty rows, repeated 
 
 test('a VIN that the table lacks makes an unverified vehicle from the file, or else a description', async () => {
   const car = (...cells) => ['Harbor Motors', '2026-12-28', UNKNOWN_VIN, ...cells];
-  const file = csvFile([...HEADINGS, 'VIN', 'Year', 'Make', 'Model'], car('2014.0', 'Seat', 'Leon'), car('', 'Seat', ''));
+  const file = csvFile(
+    [...HEADINGS, 'VIN', 'Year', 'Make', 'Model'],
+    car('2014.0', 'Seat', 'Leon'),
+    car('', 'Seat', ''),
+  );
   expect((await readInChicago(file)).cars).toMatchObject([
     { vehicle: { vin: UNKNOWN_VIN, year: 2014, make: 'Seat', model: 'Leon', verified: false }, description: null },
     { vehicle: null, description: `Seat, VIN ${UNKNOWN_VIN}` },

@@ -51,7 +51,7 @@ function Steps({ file, lots, lotId, onDiscard }: StepsProps) {
   const { columns, dealers } = draft.choices;
   const work = { unsaved: typedByName.size > 0 || !!columns || !!dealers, isSaving: () => busy || saved.current };
   usePreventRemove(!busy && (atLastStep || work.unsaved), ({ data }) => {
-    if (atLastStep && !saved.current) setAgreed(undefined);
+    if (atLastStep && ['GO_BACK', 'POP'].includes(data.action.type)) setAgreed(undefined);
     else askBeforeLosing(work, () => navigation.dispatch(data.action));
   });
 

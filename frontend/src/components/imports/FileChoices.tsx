@@ -109,6 +109,9 @@ export function FileChoices({ draft }: { draft: ImportDraft }) {
           <Button variant="text" label="Change" description="Change the columns" onPress={() => setChanging(true)} />
         </Row>
       )}
+      {changing && columns.arrival !== undefined && (
+        <Button variant="text" label="Done" onPress={() => setChanging(false)} />
+      )}
       {unused.length > 0 && (
         <Text variant="caption" ink="secondary" numberOfLines={3}>
           Not used, and not stored: {dotted(...unused.map(({ label }) => label))}

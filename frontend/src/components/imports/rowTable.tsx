@@ -1,11 +1,12 @@
 import type { ImportRow } from '@lotkeeper/core';
+import { format } from 'date-fns/format';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { layout, Row } from '@/components/ui/Layout';
 import type { TableColumn } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
+import { stockLabel } from '@/utils/carName';
 import type { MoneyFormat } from '@/utils/formatMoney';
-import { format } from 'date-fns/format';
 import { dotted } from '@/utils/wording';
 import { ROW_MARKINGS } from './wording';
 
@@ -13,7 +14,7 @@ import { ROW_MARKINGS } from './wording';
 const inWords = (instant: string | null) => instant && format(Date.parse(instant), 'EEE d MMM yyyy, HH:mm');
 
 const carOf = ({ vehicleName, description, vin, stockNumber }: ImportRow) =>
-  dotted(vehicleName, description, stockNumber && `Stock ${stockNumber}`, vehicleName && vin);
+  dotted(vehicleName, description, stockLabel({ stockNumber }), vehicleName && vin);
 
 function noteOn({ problem, endedAt, stillParked }: ImportRow): string | null {
   if (problem || !endedAt) return problem;
@@ -34,7 +35,7 @@ export function rowTable(money: MoneyFormat, namesLots: boolean) {
   const columns: TableColumn<ImportRow>[] = [
     { title: 'Line', flex: 0.4, cell: ({ line }) => line },
     {
-      title: 'Row',
+      title: 'Status',
       flex: 2,
       cell: (row) => dotted(ROW_MARKINGS[row.status].label, noteOn(row)),
       ink: ({ status }) => ROW_MARKINGS[status].tone,
@@ -52,7 +53,7 @@ export function rowTable(money: MoneyFormat, namesLots: boolean) {
       <Card edge={row.status === 'bad' ? 'red' : undefined} testID="import-row">
         <Row>
           <Text variant="cardTitle" style={layout.grow}>
-            {dotted(placeOf(row), row.dealerName) || `Line ${row.line}`}
+            {dotted(placeOf(row), row.dealerName ?? 'No dealer')}
           </Text>
           <Badge {...ROW_MARKINGS[row.status]} />
         </Row>
