@@ -1,14 +1,10 @@
 import * as z from 'zod';
 import { assignmentsQuery } from './assignments';
-import { dateInput, idInput, monthInput, optional } from './fields';
+import { idInput, monthInput, optional } from './fields';
+import { ledgerQuery } from './ledger';
 
-export const ledgerExportQuery = z
-  .object({
-    from: optional(dateInput),
-    to: optional(dateInput),
-    dealerId: optional(idInput()),
-    spaceId: optional(idInput()),
-  })
+export const ledgerExportQuery = ledgerQuery
+  .omit({ limit: true, cursor: true, sort: true })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'The last day is before the first' });
 
 export const statementsExportQuery = z.object({ month: monthInput, dealerId: optional(idInput()) });

@@ -1,10 +1,9 @@
 import { ENTRY_SIGNS, toCents, toDecimal, type Entry, type ledgerExportQuery } from '@lotkeeper/core';
 import { sql } from 'kysely';
 import type * as z from 'zod';
-import { wholeEntries } from '../../db/entry-rows';
-import { dayEndMs, instantOn } from '../calendar';
-import { dealerScope, reading, type Call, type Reader } from '../context';
-import { entriesWithin, presentEntries } from '../ledger/entries';
+import { reading, type Call, type Reader } from '../context';
+import { presentEntries } from '../ledger/entries';
+import { entriesMatching } from '../ledger/history';
 import { pageBySeq, type PageQuery } from '../paging';
 import { csvStream, type CsvColumns } from './csv';
 
@@ -32,15 +31,9 @@ async function latestSeq({ db, actor }: Reader): Promise<number> {
 }
 
 async function pageByDate(work: Reader, filters: Filters, lastSeq: number, page: PageQuery) {
-  const { orgId, timeZone } = work.actor;
-  const { from, to, spaceId } = filters;
-  const dealerId = dealerScope(work, filters.dealerId);
-  const scope = spaceId === undefined ? undefined : ({ by: 'spaceId', id: spaceId } as const);
-
-  let entries = (scope ? entriesWithin(work.db, scope) : wholeEntries(work.db)).where('e.seq', '<=', lastSeq);
-  entries = dealerId ? entries.where('e.dealerId', '=', dealerId) : entries.where('e.orgId', '=', orgId);
-  if (from) entries = entries.where('e.datedAt', '>=', new Date(instantOn(from, timeZone)));
-  if (to) entries = entries.where('e.datedAt', '<', new Date(dayEndMs(to, timeZone)));
+  const { orgId } = work.actor;
+  const { entries: matching, scope } = entriesMatching(work, filters);
+  const entries = matching.where('e.seq', '<=', lastSeq);
 
   function fetch(after: number | undefined, count: number) {
     const itsDate = sql`(select dated_at from ledger_entries where org_id = ${orgId} and seq = ${after})`;

@@ -1,13 +1,27 @@
 import { sql } from 'kysely';
 import type { ReadingDb } from '../../db/database';
+import type { Reader } from '../context';
 
-/** Imported stays as they now stand (`a`), where a stay that replaced a wrong dealer's stands for the first (`i`). */
-export const selectImportedStays = (db: ReadingDb) =>
+// Look-ups by key, not joins. Just after an import the planner still takes these tables for empty, and would join
+// each row with every other.
+
+/** A column of the stay `a` as it was imported. One that replaced a wrong dealer's stands for the first. */
+export const asImported = <Value>(column: string) =>
+  sql<Value | null>`(select ${sql.raw(column)} from imported_stays i where i.assignment_id = coalesce(a.original_id, a.id))`;
+
+/** The organisation's stays that are not void, with the names that tell a person which one it is. */
+export const selectNamedStays = ({ db, actor }: Reader) =>
   db
-    .selectFrom('importedStays as i')
-    .innerJoin('assignments as a', (join) =>
-      join.on(sql<boolean>`(a.id = i.assignment_id or a.original_id = i.assignment_id) and a.voided_at is null`),
-    );
+    .selectFrom('assignments as a')
+    .select(['a.id', 'a.dealerId', 'a.endedAt'])
+    .select([
+      sql<string>`(select label from spaces where id = a.space_id)`.as('spaceLabel'),
+      sql<string>`(select name from lots where id = a.lot_id)`.as('lotName'),
+      sql<string>`(select name from dealers where id = a.dealer_id)`.as('dealerName'),
+    ])
+    .where('a.orgId', '=', actor.orgId)
+    .where('a.voidedAt', 'is', null)
+    .orderBy('a.seq');
 
 /** The opening balances that imports gave, and that have not been taken back. */
 export const selectStandingOpenings = (db: ReadingDb) =>

@@ -14,6 +14,7 @@ import { dateAt, momentInWords } from '../calendar';
 import type { Reader } from '../context';
 import { allDealers } from '../dealers/dealers';
 import { openingBalancesOf } from '../ledger/opening';
+import { asImported, selectNamedStays } from './imported';
 
 async function dealersOf(work: Reader): Promise<ImportDealer[]> {
   const dealers = await allDealers(work);
@@ -31,45 +32,23 @@ async function dealersOf(work: Reader): Promise<ImportDealer[]> {
   }));
 }
 
-/** Every stay that a row could be or could run into: those not over by `sinceMs`, as they stand or as imported. */
-function staysSince({ db, actor }: Reader, sinceMs: number) {
-  return db
-    .selectFrom('assignments as a')
-    .innerJoin('spaces as s', 's.id', 'a.spaceId')
-    .innerJoin('lots as l', 'l.id', 'a.lotId')
-    .innerJoin('dealers as d', 'd.id', 'a.dealerId')
-    .leftJoin('vehicles as v', 'v.id', 'a.vehicleId')
-    .leftJoin('importedStays as i', (join) => join.on('i.assignmentId', '=', sql`coalesce(a.original_id, a.id)`))
-    .select(['a.id', 'a.dealerId', 'a.startedAt', 'a.endedAt', 'a.stockNumber', 'v.vin'])
-    .select(['s.label as spaceLabel', 'l.name as lotName', 'd.name as dealerName'])
-    .select(['i.dealerId as firstDealerId', 'i.dealerName as firstDealerName', 'i.arrivalDate as firstArrivalDate'])
-    .select(['i.vin as firstVin', 'i.stockNumber as firstStockNumber'])
-    .where('a.orgId', '=', actor.orgId)
-    .where('a.voidedAt', 'is', null)
-    .where((where) =>
-      where.or([
-        where('a.endedAt', 'is', null),
-        where('a.endedAt', '>=', new Date(sinceMs)),
-        where('i.assignmentId', 'is not', null),
-      ]),
-    )
-    .orderBy('a.seq')
+const FIRST_MARKS = `json_build_object('dealerId', i.dealer_id, 'dealerName', i.dealer_name,
+  'arrivalDate', i.arrival_date, 'vin', i.vin, 'stockNumber', i.stock_number)`;
+
+/** Every stay that a row could be or could run into: those not over by `sinceMs`, and all that were imported. */
+function staysSince(work: Reader, sinceMs: number) {
+  return selectNamedStays(work)
+    .select(['a.startedAt', 'a.stockNumber', asImported<KnownStay['imported']>(FIRST_MARKS).as('imported')])
+    .select(sql<string | null>`(select vin from vehicles where id = a.vehicle_id)`.as('vin'))
+    .where(sql<boolean>`(a.ended_at is null or a.ended_at >= ${new Date(sinceMs)} or ${asImported('true')})`)
     .execute();
 }
 type StayRow = Awaited<ReturnType<typeof staysSince>>[number];
 
 function toKnownStay(row: StayRow, zone: string): KnownStay {
-  const { id, dealerId, lotName, spaceLabel, vin, stockNumber } = row;
-  const imported = row.firstDealerId && {
-    dealerId: row.firstDealerId,
-    dealerName: row.firstDealerName ?? '',
-    arrivalDate: row.firstArrivalDate ?? '',
-    vin: row.firstVin,
-    stockNumber: row.firstStockNumber,
-  };
+  const { id, dealerId, lotName, spaceLabel, vin, stockNumber, imported } = row;
   const arrivalDate = dateAt(row.startedAt.getTime(), zone);
-  const running = row.endedAt === null;
-  return { id, dealerId, lotName, spaceLabel, vin, stockNumber, arrivalDate, running, imported: imported || null };
+  return { id, dealerId, lotName, spaceLabel, vin, stockNumber, imported, arrivalDate, running: row.endedAt === null };
 }
 
 async function lotsOf(work: Reader, stays: StayRow[], sinceMs: number): Promise<ImportSite['lots']> {

@@ -8,7 +8,7 @@ import { allDealers } from '../dealers/dealers';
 import { balancesOf } from '../ledger/balances';
 import { takeBackOpeningBalances } from '../ledger/opening';
 import { found } from '../refusals';
-import { selectImportedStays, selectStandingOpenings } from './imported';
+import { asImported, selectNamedStays, selectStandingOpenings } from './imported';
 
 /** The dealers who have paid for one of these stays, or had one on a statement. The others never heard of them. */
 async function dealersWhoKnow({ db, actor }: Reader, stayIds: string[]): Promise<Set<string>> {
@@ -34,14 +34,7 @@ export async function undoImport(work: Transaction, id: string, input: z.output<
     .executeTakeFirst();
   found(undone, 'The import');
 
-  const stays = await selectImportedStays(db)
-    .innerJoin('spaces as s', 's.id', 'a.spaceId')
-    .innerJoin('lots as l', 'l.id', 'a.lotId')
-    .innerJoin('dealers as d', 'd.id', 'a.dealerId')
-    .select(['a.id', 'a.dealerId', 'a.endedAt', 's.label as spaceLabel', 'l.name as lotName', 'd.name as dealerName'])
-    .where('i.importId', '=', id)
-    .orderBy('a.seq')
-    .execute();
+  const stays = await selectNamedStays(work).where(asImported('import_id'), '=', id).execute();
   const openings = input.openingBalances
     ? await selectStandingOpenings(db).select(['e.id', 'e.dealerId']).where('o.importId', '=', id).execute()
     : [];
