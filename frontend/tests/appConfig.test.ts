@@ -20,6 +20,7 @@ if (Platform.OS === 'ios') {
     expect(reasons.sort()).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
     expect(infoPlist.NSCameraUsageDescription).toMatch(/VIN/);
     expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('lotkeeper');
+    expect(infoPlist.UIApplicationSceneManifest).toBeDefined();
     expect(entitlements).toEqual({});
   });
 } else {

@@ -3,8 +3,8 @@ import axios from 'axios';
 
 const http = axios.getAdapter('http');
 
-export const network = { up: true, calls: [] };
-export const resetNetwork = () => Object.assign(network, { up: true, calls: [] });
+export const network = { up: true, repliesToLose: 0, calls: [] };
+export const resetNetwork = () => Object.assign(network, { up: true, repliesToLose: 0, calls: [] });
 
 axios.defaults.proxy = false;
 axios.defaults.adapter = async (config) => {
@@ -13,5 +13,6 @@ axios.defaults.adapter = async (config) => {
   const response = await http(config);
   const { method, url, data } = config;
   calls.push({ route: `${method.toUpperCase()} ${url}`, body: data && JSON.parse(data), status: response.status });
+  if (config.headers['Idempotency-Key'] && network.repliesToLose-- > 0) throw new Error('Network Error');
   return response;
 };
