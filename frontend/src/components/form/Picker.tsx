@@ -63,7 +63,7 @@ function OptionsDialog(props: OptionsDialogProps & { onClose: () => void }) {
     onClose();
   }
   return (
-    <Dialog title={label} onClose={onClose}>
+    <Dialog holdsList title={label} onClose={onClose}>
       {(options.length >= SEARCH_FROM || search !== '' || footer) && (
         <SearchBox label="Search" value={search} onChangeText={searchFor} />
       )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkInHand } from '@/hooks/useWorkInHand';
 import { colors, radii, sizes, spacing } from '@/theme';
@@ -8,14 +8,18 @@ import { Column } from './Layout';
 import { UnconfirmedNotice } from './Notices';
 import { Text } from './Text';
 
+const PADDING = 20;
+
 interface DialogProps {
   title: string;
   onClose: () => void;
+  /** Its content has a list that scrolls by itself. */
+  holdsList?: boolean;
   children: ReactNode;
 }
 
 /** The one dialog, on every platform: `Alert` does nothing in a browser. Open while it is mounted. */
-export function Dialog({ title, onClose, children }: DialogProps) {
+export function Dialog({ title, onClose, holdsList, children }: DialogProps) {
   useWorkInHand();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -25,7 +29,17 @@ export function Dialog({ title, onClose, children }: DialogProps) {
           <Text variant="section" role="heading" aria-level={2}>
             {title}
           </Text>
-          {children}
+          {holdsList ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.toEdges}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
           <UnconfirmedNotice />
         </Column>
       </KeyboardAvoidingView>
@@ -41,11 +55,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     backgroundColor: colors.scrim,
   },
+  toEdges: { flexGrow: 0, marginHorizontal: -PADDING },
+  content: { gap: spacing.gap, paddingHorizontal: PADDING, paddingVertical: 2 },
   dialog: {
     width: '100%',
     maxWidth: sizes.form,
     flexShrink: 1,
-    padding: 20,
+    padding: PADDING,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },

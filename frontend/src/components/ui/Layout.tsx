@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '@/theme';
 import { styleEach } from './styleEach';
 
@@ -10,7 +10,8 @@ interface BoxProps extends ViewProps {
   ref?: Ref<View>;
 }
 
-const gaps = styleEach({ ...spacing, none: 0 }, (gap) => ({ gap }));
+// In a row that wraps, a box would otherwise be as wide as its longest line.
+const gaps = styleEach({ ...spacing, none: 0 }, (gap) => ({ gap, maxWidth: '100%' as const }));
 
 export function Column({ gap = 'gap', grow, style, ...props }: BoxProps) {
   return <View {...props} style={[gaps[gap], grow && layout.grow, style]} />;
@@ -18,6 +19,15 @@ export function Column({ gap = 'gap', grow, style, ...props }: BoxProps) {
 
 export function Row({ gap = 'small', grow, style, ...props }: BoxProps) {
   return <View {...props} style={[layout.row, gaps[gap], grow && layout.grow, style]} />;
+}
+
+/** For a part of a row that wraps: it takes a line of its own where it would get less than `width`, at the user's size of text. */
+export function roomFor(width: number): ViewStyle {
+  const basis =
+    Platform.OS === 'web'
+      ? ({ fontSize: 16, flexBasis: `${width / 16}em` } as object)
+      : { flexBasis: width * PixelRatio.getFontScale() };
+  return { flexGrow: 1, flexShrink: 1, ...basis };
 }
 
 export const layout = StyleSheet.create({

@@ -1,7 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { dismissQuestion, useOverlays, type Question } from '@/store/overlays';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { Row } from './Layout';
+import { layout, roomFor, Row } from './Layout';
 import { Notices } from './Notices';
 import { Text } from './Text';
 
@@ -13,9 +14,13 @@ function QuestionDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', 
   return (
     <Dialog title={title} onClose={dismissQuestion}>
       <Text>{message}</Text>
-      <Row>
-        <Button guarded grow variant="outlined" label={cancelLabel} onPress={dismissQuestion} />
-        <Button guarded grow label={confirmLabel} onPress={confirm} />
+      <Row style={layout.wrap}>
+        <View style={styles.answer}>
+          <Button guarded variant="outlined" label={cancelLabel} onPress={dismissQuestion} />
+        </View>
+        <View style={styles.answer}>
+          <Button guarded label={confirmLabel} onPress={confirm} />
+        </View>
       </Row>
     </Dialog>
   );
@@ -30,3 +35,5 @@ export function Overlays() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ answer: roomFor(120) });

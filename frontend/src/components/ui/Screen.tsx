@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/theme';
 import { IconButton } from './Button';
 import { ScrollAboveKeyboard } from './Keyboard';
-import { Column, layout, Row } from './Layout';
+import { Column, layout, roomFor, Row } from './Layout';
 import { OfflineBanner, type BannerSource } from './OfflineBanner';
 import { Text } from './Text';
 
@@ -28,17 +28,19 @@ function Header({ title, subtitle, accessory, wide }: Omit<ScreenProps, 'childre
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <Row gap="tight" style={[page.width, wide && page.wide, styles.bar, isTab ? styles.tabBar : styles.stackBar]}>
         {!isTab && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
-        <Column gap="none" grow>
-          <Text variant="title" role="heading" aria-level={1} numberOfLines={3}>
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text variant="caption" ink="secondary" numberOfLines={3}>
-              {subtitle}
+        <Row gap="tight" grow style={layout.wrap}>
+          <Column gap="none" style={styles.titles}>
+            <Text variant="title" role="heading" aria-level={1} numberOfLines={3}>
+              {title}
             </Text>
-          )}
-        </Column>
-        {accessory}
+            {!!subtitle && (
+              <Text variant="caption" ink="secondary" numberOfLines={3}>
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {accessory}
+        </Row>
         {isTab && (
           <IconButton
             label="Settings"
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.hairline },
   bar: { minHeight: 64, paddingVertical: spacing.small },
+  titles: roomFor(120),
   tabBar: { paddingLeft: spacing.gutter, paddingRight: spacing.tight },
   stackBar: { paddingLeft: spacing.tight, paddingRight: spacing.gutter },
 });
