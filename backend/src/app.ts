@@ -46,6 +46,7 @@ export interface AppParts {
 }
 
 const REQUEST_MS = 30 * SECOND_MS;
+const FIRST_PAGES_KEPT = 50;
 
 const RESOURCES = [
   systemRoutes,
@@ -94,8 +95,11 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
     postbox,
     running: new RunningCopy(),
     searchCopies: new SearchCopies(),
-    mapsByLot: new RevisionCache(),
-    holdingsByDealer: new RevisionCache(),
+    caches: {
+      mapsByLot: new RevisionCache(),
+      holdingsByDealer: new RevisionCache(),
+      firstPagesByQuery: new RevisionCache(FIRST_PAGES_KEPT),
+    },
   };
 
   app.decorate('context', context);

@@ -49,6 +49,31 @@ test('lists sort by soonest step, fee or time on lot, and filter by phase, place
   expect(await labelsOf(rival, `dealerId=${dealer.id}`)).toBe('');
 });
 
+test('a page that is asked for again follows the clock to the millisecond, both ways, and any write', async () => {
+  const { manager, clock, park, release } = await openSite(database);
+  await release(await park('A1', 300));
+  await park('A2', 167);
+  await park('A3', 214);
+  const pages = async () => [await labelsOf(manager, 'phase=grace'), await labelsOf(manager, 'sort=next')];
+
+  for (const [stepMs, ...expected] of [
+    [0, '', 'A3 A2 A1'],
+    [HOUR_MS, '', 'A3 A2 A1'],
+    [1, 'A2', 'A3 A2 A1'],
+    [HOUR_MS - 1, 'A2', 'A3 A2 A1'],
+    [1, 'A2', 'A2 A3 A1'],
+    [-2 * HOUR_MS, '', 'A3 A2 A1'],
+  ]) {
+    clock.advance(stepMs);
+    expect(await pages()).toEqual(expected);
+  }
+
+  const names = async () => (await manager.get('/assignments?status=ended')).items.map((stay) => stay.dealerName);
+  expect(await names()).toEqual(['Apex Motors']);
+  await database.sql("update dealers set name = 'Apex Group' where name = 'Apex Motors'");
+  expect(await names()).toEqual(['Apex Group']);
+});
+
 test('every sort pages through running and ended assignments in order, each once', async () => {
   const { manager, dealer, spaces, park, release } = await openSite(database, { lot: { rows: 5, cols: 8 } });
   const hours = fc.sample(fc.constantFrom(0, 10, 180, 192, 200, 218, 300, 301), { seed: 7, numRuns: 40 });

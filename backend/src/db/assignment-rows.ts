@@ -1,4 +1,4 @@
-import type { Vehicle } from '@lotkeeper/core';
+import type { List, Vehicle } from '@lotkeeper/core';
 import { sql, type InferResult } from 'kysely';
 import type { ReadingDb } from './database';
 
@@ -40,6 +40,12 @@ export function selectAssignments(db: ReadingDb) {
     .select(['v.vin', 'v.make', 'v.model', 'v.year', 'v.verified', 'v.status', 'v.soldAt']);
 }
 export type AssignmentRow = InferResult<ReturnType<typeof selectAssignments>>[number];
+
+/** A page of a list as it was at one instant, and as it stays until the next fee steps or changes its phase. */
+export interface RankedPage extends List<AssignmentRow> {
+  rankedAtMs: number;
+  holdsUntilMs: number;
+}
 
 export type VehicleColumns = Omit<Vehicle, 'id' | 'soldAt'> & { soldAt: Date | null };
 

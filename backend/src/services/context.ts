@@ -1,6 +1,7 @@
 import { isStaff, type LotMap, type Role } from '@lotkeeper/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from '../clock';
+import type { RankedPage } from '../db/assignment-rows';
 import type { Database, ReadingDb, WritingDb } from '../db/database';
 import type { Pool } from '../db/engine/pool';
 import type { Holdings } from '../db/holdings';
@@ -25,8 +26,11 @@ export interface Context {
   postbox: Postbox;
   running: RunningCopy;
   searchCopies: SearchCopies;
-  mapsByLot: RevisionCache<{ revision: string; map: LotMap }>;
-  holdingsByDealer: RevisionCache<Holdings>;
+  caches: {
+    mapsByLot: RevisionCache<{ revision: string; map: LotMap }>;
+    holdingsByDealer: RevisionCache<Holdings>;
+    firstPagesByQuery: RevisionCache<RankedPage>;
+  };
 }
 
 export interface Actor {
@@ -37,7 +41,7 @@ export interface Actor {
   displayName: string;
   /** The business that a Dealer acts for. Null for staff. */
   dealerId: string | null;
-  /** Changes with anything that the dealer holds or owes. */
+  /** A Dealer's changes with anything that the dealer holds or owes, and staff's with every write. */
   revision: string;
   /** The organisation's, or UTC until it has chosen one. */
   timeZone: string;
@@ -45,7 +49,7 @@ export interface Actor {
 }
 
 /** A member's request. It reaches the database only through `reading`, under their policies. */
-export interface Call extends Pick<Context, 'clock' | 'settings' | 'mapsByLot' | 'holdingsByDealer'> {
+export interface Call extends Pick<Context, 'clock' | 'settings' | 'caches'> {
   actor: Actor;
   inSnapshot<Result>(job: (work: Snapshot) => Promise<Result>): Promise<Result>;
 }
@@ -74,12 +78,11 @@ export interface Transaction extends Reader {
 }
 
 export function callAs(context: Context, actor: Actor): Call {
-  const { db, clock, settings, running, searchCopies, mapsByLot, holdingsByDealer } = context;
+  const { db, clock, settings, running, searchCopies, caches } = context;
   return {
     clock,
     settings,
-    mapsByLot,
-    holdingsByDealer,
+    caches,
     actor,
     inSnapshot: (job) =>
       readAsMember(db, actor.id, (snapshot) =>

@@ -28,7 +28,7 @@ export async function runningAssignments(work: Snapshot, place: Place): Promise<
 
 /** What a Dealer's phones poll all day. It is read under their policies, and again only once it has changed. */
 export function ownHoldings(call: Call, id: string): Promise<Holdings> {
-  return call.holdingsByDealer.get(id, call.actor.revision, () =>
+  return call.caches.holdingsByDealer.get(id, call.actor.revision, () =>
     reading(call, async ({ db }) => ({ debtors: await debtorWithId(db, id), running: await runningOfDealer(db, id) })),
   );
 }

@@ -34,7 +34,6 @@ export const tokenSchema = z.object({ token: z.string() });
 export const linkOwnerSchema = z.object({ email: z.string() });
 export const resetReplySchema = z.object({ message: z.string() });
 
-/** A reply that is repeated for its Idempotency-Key has no link. */
 // A reply that comes again, for the same Idempotency-Key, has neither the link nor its mail.
 export const passwordLinkSchema = z.object({ url: z.string().optional(), mailId: id.optional() });
 export type PasswordLink = z.infer<typeof passwordLinkSchema>;

@@ -20,6 +20,9 @@ type CallerRow = { place: number; accountId: string; active: boolean | null; lot
   { id: null } | Actor
 );
 
+// Within one run of the database, two statements with the same snapshot see the same rows in every table.
+const SITE_REVISION = "concat_ws(' ', pg_current_snapshot(), pg_postmaster_start_time())";
+
 // Every request runs this, so it is written out and not built each time. The arrays are in selects to hide their
 // length from the planner, which would otherwise plan anew for each batch.
 const FIND_CALLERS = `
@@ -27,7 +30,7 @@ const FIND_CALLERS = `
     with ordinality as asked (token_hash, lot_id, place),
   lateral (
     select t.account_id, m.id, m.org_id, m.role, m.display_name, m.active, m.dealer_id,
-      coalesce((select revision::text from dealers where id = m.dealer_id), '') as revision,
+      coalesce((select revision::text from dealers where id = m.dealer_id), ${SITE_REVISION}) as revision,
       coalesce(o.time_zone, 'UTC') as time_zone, o.currency,
       (select revision from lots where id = asked.lot_id and org_id = m.org_id) as lot_revision
     from sign_ins t left join members m on m.account_id = t.account_id

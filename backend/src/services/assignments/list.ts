@@ -1,7 +1,7 @@
-import { feeAt, type Assignment, type assignmentsQuery, type List } from '@lotkeeper/core';
+import { feeAt, isStaff, type Assignment, type assignmentsQuery, type List, type Stay } from '@lotkeeper/core';
 import { sql } from 'kysely';
 import type * as z from 'zod';
-import { selectAssignments, type AssignmentRow } from '../../db/assignment-rows';
+import { selectAssignments, type AssignmentRow, type RankedPage } from '../../db/assignment-rows';
 import { dealerScope, reading, type Call, type Reader } from '../context';
 import { pageOf, readCursor, toCursor } from '../paging';
 import { toAssignment } from './present';
@@ -55,20 +55,50 @@ async function candidates(call: Call, query: Query, after: Rank | undefined) {
   }));
 }
 
-export async function listAssignments(call: Call, query: Query): Promise<List<Assignment>> {
-  const { q, phase } = query;
-  if (q) return reading(call, (work) => searchAssignments(work, query, q));
+/** The last instant at which every one of these fees is as it is at `atMs`. */
+function unchangedUntil(running: readonly Stay[], atMs: number): number {
+  let untilMs = Infinity;
+  for (const stay of running) {
+    const { phase, includedEndsAtMs, graceEndsAtMs, next } = feeAt(stay, atMs);
+    const changeMs = phase === 'included' ? includedEndsAtMs : phase === 'grace' ? graceEndsAtMs : next?.afterMs;
+    untilMs = Math.min(untilMs, changeMs ?? Infinity);
+  }
+  return untilMs;
+}
+
+async function rankPage(call: Call, query: Query): Promise<RankedPage> {
+  const { phase, limit } = query;
+  const order = ORDERS[query.sort ?? 'newest'];
   const [firstPageMs, value, seq] = readCursor(query.cursor, 3);
   const after = value === undefined || seq === undefined ? undefined : { value, seq };
   const { running, ended } = await candidates(call, query, after);
-  const nowMs = call.clock.now();
   // Later pages are ranked at the instant of the first, so a fee that steps meanwhile is neither skipped nor repeated.
-  const rankedAtMs = firstPageMs ?? nowMs;
+  const rankedAtMs = firstPageMs ?? call.clock.now();
   const rows = (phase ? running.filter((row) => feeAt(row, rankedAtMs).phase === phase) : running).concat(ended);
-  return pageOf(
-    firstRanked(rows, ORDERS[query.sort ?? 'newest'], rankedAtMs, query.limit + 1, after),
-    query.limit,
-    ({ row }) => toAssignment(row, nowMs),
+  const page = pageOf(
+    firstRanked(rows, order, rankedAtMs, limit + 1, after),
+    limit,
+    ({ row }) => row,
     (last) => toCursor(rankedAtMs, last.value, last.seq),
   );
+  return { ...page, rankedAtMs, holdsUntilMs: phase || order.byFee ? unchangedUntil(running, rankedAtMs) : Infinity };
+}
+
+/** Every staff phone polls the same few first pages, so each is ranked once until a write or the clock changes it. */
+function sharedPage(call: Call, query: Query): Promise<RankedPage> {
+  const { actor, caches, clock } = call;
+  return caches.firstPagesByQuery.get(
+    JSON.stringify([actor.orgId, query]),
+    actor.revision,
+    () => rankPage(call, query),
+    ({ rankedAtMs, holdsUntilMs }) => rankedAtMs <= clock.now() && clock.now() <= holdsUntilMs,
+  );
+}
+
+export async function listAssignments(call: Call, query: Query): Promise<List<Assignment>> {
+  const { q, cursor } = query;
+  if (q) return reading(call, (work) => searchAssignments(work, query, q));
+  const { items, nextCursor } = await (isStaff(call.actor.role) && !cursor ? sharedPage : rankPage)(call, query);
+  const nowMs = call.clock.now();
+  return { items: items.map((row) => toAssignment(row, nowMs)), nextCursor };
 }

@@ -12,6 +12,8 @@ export interface Ranked<Row> extends Rank {
 
 export interface Order {
   direction: 'asc' | 'desc';
+  /** Such an order moves with the clock. */
+  byFee?: true;
   valueOf(row: Stay, atMs: number): number;
 }
 
@@ -21,8 +23,12 @@ export const NO_STEP_MS = 1e14;
 export const ORDERS: Record<AssignmentSort | 'newest', Order> = {
   newest: { direction: 'desc', valueOf: (row) => row.startedAtMs },
   longest: { direction: 'asc', valueOf: (row) => row.startedAtMs },
-  fee: { direction: 'desc', valueOf: (row, atMs) => feeAt(row, atMs).amountCents },
-  next: { direction: 'asc', valueOf: (row, atMs) => feeAt(row, atMs).next?.afterMs ?? NO_STEP_MS + row.startedAtMs },
+  fee: { direction: 'desc', byFee: true, valueOf: (row, atMs) => feeAt(row, atMs).amountCents },
+  next: {
+    direction: 'asc',
+    byFee: true,
+    valueOf: (row, atMs) => feeAt(row, atMs).next?.afterMs ?? NO_STEP_MS + row.startedAtMs,
+  },
 };
 
 /** The first `count` rows in an order, beyond `after`. It sorts a few pages' worth, not every row. */

@@ -65,7 +65,7 @@ async function readMap(work: Reader, id: string): Promise<{ revision: string; ma
 /** `revision` is the lot's as the caller was identified, or null for no lot of theirs. Every role gets the same map. */
 export async function showMap(call: Call, id: string, revision: string | null) {
   if (revision === null) throw notFound('The lot');
-  return call.mapsByLot.get(id, revision, () => reading(call, (work) => readMap(work, id)));
+  return call.caches.mapsByLot.get(id, revision, () => reading(call, (work) => readMap(work, id)));
 }
 
 async function requireUnusedName(work: Reader, name: string, ownId?: string): Promise<void> {
