@@ -44,11 +44,11 @@ test('the dashboards total, filter, sort and search, each within its role', asyn
   await expectSpaces('B1', 'A2', 'A3', 'A1');
   await choose(page, 'Overtime 2');
   await expectSpaces('B1', 'A2');
-  await fill(page, { 'Space, VIN or dealer': ' bay ' });
+  await fill(page, { 'Car, space, VIN or dealer': ' bay ' });
   await expectSpaces('B1');
-  await fill(page, { 'Space, VIN or dealer': 'a2' });
+  await fill(page, { 'Car, space, VIN or dealer': 'a2' });
   await expectSpaces('A2');
-  await fill(page, { 'Space, VIN or dealer': '%' });
+  await fill(page, { 'Car, space, VIN or dealer': '%' });
   await expect(page.getByText('Nothing matches')).toBeVisible();
 
   await site.pay('20.00');

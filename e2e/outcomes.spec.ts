@@ -130,7 +130,7 @@ test('fields and kinds from a newer server are shown harmlessly', async ({ site,
   await expect(shown(page, 'space-state')).toHaveText('Test drive');
   await expect(shown(page, 'event-history')).toContainText('Car wash');
   await press(page, 'Back');
-  for (const [tab, words] of Object.entries({ Map: 'A2', Vehicles: 'Accord', Finance: 'Car wash' })) {
+  for (const [tab, words] of Object.entries({ Map: 'A2', Vehicles: 'Accord', Finance: 'Entry · A2$10.00' })) {
     await openTab(page, tab);
     await expect(page.getByRole('main')).toContainText(words);
   }

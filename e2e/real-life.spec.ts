@@ -85,7 +85,9 @@ for (const [action, role, confirm] of [
     server.clock.set(Date.parse(fee.next.after) + MINUTE_MS);
     await press(page, `${confirm} $30.00`);
     await expect(shown(page, 'final-fee')).toHaveText('$45.00');
-    await expect(screen(page).getByRole('alert')).toHaveText(/changed from \$30\.00 to \$45\.00\. Nothing was charged/);
+    await expect(screen(page).getByRole('alert').first()).toHaveText(
+      /changed from \$30\.00 to \$45\.00\. Nothing was charged/,
+    );
     expect(await site.history()).toEqual([]);
     await look(page, 'asked-again');
 

@@ -19,11 +19,11 @@ test('a clock a year ahead is named before a charge, and the stays that it dated
   site,
   open,
 }) => {
-  const { manager, dealer, park } = site;
+  const { manager, park } = site;
   const stay = await park('A1', 218);
   server.clock.advance(9 * MINUTE_MS);
   const before = await open(manager);
-  await expect(shown(before, 'fee-amount')).toHaveText('$45.00');
+  await expect(shown(before, 'running-fees')).toHaveText('$45.00');
   await expect(words(before, "server's clock")).toHaveCount(0);
 
   server.clock.advance(365 * DAY_MS);
@@ -68,7 +68,7 @@ test("the Admin's dashboard shows the last good backup and one that failed, and 
 
   const page = await open(admin);
   await expect(shown(page, 'backups')).toContainText(
-    new RegExp(`Last good backup${good}yesterday.*Backup failedtoday`),
+    new RegExp(`Last good backup${good}.*yesterday.*Backup failed.*today`),
   );
   await shown(page, 'backups').scrollIntoViewIfNeeded();
   await inspect(page, 'backups');

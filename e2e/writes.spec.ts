@@ -1,5 +1,7 @@
 import { readdirSync } from 'node:fs';
+import { PASSWORD } from '../backend/tests/support/furnish';
 import { expect, test } from './support/fixtures';
+import { button, fill } from './support/screen';
 import { expectOneWrite, type WriteRow } from './support/writes';
 
 const ROW_TIMEOUT_MS = 30_000;
@@ -16,10 +18,26 @@ for (const [subject, rows] of Object.entries(subjects)) {
   });
 }
 
+const FIRST_WRITE: WriteRow = {
+  control: 'Create organisation',
+  route: 'POST /organisation',
+  async arrange({ server, open }) {
+    const signUp = { email: 'admin@example.com', password: PASSWORD, displayName: 'Office' };
+    const founder = server.as((await server.as().post('/auth/signup', signUp)).token);
+    const page = await open(founder);
+    await fill(page, { 'Organisation name': 'North Yard' });
+    const saved = async () => expect(await founder.get('/me')).toMatchObject({ organisation: { name: 'North Yard' } });
+    return { tap: button(page, 'Create organisation'), saved };
+  },
+};
+
+test('the organisation: a double tap and a lost reply write once', ({ server, open }) =>
+  expectOneWrite(FIRST_WRITE, { server, open }));
+
 test('every write that a member can make has a row', async ({ server }) => {
   const { paths } = await server.as().get('/openapi.json');
   const plain = (route) => route.replace(/:\w+|\{\w+\}/g, '*');
-  const tried = Object.values(subjects).flatMap((rows) => rows.map(({ route }) => plain(route)));
+  const tried = [FIRST_WRITE, ...Object.values(subjects).flat()].map(({ route }) => plain(route));
   const writes = Object.entries(paths)
     .flatMap(([path, methods]) => Object.keys(methods).map((method) => plain(`${method.toUpperCase()} ${path}`)))
     .filter((route) => !/^(GET|HEAD) | \/auth\//.test(route));

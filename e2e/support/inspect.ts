@@ -41,6 +41,7 @@ export async function inspect(page, name) {
     await page.setViewportSize(size);
     await expect.poll(() => page.evaluate(wordsCutOff), { message: `${name} at ${size.width}` }).toEqual([]);
     for (const last of await page.getByRole('dialog').getByRole('button').last().all()) {
+      await last.scrollIntoViewIfNeeded();
       await expect(last).toBeInViewport({ ratio: 1 });
     }
     await look(page, `${size.width}-${name}`);

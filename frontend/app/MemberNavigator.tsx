@@ -9,6 +9,7 @@ import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { AdminTabs } from './admin/AdminTabs';
 import { adminScreens } from './admin/screens';
 import { DeskMenu } from './common/menu/DeskMenu';
+import { goTo } from './common/menu/menu';
 import { commonScreens } from './common/screens';
 import { DealerTabs } from './dealer/DealerTabs';
 import { DEALER_MENU } from './dealer/menu';
@@ -38,9 +39,11 @@ export function MemberNavigator() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      layout={({ state, children }) => (
+      layout={({ state, navigation, children }) => (
         <View style={layout.grow}>
-          {menu && <DeskMenu menu={menu} current={screenOnShow(state)} />}
+          {menu && (
+            <DeskMenu menu={menu} current={screenOnShow(state)} onOpen={(item) => navigation.dispatch(goTo(item))} />
+          )}
           {children}
         </View>
       )}

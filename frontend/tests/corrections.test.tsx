@@ -39,8 +39,8 @@ it('puts a stay right from its page, one mistake after another', async () => {
   await save('Reopen the stay', 'Space');
 
   await choose(/^Wrong terms/, 'CorrectTerms');
-  await type('Included days', '8');
-  await expectFees(/45.00.*30.00/);
+  await type('Included days', '6');
+  await expectFees(/45.00.*60.00/);
   await save('Correct the terms', 'Space');
 
   await choose(/^Wrong space/, 'CorrectSpace');
@@ -60,7 +60,7 @@ it('puts a stay right from its page, one mistake after another', async () => {
   await choose(/^It never happened/, 'Void');
   await save('Void the stay', 'Assignment');
   expect(await asAdmin('GET', `/assignments/${id}`)).toMatchObject({
-    ...{ spaceLabel: 'A3', stockNumber: '0042', terms: { includedDays: 8 } },
+    ...{ spaceLabel: 'A3', stockNumber: '0042', terms: { includedDays: 6 } },
     ...{ billedThrough: expect.any(String), voidedAt: expect.any(String) },
   });
   await press('Enter again');
@@ -70,7 +70,7 @@ it('puts a stay right from its page, one mistake after another', async () => {
 
 it("applies a lot's new terms to its parked cars, and gives a car to its right dealer", async () => {
   const right = await newDealer();
-  const { id, lotId, spaceId, terms } = await adminWithStay();
+  const { lotId, spaceId, terms } = await adminWithStay();
   await asAdmin('PATCH', `/lots/${lotId}`, { terms: { ...terms, rate: '10.00' } });
   openLink(`lotkeeper://correct-many/terms?lotId=${lotId}`);
   await expectFees(/45.00.*30.00/);
@@ -79,7 +79,8 @@ it("applies a lot's new terms to its parked cars, and gives a car to its right d
   openLink(`lotkeeper://spaces/${spaceId}`);
   await choose(/^Wrong dealer/, 'CorrectDealer');
   await press(/^Right dealer/);
-  await press(new RegExp(right.name));
+  await type('Search', right.name);
+  await press(right.name);
   await save('Correct the dealer', 'Space');
   expect((await asAdmin('GET', `/spaces/${spaceId}`)).assignment).toMatchObject({ dealerId: right.id, due: '30.00' });
 

@@ -1,4 +1,4 @@
-import { expectScreen, signInAs, startApp } from './support/app';
+import { closeScreens, expectScreen, signInAs, startApp } from './support/app';
 import { expect, it } from '@jest/globals';
 import { adminScreens } from '../app/admin/screens';
 import { commonScreens } from '../app/common/screens';
@@ -49,6 +49,8 @@ it.each(Object.keys(SCREENS))('opens and loads every screen of %s@example.com', 
   for (const name of SCREENS[member]) {
     openLink(linkTo(name));
     await expectScreen(name);
+    // Each look at the app walks every screen that is open.
+    if (name in stacked) closeScreens();
   }
   expect(network.calls.filter(({ status }) => status >= 400)).toEqual([]);
 });

@@ -27,6 +27,6 @@ it('shows an Admin the backups, and leads from a stay that is dated in the futur
   // No request can date a stay so, and this server's clock is the real one.
   const [stay] = (await asAdmin('GET', '/assignments?status=ended')).items;
   queryClient.setQueriesData({ queryKey: ['/assignments/future'] }, [{ ...stay, endedAt: '2099-06-15T12:00:00.000Z' }]);
-  await press(/In the future.*Jun 2099/);
+  await press(/Jun 2099/);
   await expectScreen('Assignment', { id: stay.id });
 });

@@ -4,12 +4,14 @@ import { expectScreen, press, signInAs } from './support/app';
 import { openLink } from './support/phone';
 import { asAdmin, newMember } from './support/site';
 
-// Other tests share this server, and date things in the past.
-afterEach(async () => {
+async function reopenAll() {
   for (let month; (month = (await asAdmin('GET', '/statements/months')).lastClosed);) {
-    await asAdmin('POST', '/statements/reopen', { month, reason: 'The test is over' });
+    await asAdmin('POST', '/statements/reopen', { month, reason: 'For a test' });
   }
-});
+}
+beforeEach(reopenAll);
+// Other tests share this server, and date things in the past.
+afterEach(reopenAll);
 
 it('reads a draft, closes the month, and shows the statement and what is overdue', async () => {
   const { id: dealerId, name } = await asAdmin('POST', '/dealers', { name: `AAA Cars ${Date.now()}` });

@@ -1,4 +1,4 @@
-import { HOUR_MS, resetInput } from '@lotkeeper/core';
+import { resetInput } from '@lotkeeper/core';
 import type { Clock } from '../clock';
 import { hasOrganisation } from '../db/backup/has-organisation';
 import { passwordLinkFor } from '../services/accounts/password-links';

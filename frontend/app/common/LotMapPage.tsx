@@ -41,7 +41,8 @@ function DealerFilter({ value, onChange }: { value: string; onChange: (dealerId:
   return <Picker label="Dealer" icon="business-outline" options={options} value={value} onChange={onChange} />;
 }
 
-function MapOfLot({ lot, lots = [], soughtId }: { lot: Lot; lots?: Lot[]; soughtId?: string }) {
+function MapOfLot({ lot, lots = [], sought }: { lot: Lot; lots?: Lot[]; sought: TabRoutes['Map'] }) {
+  const soughtId = sought?.spaceId;
   const { navigate } = useNavigation();
   const { staff } = useMember();
   const showOnMap = useShowOnMap();
@@ -102,6 +103,7 @@ function MapOfLot({ lot, lots = [], soughtId }: { lot: Lot; lots?: Lot[]; sought
         lotId={lot.id}
         lookOf={lookOf}
         centre={spaces?.find(({ id }) => id === soughtId)}
+        centreRequest={sought}
         instead={search.q && <MapResults q={search.q} map={map.data} severalLots={severalLots} onShow={show} />}
         onPress={({ space }) => space && navigate('Space', { id: space.id })}
       >
@@ -135,7 +137,7 @@ function MapOfLot({ lot, lots = [], soughtId }: { lot: Lot; lots?: Lot[]; sought
 
 export function LotMapPage({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const { lots, lot } = useCurrentLot();
-  if (lot) return <MapOfLot lot={lot} lots={lots.data} soughtId={route.params?.spaceId} />;
+  if (lot) return <MapOfLot lot={lot} lots={lots.data} sought={route.params} />;
   return (
     <Screen title={TITLE} source={lots}>
       <Loaded source={lots}>{() => <NoLots />}</Loaded>

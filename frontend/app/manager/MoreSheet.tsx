@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
@@ -9,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsDesk } from '@/hooks/useIsDesk';
 import { useMember } from '@/hooks/useMember';
 import { colors, radii, sizes, spacing } from '@/theme';
-import { useOpenMenuItem } from '../common/menu/menu';
+import { goTo } from '../common/menu/menu';
 import { staffMenu } from './menu';
 
 const OpenMore = createContext(() => {});
@@ -22,7 +23,7 @@ export function MoreButton() {
 /** Gives the tabs inside it the sheet that holds a phone's rarer pages. */
 export function WithMoreSheet({ children }: { children: ReactNode }) {
   const { groups } = staffMenu(useMember().member.role);
-  const openItem = useOpenMenuItem();
+  const navigation = useNavigation();
   const [open, setOpen] = useState(false);
   return (
     <View style={layout.grow}>
@@ -41,7 +42,7 @@ export function WithMoreSheet({ children }: { children: ReactNode }) {
                     style={styles.tile}
                     onPress={() => {
                       setOpen(false);
-                      openItem(item);
+                      navigation.dispatch(goTo(item));
                     }}
                   >
                     <Icon name={item.icon} ink="brand" />

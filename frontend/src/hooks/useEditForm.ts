@@ -62,6 +62,7 @@ export function useEditForm<Typed extends FieldValues, Clean extends FieldValues
     form.reset(followed, { keepDefaultValues: true, keepErrors: true, keepIsSubmitted: true });
     setSeen(toldOf ? current : (followNewest(current, seen, typed, seen) as FieldValues));
   });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- what was seen depends on the form's own store
   useEffect(() => follow(), [newest, toldOf]);
 
   return { ...form, /** What saving these values would send, for a preview. */ changesIn };

@@ -39,10 +39,11 @@ export function keepAppCurrent(): void {
   const fetchWorker = async () => (await workers?.register('/app/service-worker.js'))?.update();
   // With no signal both fail, and are tried again when it is back.
   const look = () => void Promise.allSettled([fetchWorker(), compare()]);
+  const lookIfShown = () => document.visibilityState === 'visible' && look();
 
   setTimeout(look, AFTER_OPENING_MS);
-  setInterval(() => document.hidden || look(), MINUTE_MS);
-  document.addEventListener('visibilitychange', () => document.hidden || look());
+  setInterval(lookIfShown, MINUTE_MS);
+  document.addEventListener('visibilitychange', lookIfShown);
   workers?.addEventListener('controllerchange', look);
   useConnection.subscribe(({ offlineSinceMs }) => offlineSinceMs === null && look());
 }

@@ -38,17 +38,19 @@ export function closeApp() {
   emptyMemory();
 }
 
-function shownRoute() {
+function shownScreen() {
   let element = screen.getAllByRole('heading')[0];
-  while (!element.props.route?.name) element = element.parent;
-  return element.props.route;
+  while (!element.props.route?.name || !element.props.navigation) element = element.parent;
+  return element.props;
 }
+
+export const closeScreens = () => shownScreen().navigation.popToTop();
 
 /** Waits until the screen is in front, with all that it asked the server for. */
 export const expectScreen = (name, params) =>
   waitFor(() => {
     expect(queryClient.isFetching()).toBe(0);
-    expect(shownRoute()).toMatchObject({ name, ...(params && { params }) });
+    expect(shownScreen().route).toMatchObject({ name, ...(params && { params }) });
     expect(screen.queryAllByLabelText('Loading').length).toBe(0);
   });
 

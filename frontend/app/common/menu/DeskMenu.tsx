@@ -7,7 +7,7 @@ import { CountBubble } from '@/components/ui/TabBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing, tones } from '@/theme';
-import { routeOf, useOpenMenuItem, type Menu, type MenuGroup } from './menu';
+import { routeOf, type Menu, type MenuGroup, type MenuItem } from './menu';
 import { useMenuState } from './menuState';
 
 interface EntryProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -35,8 +35,13 @@ function Entry({ label, icon, active, count, ...touchable }: EntryProps) {
   );
 }
 
-function Group({ group: { label, icon, items }, current }: { group: MenuGroup; current: string }) {
-  const openItem = useOpenMenuItem();
+interface Whereabouts {
+  /** The screen on show. */
+  current: string;
+  onOpen: (item: MenuItem) => void;
+}
+
+function Group({ group: { label, icon, items }, current, onOpen }: { group: MenuGroup } & Whereabouts) {
   const button = useRef<View>(null);
   const [corner, setCorner] = useState<{ left: number; top: number }>();
   const close = () => setCorner(undefined);
@@ -62,7 +67,7 @@ function Group({ group: { label, icon, items }, current }: { group: MenuGroup; c
                 active={routeOf(item) === current}
                 onPress={() => {
                   close();
-                  openItem(item);
+                  onOpen(item);
                 }}
               />
             ))}
@@ -74,9 +79,8 @@ function Group({ group: { label, icon, items }, current }: { group: MenuGroup; c
   );
 }
 
-/** At a desk, this takes the tab bar's place and stays above every screen. `current` names the one on show. */
-export function DeskMenu({ menu, current }: { menu: Menu; current: string }) {
-  const openItem = useOpenMenuItem();
+/** At a desk, this takes the tab bar's place and stays above every screen. */
+export function DeskMenu({ menu, current, onOpen }: { menu: Menu } & Whereabouts) {
   const waiting = useMenuState((state) => state.requestsWaiting);
   return (
     <View role="navigation" aria-label="Main" style={styles.bar}>
@@ -94,13 +98,13 @@ export function DeskMenu({ menu, current }: { menu: Menu; current: string }) {
                 icon={item.icon}
                 active={active}
                 count={count}
-                onPress={() => openItem(item)}
+                onPress={() => onOpen(item)}
               />
             );
           })}
         </Row>
         {menu.groups.map((group) => (
-          <Group key={group.label} group={group} current={current} />
+          <Group key={group.label} group={group} current={current} onOpen={onOpen} />
         ))}
       </Row>
     </View>

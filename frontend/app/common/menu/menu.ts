@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions } from '@react-navigation/native';
 import type { IconName } from '@/components/ui/Icon';
 import type { MemberRoutes, TabRoutes } from '../../routes';
 
@@ -30,10 +30,7 @@ export const VEHICLES_TAB: MenuItem = { tab: 'Vehicles', label: 'Vehicles', icon
 export const routeOf = (item: MenuItem) => ('tab' in item ? item.tab : item.screen);
 
 /** Goes back to a page that is already open, so that a day at a desk does not pile screens up. */
-export function useOpenMenuItem() {
-  const { navigate } = useNavigation();
-  return (item: MenuItem) =>
-    'tab' in item
-      ? navigate('Tabs', { screen: item.tab }, { pop: true })
-      : navigate(item.screen as 'Settings', undefined, { pop: true });
-}
+export const goTo = (item: MenuItem) =>
+  'tab' in item
+    ? CommonActions.navigate('Tabs', { screen: item.tab }, { pop: true })
+    : CommonActions.navigate(item.screen, undefined, { pop: true });

@@ -1,6 +1,7 @@
 import type { Assignment } from '@lotkeeper/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsCovered } from '@/api/ledger';
 import { useLiveFee, useReplacedAmount } from '@/hooks/useLiveFee';
 import { useMember, useMoney } from '@/hooks/useMember';
@@ -10,7 +11,7 @@ import { agreesWithServer, ownFee, saysTheSame } from '@/utils/shownFee';
 import { dotted } from '@/utils/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Column, layout, Row } from '@/components/ui/Layout';
+import { Column, layout, roomFor, Row } from '@/components/ui/Layout';
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { deductionsOf, dueAt } from './Deductions';
@@ -42,13 +43,13 @@ function LiveCard({ assignment, lotName }: { assignment: Assignment; lotName?: s
 
   return (
     <Card edge={marking.tone} onPress={open} testID="stay-card">
-      <Row style={layout.top}>
-        <Column gap="none" grow>
-          <Text variant="cardTitle" numberOfLines={1}>
+      <Row style={[layout.top, layout.wrap]}>
+        <Column gap="none" style={styles.names}>
+          <Text variant="cardTitle" numberOfLines={2}>
             {dotted(spaceLabel, carName(assignment))}
           </Text>
           {!!whose && (
-            <Text variant="caption" ink="secondary" numberOfLines={1}>
+            <Text variant="caption" ink="secondary" numberOfLines={2}>
               {whose}
             </Text>
           )}
@@ -92,3 +93,5 @@ export const StayCard = memo(
   LiveCard,
   (held, next) => held.lotName === next.lotName && saysTheSame(held.assignment, next.assignment),
 );
+
+const styles = StyleSheet.create({ names: roomFor(150) });

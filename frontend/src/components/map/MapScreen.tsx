@@ -17,6 +17,8 @@ interface MapScreenProps
   lotId: string;
   source: Remote<LotMap>;
   lookOf?: LotGridProps['lookOf'];
+  /** A new one goes back to `centre`, also where that is the same cell. */
+  centreRequest?: object;
   /** Takes the grid's place. */
   instead?: ReactNode;
   /** Stays in place above the grid. */
@@ -29,6 +31,7 @@ export function MapScreen(props: MapScreenProps) {
     source,
     lookOf = lookOfState,
     centre,
+    centreRequest,
     withGaps,
     isHeld,
     onPress,
@@ -37,8 +40,11 @@ export function MapScreen(props: MapScreenProps) {
     ...header
   } = props;
   const [room, setRoom] = useState<Room>();
-  // A zoom holds only until another lot or space is asked for.
-  const asked = `${lotId} ${centre?.row} ${centre?.col}`;
+  const [requests, setRequests] = useState({ latest: centreRequest, count: 0 });
+  if (centreRequest && centreRequest !== requests.latest)
+    setRequests({ latest: centreRequest, count: requests.count + 1 });
+  // A zoom holds only until a lot or a space is asked for.
+  const asked = `${lotId} ${centre?.row} ${centre?.col} ${requests.count}`;
   const [zoom, setZoom] = useState<{ asked: string; to: Cell | 'whole' | undefined }>();
   const shown = zoom?.asked === asked ? zoom.to : centre;
   const zoomTo = (to: typeof shown) => setZoom({ asked, to });
