@@ -12,7 +12,7 @@ import { TimeZoneNotice } from '@/components/people/TimeZoneNotice';
 import { BackupCard } from '@/components/site/BackupCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useCurrentLot } from '@/hooks/useCurrentLot';
+import { useCurrentLot, useMapAhead } from '@/hooks/useCurrentLot';
 import { useMember } from '@/hooks/useMember';
 import { MoreButton } from '../manager/MoreSheet';
 import { NoCars } from '../manager/NoCars';
@@ -51,6 +51,7 @@ export function AdminDashboard() {
   } = useCurrentLot();
   const users = useMembers().data?.filter(({ active }) => active).length;
   const summary = useSummary().data;
+  useMapAhead(!!summary);
   const parked = summary && summary.included + summary.grace + summary.overtime;
 
   return (
@@ -66,7 +67,6 @@ export function AdminDashboard() {
         </Card>
       )}
       <Card edge="brand">
-        {' '}
         <MenuRow
           icon="timer-outline"
           title="Time on lot"

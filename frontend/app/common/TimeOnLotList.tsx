@@ -13,7 +13,7 @@ import { Column, layout, Row } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { LotPicker } from '@/components/lots/LotPicker';
 import { CarSearchBox, useCarSearch } from '@/components/vehicles/CarSearchBox';
-import { chooseLot } from '@/hooks/useCurrentLot';
+import { chooseLot, useMapAhead } from '@/hooks/useCurrentLot';
 import { useMember } from '@/hooks/useMember';
 import { useShowOnMap } from '@/hooks/useShowOnMap';
 import { answerForAssignments } from '@/utils/feeCheck';
@@ -53,6 +53,7 @@ export function TimeOnLotList({ lots = [], whose, onOpenFinance, empty, accessor
   // A search finds the cars that have left too.
   const filters = { status: q ? undefined : ('active' as const), lotId, phase, sort, q };
   const list = useAssignments(filters);
+  useMapAhead(!!list.data);
 
   const items = list.data?.items;
   const answer = useMemo(() => (list.checked.length > 0 ? answerForAssignments(list.checked) : null), [list.checked]);
@@ -79,6 +80,7 @@ export function TimeOnLotList({ lots = [], whose, onOpenFinance, empty, accessor
       accessory={accessory?.(lotId)}
       source={list}
       items={items}
+      rowsAtFirst={2}
       keyOf={({ id }) => id}
       renderItem={(assignment) => (
         <>

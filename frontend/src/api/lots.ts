@@ -8,10 +8,11 @@ import {
   type lotInput,
   type LotMap,
 } from '@lotkeeper/core';
-import { skipToken, type QueryFunctionContext } from '@tanstack/react-query';
+import { skipToken, type QueryFunctionContext, type UseQueryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { exchange, get, patch, post, put, readReply } from './client';
 import { SLOW_POLL_MS, useScreenQuery, wholeList } from './queries';
+import { queryClient } from './queryClient';
 
 type TaggedMap = LotMap & { etag?: string };
 
@@ -27,8 +28,18 @@ async function loadMap(lotId: string, { client, queryKey, signal }: QueryFunctio
   return { ...readReply(lotMapSchema, response), etag: response.headers.etag as string | undefined };
 }
 
-export const useLotMap = (lotId: string | undefined) =>
-  useScreenQuery<TaggedMap>({ queryKey: ['map', lotId], queryFn: lotId ? (call) => loadMap(lotId, call) : skipToken });
+const mapQuery = (lotId: string | undefined): UseQueryOptions<TaggedMap> => ({
+  queryKey: ['map', lotId],
+  queryFn: lotId ? (call) => loadMap(lotId, call) : skipToken,
+});
+
+export const useLotMap = (lotId: string | undefined) => useScreenQuery(mapQuery(lotId));
+
+/** Loads a map that is not held yet, ahead of the tap that opens it. */
+export function fetchMapAhead(lotId: string): void {
+  const query = mapQuery(lotId);
+  if (!queryClient.getQueryData(query.queryKey)) void queryClient.prefetchQuery(query);
+}
 
 export const useSpace = (id: string) =>
   useScreenQuery({

@@ -1,5 +1,4 @@
 import { LIMITS, listOf, MINUTE_MS, SECOND_MS, type List } from '@lotkeeper/core';
-import { useIsFocused } from '@react-navigation/native';
 import { hashKey, keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import type * as z from 'zod';
@@ -8,6 +7,7 @@ import { get } from './client';
 import { searchHeld, type Filters } from './held';
 import { endAlike, itemsOf, reloadInView, type Dated, type Pages, type PagesInView } from './pages';
 import { queryClient } from './queryClient';
+import { useIsOnShow } from './useIsOnShow';
 
 export const POLL_MS = 10 * SECOND_MS;
 /** For what rarely changes, or is not on show. */
@@ -26,7 +26,7 @@ export interface Remote<Data = unknown> {
 
 /** Loads when its screen comes into view and polls while it stays there. A hidden screen asks nothing. */
 export function useScreenQuery<Data>(options: UseQueryOptions<Data>) {
-  return useQuery({ refetchInterval: POLL_MS, subscribed: useIsFocused(), ...options });
+  return useQuery({ refetchInterval: POLL_MS, subscribed: useIsOnShow(), ...options });
 }
 
 export interface Paging {

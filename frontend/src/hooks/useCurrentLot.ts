@@ -1,4 +1,5 @@
-import { useLots } from '@/api/lots';
+import { useEffect } from 'react';
+import { fetchMapAhead, useLots } from '@/api/lots';
 import { useDevice } from '@/store/device';
 
 export const chooseLot = (lastLotId: string) => useDevice.setState({ lastLotId });
@@ -8,4 +9,16 @@ export function useCurrentLot() {
   const lots = useLots();
   const lastLotId = useDevice((device) => device.lastLotId);
   return { lots, lot: lots.data?.find(({ id }) => id === lastLotId) ?? lots.data?.[0] };
+}
+
+/** The dashboard has the network and the processor to itself for this long. */
+const BEFORE_THE_MAP_MS = 500;
+
+export function useMapAhead(dashboardLoaded: boolean): void {
+  const lotId = useCurrentLot().lot?.id;
+  useEffect(() => {
+    if (!lotId || !dashboardLoaded) return;
+    const timer = setTimeout(() => fetchMapAhead(lotId), BEFORE_THE_MAP_MS);
+    return () => clearTimeout(timer);
+  }, [lotId, dashboardLoaded]);
 }

@@ -18,6 +18,7 @@ export function useFeeReminders(openAssignment: (id: string) => void): void {
   const { data: running } = useQuery({ ...ownRunningQuery, refetchInterval: SLOW_POLL_MS });
 
   useEffect(() => {
+    if (!notifier.canSchedule) return;
     if (allowed === false) void scheduleReminders([]);
     else if (allowed && running) void scheduleReminders(planReminders(running, serverNow(), money));
   }, [allowed, running, money, clockOffsetMs]);

@@ -46,13 +46,21 @@ function shownScreen() {
 
 export const closeScreens = () => shownScreen().navigation.popToTop();
 
+/** A phone refuses to draw words outside a Text, which neither a browser nor the test's renderer does. */
+function looseWords(node, parentType) {
+  if (typeof node === 'string') return node && parentType !== 'Text' ? [node] : [];
+  return (node.children ?? []).flatMap((child) => looseWords(child, node.type));
+}
+
 /** Waits until the screen is in front, with all that it asked the server for. */
-export const expectScreen = (name, params) =>
-  waitFor(() => {
+export async function expectScreen(name, params) {
+  await waitFor(() => {
     expect(queryClient.isFetching()).toBe(0);
     expect(shownScreen().route).toMatchObject({ name, ...(params && { params }) });
     expect(screen.queryAllByLabelText('Loading').length).toBe(0);
   });
+  expect([screen.toJSON()].flat().flatMap(looseWords)).toEqual([]);
+}
 
 /** Waits until the control takes presses: one that writes ignores them for a moment after another. */
 export const press = async (name, role = 'button') =>

@@ -1,6 +1,6 @@
 import type { LotMap } from '@lotkeeper/core';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Remote } from '@/api/queries';
 import { IconButton } from '@/components/ui/Button';
 import { Column, layout } from '@/components/ui/Layout';
@@ -39,7 +39,9 @@ export function MapScreen(props: MapScreenProps) {
     children,
     ...header
   } = props;
-  const [room, setRoom] = useState<Room>();
+  const { width, height } = useWindowDimensions();
+  // A guess until it is measured, so that the first frame has the grid.
+  const [room = { width, height: height * 0.6 }, setRoom] = useState<Room>();
   const [requests, setRequests] = useState({ latest: centreRequest, count: 0 });
   if (centreRequest && centreRequest !== requests.latest)
     setRequests({ latest: centreRequest, count: requests.count + 1 });
@@ -50,7 +52,7 @@ export function MapScreen(props: MapScreenProps) {
   const zoomTo = (to: typeof shown) => setZoom({ asked, to });
   const map = source.data;
 
-  const fitControl = map && room && !instead && (shown === 'whole' || !fitsIn(room, map.lot)) && (
+  const fitControl = map && !instead && (shown === 'whole' || !fitsIn(room, map.lot)) && (
     <IconButton
       label={shown === 'whole' ? 'Zoom in' : 'Show the whole lot'}
       icon={shown === 'whole' ? 'expand-outline' : 'contract-outline'}
@@ -65,7 +67,6 @@ export function MapScreen(props: MapScreenProps) {
           <NotLoaded source={source} />
         </View>
       );
-    if (!room) return null;
     if (shown === 'whole') return <WholeLot map={map} room={room} lookOf={lookOf} onZoom={zoomTo} />;
     return (
       <LotGrid

@@ -14,6 +14,8 @@ interface CardListProps<Item> {
   items: Item[] | undefined;
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  /** Where what is above the list leaves room for few. The rest follow in the next frames. */
+  rowsAtFirst?: number;
   empty?: ReactNode;
   /** Scrolls with the list, above it. */
   children?: ReactNode;
@@ -37,11 +39,21 @@ function useViewListener(source: ListSource | undefined, count: number) {
   }, []);
 }
 
-function CardList<Item>({ source, items, keyOf, renderItem, empty, children, footer }: CardListProps<Item>) {
+function CardList<Item>({
+  source,
+  items,
+  keyOf,
+  renderItem,
+  rowsAtFirst = 6,
+  empty,
+  children,
+  footer,
+}: CardListProps<Item>) {
   const onView = useViewListener(source, items?.length ?? 0);
   return (
     <LongList
       data={items}
+      initialNumToRender={rowsAtFirst}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={[page.width, styles.item]}>{renderItem(item)}</View>}
       ListHeaderComponent={<Column style={[page.width, styles.header, !!children && styles.item]}>{children}</Column>}
