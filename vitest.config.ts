@@ -3,18 +3,32 @@ import { defineConfig } from 'vitest/config';
 // The backend's tests start real databases and servers, which is slow on two busy cores.
 const PATIENCE_MS = 180_000;
 
+const WITH_MOCKS = ['sign-in', 'runtime/full-disk', 'runtime/embedded'].map((name) => `backend/tests/${name}.test.ts`);
+const backend = {
+  setupFiles: 'backend/tests/support/each-file.ts',
+  unstubEnvs: true,
+  testTimeout: PATIENCE_MS,
+  hookTimeout: PATIENCE_MS,
+};
+
 export default defineConfig({
   test: {
+    // The default would leave one of two cores idle.
+    maxWorkers: '100%',
+    globalSetup: 'backend/tests/support/once.ts',
     projects: [
-      { test: { name: 'core', include: ['core/tests/**/*.test.ts'], testTimeout: PATIENCE_MS } },
+      { test: { name: 'core', include: ['core/tests/**/*.test.ts'], testTimeout: PATIENCE_MS, isolate: false } },
+      // Files share a worker's modules and embedded database, which take longer to start than most files take to run.
       {
         test: {
+          ...backend,
           name: 'backend',
           include: ['backend/tests/**/*.test.ts'],
-          testTimeout: PATIENCE_MS,
-          hookTimeout: PATIENCE_MS,
+          exclude: WITH_MOCKS,
+          isolate: false,
         },
       },
+      { test: { ...backend, name: 'backend-mocked', include: WITH_MOCKS } },
     ],
   },
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, LIMITS } from '@lotkeeper/core';
+import { DAY_MS } from '@lotkeeper/core';
 import { describe, expect, test } from 'vitest';
 import { useDatabase } from './support/database';
 import { openSite } from './support/site';

@@ -36,27 +36,29 @@ const STRANGERS = {
   "another organisation's Dealer": async (site) => site.as((await addOutsider(database, 'dealer')).token),
 };
 
-test.each(Object.keys(STRANGERS))("no route shows %s a dealer's records or lets them change one", async (kind) => {
+test("no route shows a stranger a dealer's records or lets them change one", async () => {
   const site = await openSite(database);
   const routes = await fillSite(site);
-  const stranger = await STRANGERS[kind](site);
   // What the server keeps in memory is beyond the policies, so it is filled first.
   for (const { path } of routes.filter(({ method }) => method === 'GET')) {
     for (const who of [site.dealer, site.admin]) await who.send('GET', path());
   }
-  const secrets = ['Apex', 'apex@', '1HGCM', site.dealer.id, ...(stranger === site.rival ? [] : [site.lot.id])];
-  const before = await database.contents();
-  const aimedAtOthers = routes.filter(
-    ({ method, params, body }) => method === 'GET' || params.id || body?.assignmentId || body?.dealerId,
-  );
-  for (const { name, method, path, body } of aimedAtOthers) {
-    for (const query of [{}, { dealerId: site.dealer.id }, { spaceId: site.spaces.A2 }, { q: 'Apex' }]) {
-      const reply = await stranger.send(method, path(query), body);
-      const text = Buffer.isBuffer(reply.body) ? String(reply.body) : JSON.stringify(reply.body);
-      expect(text, name).not.toMatch(new RegExp(secrets.join('|')));
+  for (const [kind, enter] of Object.entries(STRANGERS)) {
+    const stranger = await enter(site);
+    const secrets = ['Apex', 'apex@', '1HGCM', site.dealer.id, ...(stranger === site.rival ? [] : [site.lot.id])];
+    const before = await database.contents();
+    const aimedAtOthers = routes.filter(
+      ({ method, params, body }) => method === 'GET' || params.id || body?.assignmentId || body?.dealerId,
+    );
+    for (const { name, method, path, body } of aimedAtOthers) {
+      for (const query of [{}, { dealerId: site.dealer.id }, { spaceId: site.spaces.A2 }, { q: 'Apex' }]) {
+        const reply = await stranger.send(method, path(query), body);
+        const text = Buffer.isBuffer(reply.body) ? String(reply.body) : JSON.stringify(reply.body);
+        expect(text, `${kind}: ${name}`).not.toMatch(new RegExp(secrets.join('|')));
+      }
     }
+    expect(await database.contents()).toEqual(before);
   }
-  expect(await database.contents()).toEqual(before);
 });
 
 test('a route that does not say who may call it cannot be added', () => {

@@ -7,13 +7,13 @@ import { onPostgres } from '../support/database';
 import { furnishSite } from '../support/furnish';
 import { fakeClock } from '../support/server';
 import { asFirstReleaseLeftIt, BUSY_SITE, MADE_AT, recordOf, withoutRows } from './fixtures';
-import { atEnd, clientAt, lastLineOf, lotkeeper, scratchFolder, serve, withDatabase } from './support';
+import { atEnd, clientAt, emptyDatabase, lastLineOf, lotkeeper, scratchFolder, serve, withDatabase } from './support';
 
 /** A database whose files can be harmed while nothing has them open. */
 async function harmable() {
   const postgres = onPostgres && (await startThrowawayPostgres(['fsync=off']));
   if (postgres) atEnd(() => postgres.remove());
-  const env = { DATA_DIR: scratchFolder(), ...(postgres && { DATABASE_URL: postgres.url }) };
+  const env = postgres ? { DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url } : await emptyDatabase();
   async function harm(changes) {
     const list = 'select name, pg_relation_filepath(name) as file from unnest($1::text[]) as name';
     const files = await withDatabase(env, (query) => query(list, [Object.keys(changes)]));
@@ -123,6 +123,7 @@ test.skipIf(onPostgres)(
     const { env, harm } = await harmable();
     await lotkeeper(env, 'restore', BUSY_SITE).ended;
     const [{ longValues }] = await withDatabase(env, async (query) => {
+      await query('set session_replication_role = replica');
       await query("update assignment_events set reason = $1 where kind = 'moved'", [
         randomBytes(20_000).toString('hex'),
       ]);

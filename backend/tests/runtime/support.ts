@@ -1,27 +1,22 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, expect, vi } from 'vitest';
+import { expect, inject, vi } from 'vitest';
 import { apiClient } from '../../../scripts/lib/api-client';
-import { bundleServer } from '../../../scripts/lib/bundle-server';
-import { inProject } from '../../../scripts/lib/project';
 import { openEngine } from '../../src/db/engine';
 import { runSql } from '../../src/db/engine/pool';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
+import { atEnd } from '../support/clean-up';
 import { clientOf } from '../support/client';
 import { onPostgres, runOnCluster } from '../support/database';
 
-/** What a test file starts or creates here is gone when the file ends, also after a failure. */
-const cleanUps = [];
-afterAll(async () => {
-  for (const cleanUp of cleanUps.reverse()) await cleanUp();
-});
+export { atEnd };
 
-export const atEnd = (cleanUp) => cleanUps.push(cleanUp);
+const madeOnce = (name) => path.join(inject('madeOnce'), name);
 
 export const eventually = (check) => vi.waitFor(check, { timeout: 90_000, interval: 25 });
 
@@ -39,21 +34,10 @@ export async function serve(env, options = {}) {
   return { ...server, settings };
 }
 
-let bundled;
-
-/** The command as it is shipped, which also starts much faster than its sources do. */
-function command() {
-  if (!bundled) {
-    bundled = inProject('.cache', `server-${randomBytes(6).toString('hex')}`);
-    atEnd(() => rmSync(bundled, { recursive: true }));
-    bundleServer(bundled);
-  }
-  return path.join(bundled, 'cli.js');
-}
-
 /** Runs the `lotkeeper` command in a process of its own, with no settings but those given. */
 export function lotkeeper(env, ...words: string[]) {
-  const child = spawn(process.execPath, [command(), ...words], {
+  // Optimising the database's WebAssembly would double the cost of so short a run.
+  const child = spawn(process.execPath, ['--liftoff-only', madeOnce('cli.js'), ...words], {
     env: { PORT: '0', LOG_LEVEL: 'error', ...env, DATA_DIR: env.DATA_DIR ?? scratchFolder() },
   });
   const output = { stdout: '', stderr: '' };
@@ -101,7 +85,10 @@ export function fixedClock(instant) {
 /** A new database on the test cluster, or else a new data folder, as the settings that lead to it. */
 export async function emptyDatabase(kind = onPostgres ? 'PostgreSQL' : 'embedded') {
   const DATA_DIR = scratchFolder();
-  if (kind === 'embedded') return { DATA_DIR };
+  if (kind === 'embedded') {
+    cpSync(madeOnce('database'), path.join(DATA_DIR, 'database'), { recursive: true });
+    return { DATA_DIR };
+  }
   const name = `test_${randomBytes(6).toString('hex')}`;
   await runOnCluster(`create database ${name}`);
   atEnd(() => runOnCluster(`drop database ${name}`));

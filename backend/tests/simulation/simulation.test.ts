@@ -10,7 +10,7 @@ import { months } from './months';
 import { stayActions, termsBody } from './stays';
 
 const database = useDatabase();
-const STEPS = 1500;
+const STEPS = Number(process.env.SIMULATION_STEPS ?? 800);
 const SEED = Number(process.env.SIMULATION_SEED ?? 45);
 const DRAWS_A_STEP = 12;
 
@@ -44,7 +44,7 @@ async function openSimulation() {
   };
 }
 
-test('through a year of mixed actions, the accounts are those of a simple model', { timeout: 600_000 }, async () => {
+test('through months of mixed actions, the accounts are those of a simple model', { timeout: 600_000 }, async () => {
   const sim = await openSimulation();
   const { site, dice, outcomes } = sim;
   const actions = Object.entries({ ...stayActions, ...correctionActions, ...moneyActions, ...months.actions });

@@ -18,16 +18,29 @@ export async function runOnCluster(statement: string) {
   }
 }
 
-/** A database of this test file's own: a new one on PostgreSQL where one is given, else the embedded engine. */
+const CHANGES_THE_SCHEMA = /\b(alter|create|drop|grant|revoke|migrations)\b/i;
+
+function deleteRows(allTables: string[]) {
+  const tables = allTables.filter((table) => !/^(migration|row_counts)/.test(table));
+  const triggers = (state) => tables.map((table) => `alter table ${table} ${state} trigger user;`).join('');
+  // In one statement, so that no foreign key is checked between the tables.
+  const deletes = tables.map((table) => `from_${table} as (delete from ${table})`);
+  return `${triggers('disable')} with ${deletes} select; set constraints all immediate; ${triggers('enable')}
+    select recount_rows(); select setval(oid, 1, false) from pg_class where relkind = 'S'`;
+}
+
+let embedded: Promise<Engine> | undefined;
+
+/** An empty database for this test file: a new one on PostgreSQL where one is given, else the worker's embedded one. */
 export function useDatabase() {
   const name = `test_${randomBytes(6).toString('hex')}`;
   const engines: Engine[] = [];
+  let asMigrated = false;
 
   async function openPool() {
     // The embedded engine has one connection, so there a second server shares the first one's pool.
-    if (!onPostgres && engines.length > 0) return engines[0].pool;
     const url = onPostgres && Object.assign(new URL(CLUSTER_URL), { pathname: name }).href;
-    const engine = url ? await openPostgres(url) : await openInMemory();
+    const engine = await (url ? openPostgres(url) : (embedded ??= openInMemory()));
     engines.push(engine);
     return engine.pool;
   }
@@ -35,11 +48,13 @@ export function useDatabase() {
   beforeAll(async () => {
     if (onPostgres) await runOnCluster(`create database ${name}`);
     await openPool();
+    await database.empty();
   });
 
   afterAll(async () => {
+    if (!onPostgres) return;
     for (const engine of engines) await engine.close();
-    if (onPostgres) await runOnCluster(`drop database ${name}`);
+    await runOnCluster(`drop database ${name}`);
   });
 
   const database = {
@@ -48,11 +63,17 @@ export function useDatabase() {
       return engines[0].pool;
     },
     /** Runs as the owner. */
-    sql: (text: string, parameters: unknown[] = []) => runSql<Record<string, never>>(database.pool, text, parameters),
+    sql(text: string, parameters: unknown[] = []) {
+      if (CHANGES_THE_SCHEMA.test(text)) asMigrated = false;
+      return runSql<Record<string, never>>(database.pool, text, parameters);
+    },
     empty: () => database.sql('drop schema public cascade; create schema public'),
+    /** Deleting the rows takes a tenth of the time that migrating does. */
     async reset() {
+      if (asMigrated) return void (await runSql(database.pool, deleteRows(await database.tableNames())));
       await database.empty();
       await migrate(database.pool);
+      asMigrated = true;
     },
     async tableNames(): Promise<string[]> {
       const tables = await database.sql("select tablename from pg_tables where schemaname = 'public' order by 1");
