@@ -1,4 +1,5 @@
 import { workbookBytes } from '../backend/tests/imports/files';
+import { countActions } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { chooseFile, downloaded, sample } from './support/import';
 import { expectAccessible, inspect } from './support/inspect';
@@ -11,17 +12,9 @@ const DESK = { viewport: { width: 1280, height: 800 } };
 test.beforeEach(({ server }) => server.clock.set('2027-01-07T16:00:00Z'));
 test.beforeEach(({ site }) => site.admin.patch('/organisation', { timeZone: 'America/Chicago' }));
 
-/** Runs in the page. An action is a tap or a filled field, and the chosen file fills one. */
-function countActions() {
-  const actions = (window.actions = new Set());
-  addEventListener('pointerup', (tap) => actions.add(tap), true);
-  addEventListener('input', ({ target }) => actions.add(target), true);
-}
-
-async function expectConfirmed(page, fees, actions) {
+async function expectConfirmed(page, fees) {
   await expect(shown(page, 'running-fees')).toHaveText(fees);
   await expect(shown(page, 'totals-check')).toContainText('Confirmed');
-  expect(await page.evaluate(() => window.actions.size)).toBe(actions);
 }
 
 test('an empty lot moves in from its yard report in 6 actions and one for a balance, and undoes it', async ({
@@ -29,7 +22,7 @@ test('an empty lot moves in from its yard report in 6 actions and one for a bala
   open,
 }) => {
   const page = await open(site.manager, 'dashboard', { timezoneId: 'America/Chicago' });
-  await page.evaluate(countActions);
+  const actions = await countActions(page);
   await page.getByRole('button', { name: /Import/ }).click();
   await expectTitle(page, 'Import cars');
   await inspect(page, 'choose');
@@ -51,7 +44,8 @@ test('an empty lot moves in from its yard report in 6 actions and one for a bala
   await press(page, 'Import 5 cars');
 
   await expect(toast(page)).toContainText('Imported 5 cars');
-  await expectConfirmed(page, '$1,395.00', 7);
+  await expectConfirmed(page, '$1,395.00');
+  expect(await actions()).toBe(7);
   await expect(shown(page, 'stay-card').filter({ hasText: '1972 Ford Bronco' })).toHaveCount(1);
   await look(page, 'dashboard');
   expect((await site.manager.get('/balances')).total).toBe('1575.50');
@@ -72,7 +66,7 @@ test('an empty lot moves in from its yard report in 6 actions and one for a bala
 
 test('a file that leaves the dealer and the date order open takes 9 actions', async ({ site, open }) => {
   const page = await open(site.manager, 'dashboard');
-  await page.evaluate(countActions);
+  const actions = await countActions(page);
   await page.getByRole('button', { name: /Import/ }).click();
   await chooseFile(page, sample('one-dealer.csv'));
   await expect(words(page, 'Whose cars are these?')).toBeVisible();
@@ -84,7 +78,8 @@ test('a file that leaves the dealer and the date order open takes 9 actions', as
   await choose(page, 'Not billed');
   await press(page, 'Continue');
   await press(page, 'Import 2 cars');
-  await expectConfirmed(page, '$1,155.00', 9);
+  await expectConfirmed(page, '$1,155.00');
+  expect(await actions()).toBe(9);
 });
 
 test('at a desk: a dropped workbook, its columns, a dealer, its bad rows, and a change meanwhile', async ({
