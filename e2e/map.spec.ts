@@ -46,16 +46,13 @@ test('a 30×30 lot scrolls to its far corner, and can be read as a list', async 
   await look(page, 'large');
 
   // Only what is near the view is drawn, so there is nothing to scroll to until the wheel has brought it near.
-  async function scrollTo(target, across, down) {
-    await page.mouse.move(200, 500);
-    await expect(async () => {
-      await page.mouse.wheel(across, 0);
-      await page.mouse.wheel(0, down);
-      await expect(target).toBeAttached({ timeout: 500 });
-    }).toPass({ intervals: [100] });
-  }
   const corner = button(page, 'AD30, available');
-  await scrollTo(corner, 2000, 2000);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(2000, 0);
+    await page.mouse.wheel(0, 2000);
+    await expect(corner).toBeAttached({ timeout: 500 });
+  }).toPass({ intervals: [100] });
   await expect(corner).toBeInViewport({ ratio: 1 });
   const { x, y, width, height } = await corner.boundingBox();
   expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
@@ -70,7 +67,7 @@ test('a 30×30 lot scrolls to its far corner, and can be read as a list', async 
   await press(page, 'Show as a list');
   await expect(row(page, 'A01')).toContainText('Available');
   await look(page, 'list');
-  await scrollTo(row(page, 'B01'), 0, 400);
+  for (const label of ['A05', 'A10', 'A15', 'A20', 'A25', 'A30']) await row(page, label).scrollIntoViewIfNeeded();
   await row(page, 'B01').click();
   await expectTitle(page, 'Space B01');
 });
