@@ -1,7 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
-
-const chromium = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+import { LIGHTEST_CHROMIUM } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -16,6 +14,6 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromium },
+    launchOptions: { executablePath: LIGHTEST_CHROMIUM },
   },
 });

@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import bwipjs from 'bwip-js';
+import { FULL_CHROMIUM } from './chromium';
 import { test as base } from './fixtures';
 
 const [WIDTH, HEIGHT] = [1920, 1080];
@@ -56,6 +57,7 @@ export const test = base.extend({
     ({ launchOptions, cameraFile }, provide) =>
       provide({
         ...launchOptions,
+        executablePath: FULL_CHROMIUM,
         args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${cameraFile}`],
       }),
     { scope: 'worker' },

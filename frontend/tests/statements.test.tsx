@@ -22,7 +22,7 @@ it('reads a draft, closes the month, and shows the statement and what is overdue
   openLink('lotkeeper://close-month');
   await press(new RegExp(name));
   await expectScreen('DraftStatement');
-  expect(screen.getByTestId('statement-closing')).toHaveTextContent('$4,321.00');
+  expect(await screen.findByTestId('statement-closing')).toHaveTextContent('$4,321.00');
   await press('Back');
   await expectScreen('CloseMonth');
   await press('Close without sending');
@@ -33,9 +33,9 @@ it('reads a draft, closes the month, and shows the statement and what is overdue
   await expectScreen('Statements', { dealerId });
   await press(new RegExp(name));
   await expectScreen('Statement');
-  expect(screen.getByTestId('statement-unpaid')).toHaveTextContent('$4,321.00');
+  expect(await screen.findByTestId('statement-unpaid')).toHaveTextContent('$4,321.00');
 
   openLink('lotkeeper://ageing');
   await expectScreen('Ageing');
-  expect(screen.getAllByTestId('ageing-row')[0]).toHaveTextContent(/Over 60 days late\$4,321\.00/);
+  expect((await screen.findAllByTestId('ageing-row'))[0]).toHaveTextContent(/Over 60 days late\$4,321\.00/);
 });

@@ -22,6 +22,8 @@ async function previewed({ site, attempt, fingerprint }, name, accepted, method,
 
 const recent = ({ model }) => model.stays.slice(-14);
 
+const midway = ({ start, end = start }) => Math.floor((start + end) / 2);
+
 /** `plan` gives the request's body and the model's change. */
 const correction = (name, plan) => async (sim) => {
   const stay = sim.dice.pick(recent(sim));
@@ -47,7 +49,7 @@ export const correctionActions = {
     change: { start },
   })),
 
-  departure: correction('departure', (sim, stay, end = anyPast(sim)) => ({
+  departure: correction('departure', (sim, stay, end = sim.dice.pick([anyPast(sim), midway(stay)])) => ({
     body: { endedAt: iso(end) },
     change: { end },
     allowed: stay.end !== undefined,

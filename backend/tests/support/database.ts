@@ -22,7 +22,11 @@ const CHANGES_THE_SCHEMA = /\b(alter|create|drop|grant|revoke|migrations)\b/i;
 
 function deleteRows(allTables: string[]) {
   const tables = allTables.filter((table) => !/^(migration|row_counts)/.test(table));
-  const triggers = (state) => tables.map((table) => `alter table ${table} ${state} trigger user;`).join('');
+  // Only a superuser, as on the embedded engine, can pass over triggers without altering each table.
+  const triggers = (state) =>
+    onPostgres
+      ? tables.map((table) => `alter table ${table} ${state} trigger user;`).join('')
+      : `set local session_replication_role = ${state === 'disable' ? 'replica' : 'origin'};`;
   // In one statement, so that no foreign key is checked between the tables.
   const deletes = tables.map((table) => `from_${table} as (delete from ${table})`);
   return `${triggers('disable')} with ${deletes} select; set constraints all immediate; ${triggers('enable')}
@@ -30,12 +34,12 @@ function deleteRows(allTables: string[]) {
 }
 
 let embedded: Promise<Engine> | undefined;
+let asMigrated = false;
 
-/** An empty database for this test file: a new one on PostgreSQL where one is given, else the worker's embedded one. */
+/** A database to `empty` or `reset` for this test file: a new one on PostgreSQL where one is given, else the worker's embedded one. */
 export function useDatabase() {
   const name = `test_${randomBytes(6).toString('hex')}`;
   const engines: Engine[] = [];
-  let asMigrated = false;
 
   async function openPool() {
     // The embedded engine has one connection, so there a second server shares the first one's pool.
@@ -48,7 +52,7 @@ export function useDatabase() {
   beforeAll(async () => {
     if (onPostgres) await runOnCluster(`create database ${name}`);
     await openPool();
-    await database.empty();
+    if (onPostgres) asMigrated = false;
   });
 
   afterAll(async () => {
@@ -67,7 +71,11 @@ export function useDatabase() {
       if (CHANGES_THE_SCHEMA.test(text)) asMigrated = false;
       return runSql<Record<string, never>>(database.pool, text, parameters);
     },
-    empty: () => database.sql('drop schema public cascade; create schema public'),
+    async empty() {
+      await database.sql('drop schema public cascade; create schema public');
+      // The embedded engine has no autovacuum, and a catalog of dropped tables would slow every later test.
+      if (!onPostgres) await database.sql('vacuum');
+    },
     /** Deleting the rows takes a tenth of the time that migrating does. */
     async reset() {
       if (asMigrated) return void (await runSql(database.pool, deleteRows(await database.tableNames())));
