@@ -1,5 +1,5 @@
-import { CAMERA_ALLOWED, test } from './support/camera';
-import { expect } from './support/fixtures';
+import { CAMERA_ALLOWED, cameraTest } from './support/camera';
+import { expect, test } from './support/fixtures';
 import { outboxOf } from './support/mail';
 import { button, choose, fill, look, openTab, press, screen, shown } from './support/screen';
 import { PASSWORD } from '../backend/tests/support/furnish';
@@ -85,7 +85,7 @@ test('5. Duplicate request', async ({ site, open }) => {
   expect(await site.manager.all('/requests')).toMatchObject([{ dealerId: site.dealer.id }]);
 });
 
-test('6. VIN decode', async ({ site, open, holdUp }) => {
+cameraTest('6. VIN decode', async ({ site, open, holdUp }) => {
   await site.park('A2');
   await holdUp('code39', TOYOTA);
   const page = await open(site.manager, '', CAMERA_ALLOWED);

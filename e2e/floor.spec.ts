@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@lotkeeper/core';
-import { CAMERA_ALLOWED, test } from './support/camera';
-import { expect } from './support/fixtures';
+import { CAMERA_ALLOWED, cameraTest } from './support/camera';
+import { expect, test } from './support/fixtures';
 import { button, choose, field, fill, look, openTab, pick, press, screen, shown } from './support/screen';
 import { expectAlert, expectTitle, HONDA, justBeforeWrite, row, toast, TOYOTA } from './support/steps';
 
@@ -16,7 +16,7 @@ const parked = async ({ manager }) =>
     [stay.spaceLabel, stay.dealerName, stay.vehicle?.vin ?? stay.description, stay.stockNumber].join(' ').trim(),
   );
 
-test('a transporter of 8 cars is checked in with at most 20 actions', async ({ site, open, holdUp }) => {
+cameraTest('a transporter of 8 cars is checked in with at most 20 actions', async ({ site, open, holdUp }) => {
   await holdUp('code39', TRANSPORTER[0]);
   const page = await open(site.manager, '', CAMERA_ALLOWED);
   await page.evaluate(() =>

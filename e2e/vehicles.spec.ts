@@ -1,55 +1,54 @@
-import { CAMERA_ALLOWED, test } from './support/camera';
-import { expect } from './support/fixtures';
+import { CAMERA_ALLOWED, cameraTest } from './support/camera';
+import { expect, test } from './support/fixtures';
 import { choose, field, fill, look, moreActions, openTab, pick, press, screen, shown } from './support/screen';
 import { expectAlert, HONDA, justBeforeWrite, toast, TOYOTA, words } from './support/steps';
 
 const WRONG_CHECK_DIGIT = '1HGCM82623A900286';
 const EUROPEAN = 'WVGZZZ5NZEW900112';
 
-test('the camera reads Code 39, Code 128, QR and Data Matrix, each with one look-up', async ({
-  site,
-  open,
-  holdUp,
-}) => {
-  const page = await open(site.dealer, '', CAMERA_ALLOWED);
-  const lookedUp = [];
-  page.on('request', (request) => lookedUp.push(...(/(?<=\/vin\/).*/.exec(request.url()) ?? [])));
-  async function expectRead(vin, details) {
-    await expect(field(page, 'VIN')).toHaveValue(vin);
-    await expect(shown(page, 'decoded-vehicle')).toContainText(details);
-  }
+cameraTest(
+  'the camera reads Code 39, Code 128, QR and Data Matrix, each with one look-up',
+  async ({ site, open, holdUp }) => {
+    const page = await open(site.dealer, '', CAMERA_ALLOWED);
+    const lookedUp = [];
+    page.on('request', (request) => lookedUp.push(...(/(?<=\/vin\/).*/.exec(request.url()) ?? [])));
+    async function expectRead(vin, details) {
+      await expect(field(page, 'VIN')).toHaveValue(vin);
+      await expect(shown(page, 'decoded-vehicle')).toContainText(details);
+    }
 
-  await holdUp('code39', 'IJHLRD77884C900121');
-  await openTab(page, 'Scan');
-  await expectRead('JHLRD77884C900121', /Honda.*CR-V.*2004/);
-  await holdUp('code128', TOYOTA);
-  await press(page, 'Scan again');
-  await expectRead(TOYOTA, /Toyota.*Camry.*2019/);
-  await holdUp('datamatrix', HONDA);
-  await press(page, 'Scan again');
-  await expectRead(HONDA, /Honda.*Accord.*2003/);
-  await holdUp('qrcode', '1GNKVGKD5HJ900103,2017,CV14526,03,16,17');
-  await press(page, 'Scan again');
-  await expectRead('1GNKVGKD5HJ900103', /Chevrolet.*Traverse.*2017/);
-  expect(lookedUp).toEqual(['JHLRD77884C900121', TOYOTA, HONDA, '1GNKVGKD5HJ900103']);
+    await holdUp('code39', 'IJHLRD77884C900121');
+    await openTab(page, 'Scan');
+    await expectRead('JHLRD77884C900121', /Honda.*CR-V.*2004/);
+    await holdUp('code128', TOYOTA);
+    await press(page, 'Scan again');
+    await expectRead(TOYOTA, /Toyota.*Camry.*2019/);
+    await holdUp('datamatrix', HONDA);
+    await press(page, 'Scan again');
+    await expectRead(HONDA, /Honda.*Accord.*2003/);
+    await holdUp('qrcode', '1GNKVGKD5HJ900103,2017,CV14526,03,16,17');
+    await press(page, 'Scan again');
+    await expectRead('1GNKVGKD5HJ900103', /Chevrolet.*Traverse.*2017/);
+    expect(lookedUp).toEqual(['JHLRD77884C900121', TOYOTA, HONDA, '1GNKVGKD5HJ900103']);
 
-  // The barcode is still in view, and must not be read over a correction.
-  await field(page, 'VIN').press('End');
-  await field(page, 'VIN').press('Backspace');
-  await expectAlert(page, 'This has 16');
-  await expect(shown(page, 'vin-camera')).toBeHidden();
-  await expect(field(page, 'VIN')).toHaveValue('1GNKVGKD5HJ90010');
+    // The barcode is still in view, and must not be read over a correction.
+    await field(page, 'VIN').press('End');
+    await field(page, 'VIN').press('Backspace');
+    await expectAlert(page, 'This has 16');
+    await expect(shown(page, 'vin-camera')).toBeHidden();
+    await expect(field(page, 'VIN')).toHaveValue('1GNKVGKD5HJ90010');
 
-  await holdUp('code39', HONDA.slice(2));
-  await press(page, 'Scan again');
-  await expect(shown(page, 'vin-camera').locator('video')).toHaveJSProperty('readyState', 4);
-  await expect(shown(page, 'vin-camera').locator('video')).toHaveJSProperty('videoWidth', 1920);
-  await look(page, 'camera');
-  await openTab(page, 'Map');
-  await expect(page.locator('video')).toHaveCount(0);
-});
+    await holdUp('code39', HONDA.slice(2));
+    await press(page, 'Scan again');
+    await expect(shown(page, 'vin-camera').locator('video')).toHaveJSProperty('readyState', 4);
+    await expect(shown(page, 'vin-camera').locator('video')).toHaveJSProperty('videoWidth', 1920);
+    await look(page, 'camera');
+    await openTab(page, 'Map');
+    await expect(page.locator('video')).toHaveCount(0);
+  },
+);
 
-test('with the camera denied, a VIN is typed, and its mistakes are named', async ({ site, open }) => {
+cameraTest('with the camera denied, a VIN is typed, and its mistakes are named', async ({ site, open }) => {
   await site.rival.post('/vehicles', { vin: HONDA, assignmentId: (await site.park('B1', 0, site.rival)).id });
   const page = await open(site.dealer, 'scan');
   await expect(words(page, 'The camera is not allowed')).toBeVisible();
@@ -165,7 +164,7 @@ test('vehicles are listed by status and owner, and found by the end of a VIN', a
   expect(await site.stateOf('A2')).toBe('occupied');
 });
 
-test('a computer without a camera is told so, and not sent to its settings', async ({ site, open }) => {
+cameraTest('a computer without a camera is told so, and not sent to its settings', async ({ site, open }) => {
   const before = (page) => page.addInitScript(() => (navigator.mediaDevices.enumerateDevices = async () => []));
   const page = await open(site.dealer, 'scan', { before });
   await expect(words(page, 'No camera was found')).toBeVisible();

@@ -40,7 +40,7 @@ function videoOf({ width, height, darkness }) {
 export const CAMERA_ALLOWED = { permissions: ['camera'] };
 
 /** Tests in a Chromium whose camera plays a file. */
-export const test = base.extend({
+export const cameraTest = base.extend({
   cameraFile: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
