@@ -52,41 +52,42 @@ test('a clock a year ahead is named before a charge, and the stays that it dated
   await expect(row(after, 'Put right')).toBeVisible();
 });
 
-test("the Admin's dashboard shows the last good backup and one that failed, and a full disk is named", async ({
-  server,
-  site: { admin },
-  open,
-}) => {
-  const folder = path.join(server.dataDir, 'backups');
-  server.clock.advance(MINUTE_MS);
-  await expect.poll(async () => (await admin.get('/backups')).lastGood).not.toBeNull();
-  const [good] = await readdir(folder);
-  await rm(folder, { recursive: true });
-  await writeFile(folder, 'A file in the way');
-  server.clock.advance(DAY_MS);
-  await expect.poll(async () => (await admin.get('/backups')).failures).toHaveLength(1);
+const embeddedTest = test.extend({ serverEnv: { DATABASE_URL: undefined } });
 
-  const page = await open(admin);
-  await expect(shown(page, 'backups')).toContainText(
-    new RegExp(`Last good backup${good}.*yesterday.*Backup failed.*today`),
-  );
-  await shown(page, 'backups').scrollIntoViewIfNeeded();
-  await inspect(page, 'backups');
+embeddedTest(
+  "the Admin's dashboard shows the last good backup and one that failed, and a full disk is named",
+  async ({ server, site: { admin }, open }) => {
+    const folder = path.join(server.dataDir, 'backups');
+    server.clock.advance(MINUTE_MS);
+    await expect.poll(async () => (await admin.get('/backups')).lastGood).not.toBeNull();
+    const [good] = await readdir(folder);
+    await rm(folder, { recursive: true });
+    await writeFile(folder, 'A file in the way');
+    server.clock.advance(DAY_MS);
+    await expect.poll(async () => (await admin.get('/backups')).failures).toHaveLength(1);
 
-  // The server runs in this process, so its database now finds no room for any write.
-  const { writeSync } = fs;
-  fs.writeSync = (descriptor, ...rest) => {
-    if (!fs.readlinkSync(`/proc/self/fd/${descriptor}`).startsWith(server.dataDir))
-      return writeSync(descriptor, ...rest);
-    throw Object.assign(new Error('ENOSPC'), { code: 'ENOSPC' });
-  };
-  try {
-    expect(await admin.outcome('POST', '/lots', { name: 'Annex', rows: 1, cols: 1 })).toBe('503 unavailable');
-    await page.reload();
-    await expect(shown(page, 'fault-banner')).toContainText('disk is full');
-    await expect(page.getByText('Offline')).toHaveCount(0);
-    await look(page, 'full-disk');
-  } finally {
-    fs.writeSync = writeSync;
-  }
-});
+    const page = await open(admin);
+    await expect(shown(page, 'backups')).toContainText(
+      new RegExp(`Last good backup${good}.*yesterday.*Backup failed.*today`),
+    );
+    await shown(page, 'backups').scrollIntoViewIfNeeded();
+    await inspect(page, 'backups');
+
+    // The server runs in this process, so its database now finds no room for any write.
+    const { writeSync } = fs;
+    fs.writeSync = (descriptor, ...rest) => {
+      if (!fs.readlinkSync(`/proc/self/fd/${descriptor}`).startsWith(server.dataDir))
+        return writeSync(descriptor, ...rest);
+      throw Object.assign(new Error('ENOSPC'), { code: 'ENOSPC' });
+    };
+    try {
+      expect(await admin.outcome('POST', '/lots', { name: 'Annex', rows: 1, cols: 1 })).toBe('503 unavailable');
+      await page.reload();
+      await expect(shown(page, 'fault-banner')).toContainText('disk is full');
+      await expect(page.getByText('Offline')).toHaveCount(0);
+      await look(page, 'full-disk');
+    } finally {
+      fs.writeSync = writeSync;
+    }
+  },
+);

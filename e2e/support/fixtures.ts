@@ -1,7 +1,8 @@
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
+import { withDatabases } from './databases';
 import { serve } from './server';
 import { furnishSite } from '../../backend/tests/support/furnish';
 
@@ -16,6 +17,8 @@ export async function withFolder(work) {
   }
 }
 
+const migrate = (DATABASE_URL) => withFolder(async (folder) => (await serve(folder, { DATABASE_URL })).stop());
+
 /** What the app keeps in a browser once `member` has signed in there. */
 export async function signedInState(url, member) {
   const session = { token: member.token, me: await member.get('/me') };
@@ -27,22 +30,16 @@ export const test = base.extend({
   /** Settings for the server, as in `test.use({ serverEnv })`. */
   serverEnv: [{}, { option: true }],
 
-  // A first start takes seconds, so each test begins with a copy of one.
-  emptyDataDir: [
+  newDatabaseUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    ({}, provide) =>
-      withFolder(async (folder) => {
-        await (await serve(folder)).stop();
-        await provide(folder);
-      }),
+    ({}, provide) => withDatabases(migrate, provide),
     { scope: 'worker' },
   ],
 
   /** A server of the test's own, with nobody signed up. */
-  server: ({ emptyDataDir, serverEnv }, provide) =>
+  server: ({ newDatabaseUrl, serverEnv }, provide) =>
     withFolder(async (folder) => {
-      await cp(emptyDataDir, folder, { recursive: true });
-      const server = await serve(folder, serverEnv);
+      const server = await serve(folder, { DATABASE_URL: await newDatabaseUrl(), ...serverEnv });
       await provide(server);
       await server.stop();
     }),
