@@ -41,6 +41,7 @@ test('every signed-in write, sent again under its key, gives the first reply and
     expect.soft([name, outcomeOf(first), first.body.message]).toEqual([name, '200', undefined]);
     if (first.status !== 200) continue;
 
+    await site.sendMail();
     const before = await database.contents();
     const again = await send();
     const { inviteUrl, url, ...linkless } = first.body;

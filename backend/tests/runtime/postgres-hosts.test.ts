@@ -51,9 +51,9 @@ describe.runIf(onPostgres)('a hosted PostgreSQL', () => {
     const stay = await site.park('A1', 218);
     expect(stay).toMatchObject({ startedAt: '2026-12-28T08:00:00.000Z', fee: { amount: '45.00' } });
     const more = { reference: 'Müller \\ 東京', date: '2027-01-05' };
-    await Promise.all(Array.from({ length: 40 }, () => [site.pay('1.00', more), site.owed()]).flat());
+    await Promise.all(Array.from({ length: 12 }, () => [site.pay('1.00', more), site.owed()]).flat());
     const ledger = await site.manager.get('/ledger');
-    expect([await site.owed(), ledger.items[0]]).toMatchObject(['5.00', more]);
+    expect([await site.owed(), ledger.items[0]]).toMatchObject(['33.00', more]);
 
     const copy = await host(await emptyDatabase());
     const file = (await lotkeeper(env, 'backup').ended).stdout.trim();

@@ -10,7 +10,8 @@ import { months } from './months';
 import { stayActions, termsBody } from './stays';
 
 const database = useDatabase();
-const STEPS = Number(process.env.SIMULATION_STEPS ?? 500);
+const STEPS = Number(process.env.SIMULATION_STEPS ?? 400);
+const MOST_STEPS = 3 * STEPS;
 const SEED = Number(process.env.SIMULATION_SEED ?? 45);
 const DRAWS_A_STEP = 12;
 
@@ -23,7 +24,7 @@ async function openSimulation() {
   // The run lasts longer than a sign-in does.
   await database.sql("update sign_ins set expires_at = '2100-01-01'");
 
-  const draws = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: STEPS * DRAWS_A_STEP });
+  const draws = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: MOST_STEPS * DRAWS_A_STEP });
   const below = (limit) => draws.pop() % limit;
   const outcomes = {};
   return {
@@ -50,7 +51,10 @@ test('through months of mixed actions, the accounts are those of a simple model'
   const actions = Object.entries({ ...stayActions, ...correctionActions, ...moneyActions, ...months.actions });
   const often = actions.filter(([name]) => ['assign', 'settle', 'waive'].includes(name));
 
-  for (let step = 0; step < STEPS; step++) {
+  // It goes on until each call has been both accepted and refused.
+  const oneSided = () => Object.keys(outcomes).filter((name) => outcomes[name].size < 2);
+
+  for (let step = 0; step < (oneSided().length > 0 ? MOST_STEPS : STEPS); step++) {
     if (dice.below(4) === 0) site.clock.advance(dice.pick([1, HOUR, 7 * HOUR, 24 * HOUR, 96 * HOUR]));
     const [name, action] = dice.pick([...actions, ...often, ...often]);
     try {
@@ -65,6 +69,5 @@ test('through months of mixed actions, the accounts are those of a simple model'
 
   await checkHistory(sim);
   await months.finish(sim);
-  // Each call was both accepted and refused along the way.
-  expect(Object.keys(outcomes).filter((name) => outcomes[name].size < 2)).toEqual([]);
+  expect(oneSided()).toEqual([]);
 });
