@@ -127,7 +127,7 @@ function ArrivalForm({ lot, lots }: { lot: Lot; lots: Lot[] | undefined }) {
         )}
       </Row>
       <ReplacementWarning assignment={replaced} />
-<Callout tone="blue" text={runningClockNotice(place)} />
+      <Callout tone="blue" text={runningClockNotice(place)} />
       <SaveButton form={form} label="Save" disabled={!described && !scan.settled} />
       <Row style={[layout.spread, layout.wrap]}>
         {!described && (

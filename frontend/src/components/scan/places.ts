@@ -19,7 +19,17 @@ export function placesFor(dealerId: string | undefined, spaces: Space[], stays: 
     const stay = own.get(spaceId);
     if (stay) {
       const kind = stay.hasCar ? 'taken' : 'waiting';
-      return [{ kind, value: `${kind} ${stay.id}`, label, detail: DETAILS[kind], spaceId, assignmentId: stay.id, startedAt: stay.startedAt }];
+      return [
+        {
+          kind,
+          value: `${kind} ${stay.id}`,
+          label,
+          detail: DETAILS[kind],
+          spaceId,
+          assignmentId: stay.id,
+          startedAt: stay.startedAt,
+        },
+      ];
     }
     const detail = hasCharger ? 'Has a charger' : undefined;
     return state === 'available' ? [{ kind: 'free', value: spaceId, label, detail, spaceId }] : [];
