@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { LIGHTEST_CHROMIUM } from './e2e/support/chromium';
 
 export default defineConfig({
@@ -6,7 +7,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
