@@ -1,6 +1,10 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+
+// Left alone, Metro would use one core of two.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(2, availableParallelism()));
 
 // The web scanner's engine is served with the app, so no outside host is asked for it.
 config.resolver.assetExts.push('wasm');
