@@ -14,7 +14,12 @@ import { EntryPage } from './EntryPage';
 export function SignIn({ navigation }: ScreenOf<'SignIn'>) {
   const setup = useSetup();
   const signedOutBecause = useSession((state) => state.signedOutBecause);
-  const form = useServerForm({ schema: signInInput, defaultValues: { email: '', password: '' }, send: signIn });
+  const form = useServerForm({
+    schema: signInInput,
+    defaultValues: { email: '', password: '' },
+    send: signIn,
+    what: 'Your sign-in',
+  });
   return (
     <EntryPage title="Sign in" intro="The fee on the screen is the fee that is charged.">
       {!!signedOutBecause && !form.formState.isSubmitted && <Callout tone="amber" text={signedOutBecause} />}

@@ -14,6 +14,7 @@ export function SignUp({ navigation }: ScreenOf<'SignUp'>) {
     schema: signUpInput,
     defaultValues: { displayName: '', email: '', password: '', setupCode: '' },
     send: signUp,
+    what: 'Your account',
   });
   return (
     <EntryPage title="Sign up" intro="This account becomes the Admin. Everyone else joins by invitation.">
