@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 // The backend's tests start real databases and servers, which is slow on two busy cores.
-const PATIENCE_MS = 180_000;
+const PATIENCE_MS = 420_000;
 
 const backendTests = (...names: string[]) => names.map((name) => `backend/tests/${name}.test.ts`);
 

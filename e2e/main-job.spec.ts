@@ -27,6 +27,7 @@ test("a parked car's fee ticks, is confirmed, is charged once and survives a res
     await fill(page, { 'Your name': 'Office', 'E-mail': 'admin@example.com', 'New password': PASSWORD });
     await press(page, 'Create account');
     await fill(page, { 'Organisation name': 'North Yard', Currency: 'usd' });
+    await expect(page.getByTestId('toast')).toHaveCount(0);
     await press(page, 'Create organisation');
     await press(page, 'Create lot');
     await fill(page, { 'Lot name': 'North Lot', Rows: '31', Columns: '4' });

@@ -45,16 +45,19 @@ async function openSimulation() {
   };
 }
 
-test('through months of mixed actions, the accounts are those of a simple model', { timeout: 600_000 }, async () => {
+test('through months of mixed actions, the accounts are those of a simple model', { timeout: 900_000 }, async () => {
   const sim = await openSimulation();
   const { site, dice, outcomes } = sim;
   const actions = Object.entries({ ...stayActions, ...correctionActions, ...moneyActions, ...months.actions });
   const often = actions.filter(([name]) => ['assign', 'settle', 'waive'].includes(name));
 
-  // It goes on until each call has been both accepted and refused.
-  const oneSided = () => Object.keys(outcomes).filter((name) => outcomes[name].size < 2);
+  // It goes on until each call has been both accepted and refused, and the statements have had every kind of line.
+  const notYetSeen = () => [
+    ...Object.keys(outcomes).filter((name) => outcomes[name].size < 2),
+    ...months.notYetSeen(sim),
+  ];
 
-  for (let step = 0; step < (oneSided().length > 0 ? MOST_STEPS : STEPS); step++) {
+  for (let step = 0; step < (notYetSeen().length > 0 ? MOST_STEPS : STEPS); step++) {
     if (dice.below(4) === 0) site.clock.advance(dice.pick([1, HOUR, 7 * HOUR, 24 * HOUR, 96 * HOUR]));
     const [name, action] = dice.pick([...actions, ...often, ...often]);
     try {
@@ -69,5 +72,5 @@ test('through months of mixed actions, the accounts are those of a simple model'
 
   await checkHistory(sim);
   await months.finish(sim);
-  expect(oneSided()).toEqual([]);
+  expect(notYetSeen()).toEqual([]);
 });

@@ -19,6 +19,7 @@ export function SignIn({ navigation }: ScreenOf<'SignIn'>) {
     defaultValues: { email: '', password: '' },
     send: signIn,
     what: 'Your sign-in',
+    success: null,
   });
   return (
     <EntryPage title="Sign in" intro="The fee on the screen is the fee that is charged.">

@@ -15,6 +15,7 @@ export function SignUp({ navigation }: ScreenOf<'SignUp'>) {
     defaultValues: { displayName: '', email: '', password: '', setupCode: '' },
     send: signUp,
     what: 'Your account',
+    success: null,
   });
   return (
     <EntryPage title="Sign up" intro="This account becomes the Admin. Everyone else joins by invitation.">

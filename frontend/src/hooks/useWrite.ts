@@ -13,8 +13,8 @@ const RELOAD_MS = 3 * SECOND_MS;
 export interface Telling<Result> {
   /** Names the write for someone who has left its screen: "The payment". */
   what?: string;
-  /** The toast after a success. */
-  success?: string | ((result: Result) => string);
+  /** The toast after a success. Null where the screen that follows says it all. */
+  success?: string | ((result: Result) => string) | null;
   /** Puts Undo on that toast. */
   undo?: (result: Result) => Promise<unknown>;
 }
@@ -31,6 +31,7 @@ function failureOf(what: string, error: Error): string {
 }
 
 function tellSuccess<Result>({ what = 'Your change', success, undo }: Telling<Result>, result: Result): void {
+  if (success === null) return;
   const text = typeof success === 'function' ? success(result) : (success ?? `${what} is saved`);
   if (!undo) return showToast(text);
   const onPress = () =>
