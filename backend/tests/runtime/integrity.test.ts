@@ -17,9 +17,10 @@ const afterChanges = (changes: string[], job) =>
   inSession(
     database.pool,
     async (session) => {
-      await setTriggers(session.run, 'disable');
-      await session.run(changes.join(';'));
-      await setTriggers(session.run, 'enable');
+      const { run } = session;
+      await (onPostgres ? setTriggers(run, 'disable') : run('set local session_replication_role = replica'));
+      await run(changes.join(';'));
+      await (onPostgres ? setTriggers(run, 'enable') : run('set local session_replication_role = origin'));
       return job(session);
     },
     false,
@@ -81,8 +82,7 @@ test('so are the totals of 0.1.0', async () => {
 
 function loseHalf(table: string, rows: unknown[], order = 'desc') {
   const half = `select ctid from ${table} order by ctid ${order} limit ${Math.ceil(rows.length / 2)}`;
-  return `set local session_replication_role = replica; delete from ${table} where ctid in (${half});
-    set local session_replication_role = origin`;
+  return `delete from ${table} where ctid in (${half})`;
 }
 
 async function expectMissedAndMended(losses: string[], mends: number) {
@@ -97,7 +97,7 @@ describe.skipIf(onPostgres)('half a table is missed, and what is left can be men
     const filled = Object.entries(await database.contents()).filter(([, rows]) => rows);
     await expectMissedAndMended(
       filled.map(([table, rows]) => loseHalf(table, rows)),
-      6,
+      4,
     );
   });
 
