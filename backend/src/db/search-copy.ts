@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { sql } from 'kysely';
 import { epochMs } from './assignment-rows';
 import type { ReadingDb } from './database';
+import { TextIndex } from './text-index';
 
 /** All that a search needs of a car. The names of its lot and dealer are matched apart, so a rename changes none. */
 export interface Findable {
@@ -36,8 +37,8 @@ const ROWS_A_READ = 5000;
  * and reading every row takes it many times as long as a page. Each use fetches only what has changed.
  */
 export class SearchCopy {
-  readonly pastStays = new Map<number, PastStay>();
-  readonly neverParked = new Map<number, Findable>();
+  readonly pastStays = new TextIndex<PastStay>();
+  readonly neverParked = new TextIndex<Findable>();
   private readonly turns = new Mutex();
   private readonly sharedTexts = new Map<string, string>();
   private seen = { lineage: '', stays: -1, vehicles: -1 };
@@ -99,7 +100,7 @@ export class SearchCopy {
         this.pastStays.delete(row.seq);
         continue;
       }
-      this.pastStays.set(row.seq, {
+      this.pastStays.set({
         seq: row.seq,
         text: carSearchText(row),
         dealerId: this.shared(row.dealerId),
@@ -130,14 +131,14 @@ export class SearchCopy {
       .$if(dealerId !== null, (vehicles) => vehicles.where('dealerId', '=', dealerId))
       .where('revision', '>', this.seen.vehicles)
       // The others are read only to be taken out.
-      .$if(this.neverParked.size === 0, (vehicles) => vehicles.where(({ not }) => not(parked)))
+      .$if(this.neverParked.isEmpty, (vehicles) => vehicles.where(({ not }) => not(parked)))
       .execute();
 
     for (const row of rows) {
       const { seq, dealerId, id: vehicleId, status } = row;
       if (row.parked) this.neverParked.delete(seq);
       else
-        this.neverParked.set(seq, {
+        this.neverParked.set({
           seq,
           text: carSearchText(row),
           dealerId,

@@ -37,9 +37,11 @@ export async function pageBySeq<Row extends { seq: number }, Item>(
   return pageOf(await fetch(seq, limit + 1), limit, present, (row) => toCursor(row.seq));
 }
 
-/** Pages a list that is whole and in order. */
+export const placeOf = (cursor: string | undefined) => Math.max(0, readCursor(cursor, 1)[0] ?? 0);
+
+/** Pages a list that is in order, and reaches past the page if it goes on. */
 export function pageByPlace<Item>({ limit, cursor }: PageQuery, items: Item[]): List<Item> {
-  const start = Math.max(0, readCursor(cursor, 1)[0] ?? 0);
+  const start = placeOf(cursor);
   const end = start + limit;
   return { items: items.slice(start, end), nextCursor: end < items.length ? toCursor(end) : null };
 }

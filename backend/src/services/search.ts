@@ -2,6 +2,7 @@ import { carSearchText, exactLabelTest, searchKey, searchWords } from '@lotkeepe
 import type { AssignmentRow } from '../db/assignment-rows';
 import { byId } from '../db/by-id';
 import type { Findable } from '../db/search-copy';
+import type { TextIndex } from '../db/text-index';
 import type { Reader } from './context';
 
 const namesIn = byId((db, orgId) =>
@@ -29,6 +30,7 @@ export async function carSearch({ db, actor }: Reader, typed: string) {
     word,
     named: new Set<string | null>(names.filter(({ key }) => key.includes(word)).map(({ id }) => id)),
   }));
+  const inCarsOnly = wanted.filter(({ named }) => named.size === 0).map(({ word }) => word);
   const isExact = exactLabelTest(typed);
 
   function isFound(car: Car, text: string): boolean {
@@ -46,6 +48,6 @@ export async function carSearch({ db, actor }: Reader, typed: string) {
 
   return {
     amongParked: (rows: readonly AssignmentRow[]) => sift(rows, textOfParked),
-    among: <Row extends Findable>(cars: Map<number, Row>) => sift(cars.values(), (car) => car.text),
+    among: <Row extends Findable>(cars: TextIndex<Row>) => sift(cars.candidates(inCarsOnly), (car) => car.text),
   };
 }

@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import type { VehicleColumns } from '../../db/assignment-rows';
 import type { Findable } from '../../db/search-copy';
 import { dealerScope, reading, type Call, type Reader, type Snapshot } from '../context';
-import { pageByPlace, pageBySeq } from '../paging';
+import { pageByPlace, pageBySeq, placeOf } from '../paging';
 import { found } from '../refusals';
 import { runningAssignments } from '../running';
 import { carSearch } from '../search';
@@ -61,17 +61,22 @@ type Query = z.output<typeof vehiclesQuery>;
 async function searchVehicles(work: Snapshot, query: Query, typed: string): Promise<List<VehicleRecord>> {
   const { status } = query;
   const search = await carSearch(work, `${typed} ${query.vin ?? ''}`);
-  const groups: Pick<Findable, 'seq' | 'vehicleId' | 'status'>[][] = search.amongParked(
-    await runningAssignments(work, {}),
-  );
-  if (status !== 'on_lot') {
-    const { pastStays, neverParked } = await work.searchCopies.asOf(work.db, work.actor);
-    groups.push(...search.among(pastStays), ...search.among(neverParked));
+  const found = new Set<string>();
+  const pageEnd = placeOf(query.cursor) + query.limit;
+  const hasRoom = () => found.size <= pageEnd;
+  function take(cars: Pick<Findable, 'seq' | 'vehicleId' | 'status'>[]): void {
+    for (const car of cars.sort((a, b) => b.seq - a.seq)) {
+      if (!hasRoom()) return;
+      if (car.vehicleId && (!status || car.status === status)) found.add(car.vehicleId);
+    }
   }
-  const found = groups.flatMap((cars) =>
-    cars.filter((car) => !status || car.status === status).sort((a, b) => b.seq - a.seq),
-  );
-  const { items: ids, nextCursor } = pageByPlace(query, [...new Set(found.flatMap((car) => car.vehicleId ?? []))]);
+
+  search.amongParked(await runningAssignments(work, {})).forEach(take);
+  if (status !== 'on_lot' && hasRoom()) {
+    const { pastStays, neverParked } = await work.searchCopies.asOf(work.db, work.actor);
+    [...search.among(pastStays), ...search.among(neverParked)].forEach(take);
+  }
+  const { items: ids, nextCursor } = pageByPlace(query, [...found]);
   const rows = await selectVehicles(work)
     .where(sql<boolean>`v.id = any(${ids}::uuid[])`)
     .execute();
