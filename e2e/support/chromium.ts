@@ -4,5 +4,5 @@ const onPath = (program) => spawnSync('which', [program], { encoding: 'utf8' }).
 
 export const FULL_CHROMIUM = process.env.CHROMIUM_PATH ?? onPath('chromium');
 
-/** The same engine with no window around the page, which halves what a short test costs. It has no camera. */
-export const LIGHTEST_CHROMIUM = onPath('chromium-headless-shell') ?? FULL_CHROMIUM;
+/** The same engine with no window around the page, which makes a short test cheaper. It has no camera. */
+export const LIGHTEST_CHROMIUM = process.env.CHROMIUM_PATH ?? onPath('chromium-headless-shell') ?? FULL_CHROMIUM;
