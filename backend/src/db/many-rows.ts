@@ -3,8 +3,11 @@ import { sql, type Insertable } from 'kysely';
 import type { WritingDb } from './database';
 import type { Tables } from './tables';
 
+/** One id is sent bare: the database keeps the plan for that, but plans anew for every list. */
 export const isAnyOf = (column: string, ids: readonly string[]) =>
-  sql<boolean>`${sql.ref(column)} = any (${ids}::uuid[])`;
+  ids.length === 1
+    ? sql<boolean>`${sql.ref(column)} = ${ids[0]}::uuid`
+    : sql<boolean>`${sql.ref(column)} = any (${ids}::uuid[])`;
 
 /** Rows as something to select from, typed as the table is. Each has the columns of the first. */
 export function recordsOf(table: keyof Tables, rows: readonly object[]) {

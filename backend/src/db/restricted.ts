@@ -5,8 +5,12 @@ import { transact, writeLocked } from './transactions';
 
 const TAKE_APP_ROLE = sql`set_config('role', ${APP_ROLE}, true)`;
 
+// With policies, a query over a few thousand rows looks costly enough to compile, which takes longer than running it.
+const NO_COMPILING = sql`set_config('jit', 'off', true)`;
+
 // A literal, since statements that are sent together cannot take parameters. The id comes from the database.
-const actAs = (memberId: string) => sql`set_config('lotkeeper.member', ${sql.lit(memberId)}, true), ${TAKE_APP_ROLE}`;
+const actAs = (memberId: string) =>
+  sql`set_config('lotkeeper.member', ${sql.lit(memberId)}, true), ${TAKE_APP_ROLE}, ${NO_COMPILING}`;
 
 /** Reads from one snapshot, under the member's policies. */
 export function readAsMember<Result>(db: Database, memberId: string, job: (db: ReadingDb) => Promise<Result>) {
