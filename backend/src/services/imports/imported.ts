@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { ReadingDb } from '../../db/database';
 import type { Reader } from '../context';
 
@@ -8,6 +8,13 @@ import type { Reader } from '../context';
 /** A column of the stay `a` as it was imported. One that replaced a wrong dealer's stands for the first. */
 export const asImported = <Value>(column: string) =>
   sql<Value | null>`(select ${sql.raw(column)} from imported_stays i where i.assignment_id = coalesce(a.original_id, a.id))`;
+
+/** The stays, as `a`, whose row `i` in `imported_stays` meets the condition. It reads none of the site's other stays. */
+export const wasImported = (condition: Expression<boolean>) => sql<boolean>`a.id in (
+  select i.assignment_id from imported_stays i where ${condition}
+  union all
+  select id from assignments where original_id is not null
+    and (select ${condition} from imported_stays i where i.assignment_id = original_id))`;
 
 /** The organisation's stays that are not void, with the names that tell a person which one it is. */
 export const selectNamedStays = ({ db, actor }: Reader) =>

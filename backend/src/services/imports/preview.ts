@@ -11,7 +11,7 @@ import { loadSite } from './site';
 export async function planNow(work: Reader, { cars }: ReadFile, input: ImportInput) {
   const { lotId, dealerId, dealers = {}, billedThrough, openingBalances = {} } = input;
   const throughMs = billedThrough === undefined ? null : billedThroughMs(work, billedThrough);
-  const site = await loadSite(work, cars);
+  const site = await loadSite(work, cars, lotId);
   if (!site.lots.some(({ id }) => id === lotId)) throw notFound('The lot');
   const dealerIds = new Set(site.dealers.map(({ id }) => id));
   if ([dealerId, ...Object.values(dealers)].some((id) => id && !dealerIds.has(id))) throw notFound('The dealer');

@@ -8,7 +8,7 @@ import { allDealers } from '../dealers/dealers';
 import { balancesOf } from '../ledger/balances';
 import { takeBackOpeningBalances } from '../ledger/opening';
 import { found } from '../refusals';
-import { asImported, selectNamedStays, selectStandingOpenings } from './imported';
+import { selectNamedStays, selectStandingOpenings, wasImported } from './imported';
 
 /** The dealers who have paid for one of these stays, or had one on a statement. The others never heard of them. */
 async function dealersWhoKnow({ db, actor }: Reader, stayIds: string[]): Promise<Set<string>> {
@@ -34,7 +34,9 @@ export async function undoImport(work: Transaction, id: string, input: z.output<
     .executeTakeFirst();
   found(undone, 'The import');
 
-  const stays = await selectNamedStays(work).where(asImported('import_id'), '=', id).execute();
+  const stays = await selectNamedStays(work)
+    .where(wasImported(sql`i.import_id = ${id}`))
+    .execute();
   const openings = input.openingBalances
     ? await selectStandingOpenings(db).select(['e.id', 'e.dealerId']).where('o.importId', '=', id).execute()
     : [];
