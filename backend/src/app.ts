@@ -3,11 +3,10 @@ import { SECOND_MS } from '@lotkeeper/core';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Clock } from './clock';
+import { newCopies } from './db/copies';
 import { databaseOn } from './db/database';
 import type { Pool } from './db/engine/pool';
 import { RevisionCache } from './db/revision-cache';
-import { RunningCopy } from './db/running-copy';
-import { SearchCopies } from './db/search-copy';
 import { guardRoutes } from './http/access';
 import { BODY_LIMIT_KB, replyWithError } from './http/errors';
 import { addHeaders, stamp } from './http/headers';
@@ -93,8 +92,7 @@ export async function buildApp({ pool, clock, mailer, settings, logStream }: App
     log: app.log,
     mailer,
     postbox,
-    running: new RunningCopy(),
-    searchCopies: new SearchCopies(),
+    copies: newCopies(),
     caches: {
       mapsByLot: new RevisionCache(),
       holdingsByDealer: new RevisionCache(),

@@ -91,3 +91,14 @@ test("a month begins at the lot's midnight, and a car that came years ago earns 
   expect(months.map(({ earned }) => earned / 15)).toEqual([31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 0]);
   expect(months.map(({ arrivals }) => arrivals)).toEqual([...Array(10).fill(0), 1, 1]);
 });
+
+test('a clock that is put back takes out again what had not happened yet', async () => {
+  const { park, release, goTo, report } = await siteInChicago('2026-11-01T12:00');
+  const stay = await park('A1');
+  goTo('2026-11-20T12:00');
+  await release(stay);
+  goTo('2026-11-25T12:00');
+  expect((await report()).at(-1)).toMatchObject({ earned: '180.00', departures: 1 });
+  goTo('2026-11-11T12:00');
+  expect((await report()).at(-1)).toMatchObject({ earned: '45.00', departures: 0 });
+});

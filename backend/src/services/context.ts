@@ -2,13 +2,12 @@ import { isStaff, type LotMap, type Role } from '@lotkeeper/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from '../clock';
 import type { RankedPage } from '../db/assignment-rows';
+import type { Copies } from '../db/copies';
 import type { Database, ReadingDb, WritingDb } from '../db/database';
 import type { Pool } from '../db/engine/pool';
 import type { Holdings } from '../db/holdings';
 import { readAsMember, withOwnerRights } from '../db/restricted';
 import type { RevisionCache } from '../db/revision-cache';
-import type { RunningCopy } from '../db/running-copy';
-import type { SearchCopies } from '../db/search-copy';
 import type { Mailer } from '../mailer';
 import type { Settings } from '../settings';
 import type { Postbox } from './postbox';
@@ -24,8 +23,7 @@ export interface Context {
   log: FastifyBaseLogger;
   mailer: Mailer;
   postbox: Postbox;
-  running: RunningCopy;
-  searchCopies: SearchCopies;
+  copies: Copies;
   caches: {
     mapsByLot: RevisionCache<{ revision: string; map: LotMap }>;
     holdingsByDealer: RevisionCache<Holdings>;
@@ -64,8 +62,7 @@ export interface Reader {
 
 /** A read that holds still, which the server's copies need. */
 export interface Snapshot extends Reader {
-  running: RunningCopy;
-  searchCopies: SearchCopies;
+  copies: Copies;
 }
 
 /** A member's write. Only a route opens one, and nothing in it can open another. */
@@ -78,16 +75,14 @@ export interface Transaction extends Reader {
 }
 
 export function callAs(context: Context, actor: Actor): Call {
-  const { db, clock, settings, running, searchCopies, caches } = context;
+  const { db, clock, settings, copies, caches } = context;
   return {
     clock,
     settings,
     caches,
     actor,
     inSnapshot: (job) =>
-      readAsMember(db, actor.id, (snapshot) =>
-        job({ db: snapshot, actor, settings, running, searchCopies, nowMs: clock.now() }),
-      ),
+      readAsMember(db, actor.id, (snapshot) => job({ db: snapshot, actor, settings, copies, nowMs: clock.now() })),
   };
 }
 

@@ -1,7 +1,7 @@
-import { DAY_MS, feeAt, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
+import { DAY_MS, feeAt, isStaff, toDecimal, toInstant, type Summary } from '@lotkeeper/core';
 import type { AssignmentRow } from '../db/assignment-rows';
 import { debtorWithId, runningOfDealer, type Holdings } from '../db/holdings';
-import { reading, type Call, type Snapshot } from './context';
+import { reading, type Call, type Reader, type Snapshot } from './context';
 
 export interface Place {
   lotId?: string;
@@ -19,10 +19,19 @@ export function within<Row extends Required<Place>>(rows: readonly Row[], { lotI
   );
 }
 
+/** The server's copies are for staff's reads. One dealer's few stays are quicker to fetch than to pick out of them. */
+export const copiesServe = (work: Reader, dealerIds: readonly string[]): work is Snapshot =>
+  'copies' in work && isStaff(work.actor.role) && dealerIds.length > 1;
+
+export function ofDealers<Row extends { dealerId: string }>(rows: readonly Row[], dealerIds: readonly string[]) {
+  const asked = new Set(dealerIds);
+  return rows.filter(({ dealerId }) => asked.has(dealerId));
+}
+
 /** The running assignments that the member may see. Staff get the server's copy; a Dealer's come through policies. */
 export async function runningAssignments(work: Snapshot, place: Place): Promise<readonly AssignmentRow[]> {
   const { db, actor } = work;
-  const rows = actor.dealerId ? runningOfDealer(db, actor.dealerId) : work.running.rowsIn(db, actor.orgId);
+  const rows = actor.dealerId ? runningOfDealer(db, actor.dealerId) : work.copies.running.rowsIn(db, actor.orgId);
   return within(await rows, place);
 }
 

@@ -78,7 +78,11 @@ describe.each([
     const parts = (reference) => before('/ledger').items.filter((entry) => entry.reference === reference);
     const reverse = ({ id }) => manager.outcome('POST', `/ledger/${id}/reverse`, { reason: 'Bounced' });
     const [later, first] = parts('Cheque 101');
+    const received = async () =>
+      sum((await manager.get('/reports/months')).items.map((month) => ({ amount: month.received })));
+    const receivedBefore = await received();
     expect([await reverse(later), await reverse(first)]).toEqual(['200', '422 already_reversed']);
+    expect((receivedBefore - (await received())).toFixed(2)).toBe(sum([later, first]));
     expect(await reverse(parts('Cheque 7')[0])).toBe('422 already_reversed');
     expect(await reverse({ id: parts('Transfer')[0].paymentId })).toBe('200');
     expect(await reverse(parts('Goodwill')[0])).toBe('200');

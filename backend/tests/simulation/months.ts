@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { cents, dateOf, DAY, endOfDay, iso, sum } from './model';
+import { billable, cents, dateOf, DAY, endOfDay, iso, sum } from './model';
 
 const shifted = (month, by) => iso(Date.UTC(month.slice(0, 4), month.slice(5) - 1 + by)).slice(0, 7);
 const lastDayOf = (month) => iso(Date.parse(shifted(month, 1)) - DAY).slice(0, 10);
@@ -72,14 +72,43 @@ const actions = {
 
 const PARTS = ['notBilled', 'notDue', 'overdue1to30', 'overdue31to60', 'overdueOver60'];
 
-async function check(sim) {
-  if (booksOf(sim).steps++ % 5 !== 0) return;
+/** The server keeps the report's sums from one call to the next, so each call tests what changed in between. */
+async function checkReport({ site, model }) {
+  const nowMs = site.clock.now();
+  const entries = (await site.manager.all('/ledger')).filter(({ reversed, reversesId }) => !reversed && !reversesId);
+  const inLot = (await site.manager.get(`/reports/months?lotId=${site.lot.id}`)).items;
+  for (const [index, row] of (await site.manager.get('/reports/months')).items.entries()) {
+    const [start, end] = [endOf(shifted(row.month, -1)), Math.min(endOf(row.month), nowMs)];
+    const dated = entries.filter(({ date }) => date.startsWith(row.month));
+    const payments = dated.filter(({ paymentId }) => paymentId);
+    const total = (records) => sum(records.map(({ amount }) => cents(amount)));
+    const expected = [
+      sum(model.stays.map((stay) => billable(stay, end) - billable(stay, start))),
+      total(dated.filter(({ kind }) => kind === 'waiver')),
+    ];
+    const paidForStays = payments.flatMap(({ allocations }) => allocations).filter(({ assignmentId }) => assignmentId);
+    const figuresOf = ({ earned, waived, received }) => [earned, waived, received].map(cents);
+    expect(figuresOf(row), row.month).toEqual([...expected, total(payments)]);
+    expect(figuresOf(inLot[index]), row.month).toEqual([...expected, total(paidForStays)]);
+  }
+}
+
+async function checkAgeing(sim) {
   const { items } = await sim.site.manager.get('/reports/ageing');
   expect(items).toHaveLength(sim.model.dealers.length);
   for (const row of items) {
     const outstanding = Math.max(0, sim.model.balance(row.dealerId));
     expect([cents(row.outstanding), sum(PARTS.map((part) => cents(row[part])))]).toEqual([outstanding, outstanding]);
   }
+  // All dealers' come from the server's copy, and one dealer's from the database.
+  const one = items[booksOf(sim).steps % items.length];
+  expect((await sim.site.manager.get(`/reports/ageing?dealerId=${one.dealerId}`)).items).toEqual([one]);
+}
+
+async function check(sim) {
+  const step = booksOf(sim).steps++;
+  if (step % 5 === 0) await checkAgeing(sim);
+  if (step % 20 === 0) await checkReport(sim);
 }
 
 async function finish(sim) {

@@ -1,7 +1,7 @@
 import { feeAt, type Assignment, type assignmentsQuery, type List, type Stay } from '@lotkeeper/core';
-import { sql } from 'kysely';
 import type * as z from 'zod';
 import { selectAssignments, type AssignmentRow } from '../../db/assignment-rows';
+import { isAnyOf } from '../../db/many-rows';
 import type { PastStay } from '../../db/search-copy';
 import type { Snapshot } from '../context';
 import { pageOf, readCursor, toCursor } from '../paging';
@@ -16,11 +16,7 @@ type Found = AssignmentRow | PastStay;
 /** The copy of past stays only says which to read: the rows come through the member's policies. */
 async function rowsOf({ db }: Snapshot, found: Found[]): Promise<AssignmentRow[]> {
   const ids = found.filter((stay) => 'text' in stay).map(({ id }) => id);
-  const rows = ids.length
-    ? await selectAssignments(db)
-        .where(sql<boolean>`a.id = any(${ids}::uuid[])`)
-        .execute()
-    : [];
+  const rows = ids.length ? await selectAssignments(db).where(isAnyOf('a.id', ids)).execute() : [];
   const byId = new Map(rows.map((row) => [row.id, row]));
   return found.flatMap((stay) => ('text' in stay ? (byId.get(stay.id) ?? []) : stay));
 }
@@ -44,7 +40,7 @@ export async function searchAssignments(work: Snapshot, query: Query, typed: str
 
   if (!status || status === 'active') search.amongParked(await runningAssignments(work, query)).forEach(take);
   if (status !== 'active' && ranked.length <= limit) {
-    const { pastStays } = await work.searchCopies.asOf(work.db, work.actor);
+    const { pastStays } = await work.copies.search.asOf(work.db, work.actor);
     const asked = (stays: PastStay[]) => within(stays, query).filter(({ voided }) => voided === (status === 'void'));
     search.among(pastStays).forEach((stays, index, { length }) => take(asked(stays), length + index));
   }

@@ -13,7 +13,7 @@ import { debtorsIn, debtorWithId, runningStaysOfDealer, selectDebtors, type Hold
 import { isAnyOf } from '../../db/many-rows';
 import { dealerScope, reading, type Call, type Reader } from '../context';
 import { pageByName } from '../paging';
-import { ownHoldings, runningAssignments, toNextStepAt } from '../running';
+import { copiesServe, ofDealers, ownHoldings, runningAssignments, toNextStepAt } from '../running';
 
 /** Each dealer's balance, and when the first of them next moves. */
 function tally({ debtors, running }: Holdings<StayRow>, nowMs: number) {
@@ -49,12 +49,12 @@ export const sidesOf = (balanceCents: Cents) => ({
 });
 
 /** Above zero a balance is outstanding, and below zero it is credit. */
-export async function balancesOf({ db, nowMs }: Reader, dealerIds: readonly string[]): Promise<Map<string, Cents>> {
+export async function balancesOf(work: Reader, dealerIds: readonly string[]): Promise<Map<string, Cents>> {
+  const { db, nowMs } = work;
   const debtors = await selectDebtors(db).where(isAnyOf('d.id', dealerIds)).execute();
-  const running = await selectStays(db)
-    .where(isAnyOf('a.dealerId', dealerIds))
-    .where('a.endedAt', 'is', null)
-    .execute();
+  const running = copiesServe(work, dealerIds)
+    ? ofDealers(await runningAssignments(work, {}), dealerIds)
+    : await selectStays(db).where(isAnyOf('a.dealerId', dealerIds)).where('a.endedAt', 'is', null).execute();
   return new Map(tally({ debtors, running }, nowMs).tallies.map(({ id, balanceCents }) => [id, balanceCents]));
 }
 
@@ -65,7 +65,6 @@ function holdingsOf(call: Call, dealerId: string | undefined): Promise<Holdings<
   if (dealerId && dealerId === call.actor.dealerId) return ownHoldings(call, dealerId);
   return reading(call, async (work) => {
     const { db, actor } = work;
-    // One dealer's few are quicker to fetch than to pick out of the server's copy.
     return dealerId
       ? { debtors: await debtorWithId(db, dealerId), running: await runningStaysOfDealer(db, dealerId) }
       : { debtors: await debtorsIn(db, actor.orgId), running: await runningAssignments(work, {}) };

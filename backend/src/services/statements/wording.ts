@@ -4,7 +4,8 @@ import type { StoredLine } from '../../db/tables/statements';
 import { correctionReasons } from '../assignments/events';
 import { dateAt } from '../calendar';
 import type { Reader } from '../context';
-import type { BilledStay, DatedEntry } from './activity';
+import type { BilledStay } from '../../db/billed-stays';
+import type { DatedEntry } from './activity';
 
 export type Plan = AccountPlan<BilledStay, DatedEntry>;
 

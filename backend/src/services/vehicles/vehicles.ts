@@ -2,6 +2,7 @@ import type { List, Vehicle, VehicleRecord, vehiclesQuery } from '@lotkeeper/cor
 import { sql, type InferResult } from 'kysely';
 import type * as z from 'zod';
 import type { VehicleColumns } from '../../db/assignment-rows';
+import { isAnyOf } from '../../db/many-rows';
 import type { Findable } from '../../db/search-copy';
 import { dealerScope, reading, type Call, type Reader, type Snapshot } from '../context';
 import { pageByPlace, pageBySeq, placeOf } from '../paging';
@@ -73,13 +74,11 @@ async function searchVehicles(work: Snapshot, query: Query, typed: string): Prom
 
   search.amongParked(await runningAssignments(work, {})).forEach(take);
   if (status !== 'on_lot' && hasRoom()) {
-    const { pastStays, neverParked } = await work.searchCopies.asOf(work.db, work.actor);
+    const { pastStays, neverParked } = await work.copies.search.asOf(work.db, work.actor);
     [...search.among(pastStays), ...search.among(neverParked)].forEach(take);
   }
   const { items: ids, nextCursor } = pageByPlace(query, [...found]);
-  const rows = await selectVehicles(work)
-    .where(sql<boolean>`v.id = any(${ids}::uuid[])`)
-    .execute();
+  const rows = await selectVehicles(work).where(isAnyOf('v.id', ids)).execute();
   const byId = new Map(rows.map((row) => [row.id, toRecord(row)]));
   return { items: ids.flatMap((id) => byId.get(id) ?? []), nextCursor };
 }

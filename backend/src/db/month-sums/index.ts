@@ -1,0 +1,36 @@
+import { Mutex } from 'async-mutex';
+import type { ReadingDb } from '../database';
+import { latestRevision } from '../snapshot-copy';
+import { MoneyTally } from './money';
+import { StayTally } from './stays';
+
+interface Asked {
+  orgId: string;
+  lotId: string | undefined;
+  /** The start of each month, and the end of the last. */
+  boundsMs: number[];
+  nowMs: number;
+}
+
+/** The report's sums. A year of stays and entries is read once a month, and after that only what has changed. */
+export class MonthSumsCopy {
+  private readonly turns = new Mutex();
+  private kept?: { name: string; stays: StayTally; moneyByLot: Map<string | undefined, MoneyTally> };
+
+  /** Call it only as staff, and only in a read. The sums are at least as new as the snapshot. */
+  async sumsIn(snapshot: ReadingDb, { orgId, lotId, boundsMs, nowMs }: Asked) {
+    const latest = await latestRevision(snapshot, orgId);
+    const name = `${latest?.lineage} ${boundsMs.join()}`;
+    return this.turns.runExclusive(async () => {
+      if (!latest || this.kept?.name !== name || nowMs < this.kept.stays.holdsFromMs) {
+        this.kept = { name, stays: new StayTally(boundsMs), moneyByLot: new Map() };
+      }
+      const { stays, moneyByLot } = this.kept;
+      const money = moneyByLot.get(lotId) ?? new MoneyTally(boundsMs, lotId);
+      moneyByLot.set(lotId, money);
+      if (latest) await stays.catchUp(snapshot, orgId, latest.revision);
+      await money.catchUp(snapshot, orgId);
+      return { stays: stays.sumsAt(nowMs), money: new Map(money.sums) };
+    });
+  }
+}
