@@ -149,3 +149,21 @@ test('the bad rows can be saved, mended and imported, and cell text stays text',
   await moveIn(fileOf(badRowsCsv.replace('N/A', '2026-12-30')));
   expect(await parked()).toMatchObject([{ dealerName: name, stockNumber: stock }]);
 });
+
+test('a file for one lot still meets the cars of another: by their VIN, their arrival or their first import', async () => {
+  const { manager, addLot, preview, moveIn, parked, clock } = await openYard(database);
+  const annex = await addLot({ name: 'Annex', rows: 1, cols: 3 });
+  const fileWith = (...rows) => csvFile(['Dealer', 'Date In', 'VIN', 'Stock'], ...rows);
+  const [recent, corrected] = ['S2', 'S3'].map((stock) => ['Harbor', '2026-12-28', '', stock]);
+  await moveIn(fileWith(['Harbor', '2026-06-01', TESLA, 'S1'], corrected), { lotId: annex.id });
+  const [{ dealerId }, { id }] = await parked();
+  await manager.patch(`/assignments/${id}`, { startedAt: clock.ago(90 * 24 * 3_600_000), reason: 'Came sooner' });
+  const byHand = { spaceId: annex.spaces.A3, dealerId, startedAt: '2026-12-28T18:00:00Z', stockNumber: 'S2' };
+  await manager.post('/assignments', byHand);
+
+  expect(fates(await preview(fileWith(['Harbor', '2026-12-28', TESLA, 'S9'], recent, corrected)))).toEqual([
+    `VIN ${TESLA} is already used by the car of Harbor in A1, Annex`,
+    'known',
+    'known',
+  ]);
+});
