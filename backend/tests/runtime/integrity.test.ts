@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { setTriggers } from '../../src/db/catalog';
+import { listTables } from '../../src/db/catalog';
 import { booksOf, findDamage } from '../../src/db/integrity/damage';
 import { danglingRows } from '../../src/db/integrity/references';
 import { inSession } from '../../src/db/session';
 import { mendSite } from '../../src/services/site/mend-site';
 import { readSettings } from '../../src/settings';
-import { onPostgres, useDatabase } from '../support/database';
+import { onPostgres, switchTriggers, useDatabase } from '../support/database';
 import { openSite } from '../support/site';
 import { fillSite } from '../support/tour';
 import { asFirstReleaseLeftIt, BUSY_SITE, MADE_AT, restore } from './fixtures';
@@ -18,9 +18,10 @@ const afterChanges = (changes: string[], job) =>
     database.pool,
     async (session) => {
       const { run } = session;
-      await (onPostgres ? setTriggers(run, 'disable') : run('set local session_replication_role = replica'));
+      const tables = (await listTables(run)).map(({ name }) => name);
+      await run(switchTriggers(tables, 'disable'));
       await run(changes.join(';'));
-      await (onPostgres ? setTriggers(run, 'enable') : run('set local session_replication_role = origin'));
+      await run(switchTriggers(tables, 'enable'));
       return job(session);
     },
     false,

@@ -20,13 +20,15 @@ export async function runOnCluster(statement: string) {
 
 const CHANGES_THE_SCHEMA = /\b(alter|create|drop|grant|revoke|migrations)\b/i;
 
+/** SQL for inside a transaction. Only a superuser, as on the embedded engine, can do it without altering each table. */
+export const switchTriggers = (tables: string[], state: 'enable' | 'disable') =>
+  onPostgres
+    ? tables.map((table) => `alter table ${table} ${state} trigger user;`).join('')
+    : `set local session_replication_role = ${state === 'disable' ? 'replica' : 'origin'};`;
+
 function deleteRows(allTables: string[]) {
   const tables = allTables.filter((table) => !/^(migration|row_counts)/.test(table));
-  // Only a superuser, as on the embedded engine, can pass over triggers without altering each table.
-  const triggers = (state) =>
-    onPostgres
-      ? tables.map((table) => `alter table ${table} ${state} trigger user;`).join('')
-      : `set local session_replication_role = ${state === 'disable' ? 'replica' : 'origin'};`;
+  const triggers = (state) => switchTriggers(tables, state);
   // In one statement, so that no foreign key is checked between the tables.
   const deletes = tables.map((table) => `from_${table} as (delete from ${table})`);
   return `${triggers('disable')} with ${deletes} select; set constraints all immediate; ${triggers('enable')}
