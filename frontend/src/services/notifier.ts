@@ -62,10 +62,16 @@ export const notifier: Notifier = {
       Notifications.clearLastNotificationResponse();
       handler(response.notification.request.content.data as NotificationTarget);
     };
-    // The tap that started the app came before anyone was listening.
-    const launchedBy = Notifications.getLastNotificationResponse();
-    if (launchedBy) open(launchedBy);
+    // The tap that started the app came before anyone was listening. It waits for the navigator around the listener,
+    // which would undo a move that is made while it mounts.
+    const launch = setTimeout(() => {
+      const launchedBy = Notifications.getLastNotificationResponse();
+      if (launchedBy) open(launchedBy);
+    });
     const subscription = Notifications.addNotificationResponseReceivedListener(open);
-    return () => subscription.remove();
+    return () => {
+      clearTimeout(launch);
+      subscription.remove();
+    };
   },
 };
