@@ -9,7 +9,6 @@ import { useDevice } from '@/store/device';
 
 const mockNavigation = { isFocused: () => true, addListener: () => () => undefined };
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 
 const NOW = Date.parse('2027-01-06T10:00:00Z');
 const signedIn = { member: { role: 'manager' }, organisation: { currency: 'USD' } };
@@ -43,6 +42,14 @@ it('shows a fee that the server agrees with as confirmed', () => {
   expect(screen.getByTestId('fee-amount')).toHaveTextContent(/45.00/);
   expect(screen.getByTestId('fee-next')).toHaveTextContent(/60.00/);
   expect(screen.getByTestId('fee-check')).toHaveTextContent(/^Confirmed/);
+});
+
+it('counts the seconds of a confirmation only once the next is late', () => {
+  show(parkedFor(218 * HOUR_MS));
+  act(() => jest.advanceTimersByTime(14_000));
+  expect(screen.getByTestId('fee-check')).toHaveTextContent('Confirmed by the server, just now');
+  act(() => jest.advanceTimersByTime(6000));
+  expect(screen.getByTestId('fee-check')).toHaveTextContent('Confirmed by the server, 20 s ago');
 });
 
 it('steps by itself, as an estimate, and asks the server again', () => {

@@ -3,6 +3,8 @@ import { recentTime } from './formatTime';
 import { agreesWithServer } from './shownFee';
 
 const CONFIRMED_FOR_MS = 30 * SECOND_MS;
+/** Longer than a poll takes, so the seconds count, and repaint the page, only when an answer is late. */
+const JUST_NOW_MS = 15 * SECOND_MS;
 
 /** What the server last said about the figures on show. */
 export interface ServerAnswer {
@@ -67,5 +69,6 @@ export function checkFee(answer: ServerAnswer, conditions: CheckConditions): Fee
   if (doubted || ageMs >= CONFIRMED_FOR_MS || nowMs > answer.stepAtMs) {
     return { verdict: 'estimate', text: 'Estimate, checking…' };
   }
-  return { verdict: 'confirmed', text: `Confirmed by the server, ${Math.floor(ageMs / SECOND_MS)} s ago` };
+  const when = ageMs < JUST_NOW_MS ? 'just now' : `${Math.floor(ageMs / SECOND_MS)} s ago`;
+  return { verdict: 'confirmed', text: `Confirmed by the server, ${when}` };
 }
