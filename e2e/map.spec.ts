@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, look, moreActions, pick, press, screen, shown } from './support/screen';
+import { button, look, moreActions, openTab, pick, press, screen, shown } from './support/screen';
 import { BY_POLLING, expectTitle, row, TOYOTA, words } from './support/steps';
 
 test("recharging reaches another dealer's map by polling, and nothing else of the car does", async ({ site, open }) => {
@@ -67,7 +67,30 @@ test('a 30×30 lot scrolls to its far corner, and can be read as a list', async 
   await press(page, 'Show as a list');
   await expect(row(page, 'A01')).toContainText('Available');
   await look(page, 'list');
-  for (const label of ['A05', 'A10', 'A15', 'A20', 'A25', 'A30']) await row(page, label).scrollIntoViewIfNeeded();
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(row(page, 'B01')).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100] });
   await row(page, 'B01').click();
   await expectTitle(page, 'Space B01');
+});
+
+test('the map that is drawn ahead asks nothing while hidden, and is brought up to date as it opens', async ({
+  site,
+  open,
+}) => {
+  const page = await open(site.manager);
+  await expect(page.getByTestId('lot-grid')).toBeAttached();
+  await expect(page.getByTestId('lot-grid')).toBeHidden();
+  await expect(page).toHaveURL(/dashboard$/);
+  const asked = [];
+  page.on('request', (request) => asked.push(request.url()));
+  await site.park('A2');
+  await expect(shown(page, 'stay-card')).toHaveCount(1, BY_POLLING);
+  expect(asked.filter((url) => url.endsWith('/map'))).toEqual([]);
+
+  await openTab(page, 'Map');
+  await expect(button(page, 'A2, occupied')).toBeVisible({ timeout: 5000 });
+  await look(page, 'map');
 });

@@ -1,7 +1,5 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
-import { offlineCacheFor } from '@/api/offlineCache';
-import { queryClient } from '@/api/queryClient';
+import { useOfflineCache } from '@/api/offlineCache';
 import { SheetRoot } from '@/components/ui/Sheet';
 import { MemberContext } from '@/hooks/useMember';
 import { identityOf, useSession } from '@/store/session';
@@ -11,17 +9,15 @@ import { MemberNavigator } from './MemberNavigator';
 export default function MemberShell() {
   const session = useSession((state) => state.session);
   const [identity] = useState(identityOf(session));
-  const [offlineCache] = useState(() => offlineCacheFor(identity ?? ''));
+  const restored = useOfflineCache(identity ?? '');
   const { member, organisation } = session?.me ?? {};
-  if (!member || !organisation || identityOf(session) !== identity) return null;
+  if (!restored || !member || !organisation || identityOf(session) !== identity) return null;
 
   return (
     <SheetRoot>
-      <PersistQueryClientProvider client={queryClient} persistOptions={offlineCache}>
-        <MemberContext value={{ member, organisation }}>
-          <MemberNavigator />
-        </MemberContext>
-      </PersistQueryClientProvider>
+      <MemberContext value={{ member, organisation }}>
+        <MemberNavigator />
+      </MemberContext>
     </SheetRoot>
   );
 }

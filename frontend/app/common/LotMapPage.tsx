@@ -1,7 +1,7 @@
 import type { Lot } from '@lotkeeper/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDealers } from '@/api/dealers';
 import { useLotMap } from '@/api/lots';
@@ -135,8 +135,10 @@ function MapOfLot({ lot, lots = [], sought }: { lot: Lot; lots?: Lot[]; sought: 
   );
 }
 
-export function LotMapPage({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
+export function LotMapPage({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const { lots, lot } = useCurrentLot();
+  // While it is drawn ahead, out of sight, any tap comes first.
+  if (!useDeferredValue(true, navigation.isFocused())) return null;
   if (lot) return <MapOfLot lot={lot} lots={lots.data} sought={route.params} />;
   return (
     <Screen title={TITLE} source={lots}>

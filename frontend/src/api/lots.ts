@@ -35,10 +35,10 @@ const mapQuery = (lotId: string | undefined): UseQueryOptions<TaggedMap> => ({
 
 export const useLotMap = (lotId: string | undefined) => useScreenQuery(mapQuery(lotId));
 
-/** Loads a map that is not held yet, ahead of the tap that opens it. */
-export function fetchMapAhead(lotId: string): void {
+/** Loads a map that is not held yet. */
+export async function fetchMapAhead(lotId: string): Promise<void> {
   const query = mapQuery(lotId);
-  if (!queryClient.getQueryData(query.queryKey)) void queryClient.prefetchQuery(query);
+  if (!queryClient.getQueryData(query.queryKey)) await queryClient.prefetchQuery(query);
 }
 
 export const useSpace = (id: string) =>

@@ -1,10 +1,16 @@
 import { SECOND_MS } from '@lotkeeper/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
 import { identityOf, useSession } from '@/store/session';
 import type { Filters } from './held';
-import { CACHE_LIFETIME_MS } from './queryClient';
+import { CACHE_LIFETIME_MS, queryClient } from './queryClient';
 import { OFFLINE_CACHE_KEY } from './session';
 
 /** Android cannot read back a stored value of over 2 MB. */
@@ -39,9 +45,10 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
 }
 
 /** The stored copy of what one member has loaded. Nobody else's sign-in can read it. */
-export function offlineCacheFor(identity: string): Omit<PersistQueryClientOptions, 'queryClient'> {
+export function offlineCacheFor(identity: string): PersistQueryClientOptions {
   const stillSignedIn = () => identityOf(useSession.getState().session) === identity;
   return {
+    queryClient,
     buster: `${SHAPES}:${identity}`,
     maxAge: CACHE_LIFETIME_MS,
     dehydrateOptions: {
@@ -60,4 +67,27 @@ export function offlineCacheFor(identity: string): Omit<PersistQueryClientOption
       },
     }),
   };
+}
+
+/** Keeps the copy, and says when it has been read. Screens that wait for that are drawn once, and not empty first. */
+export function useOfflineCache(identity: string): boolean {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    const cache = offlineCacheFor(identity);
+    let stopKeeping: (() => void) | undefined;
+    let left = false;
+    // A copy that cannot be read is dropped, and a new one begun.
+    void persistQueryClientRestore(cache)
+      .catch(() => undefined)
+      .then(() => {
+        if (left) return;
+        stopKeeping = persistQueryClientSubscribe(cache);
+        setRestored(true);
+      });
+    return () => {
+      left = true;
+      stopKeeping?.();
+    };
+  }, [identity]);
+  return restored;
 }

@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { fetchMapAhead, useLots } from '@/api/lots';
 import { useDevice } from '@/store/device';
@@ -14,11 +15,17 @@ export function useCurrentLot() {
 /** The dashboard has the network and the processor to itself for this long. */
 const BEFORE_THE_MAP_MS = 500;
 
+/** Loads the map and draws its tab out of sight, ahead of the tap that opens it. */
 export function useMapAhead(dashboardLoaded: boolean): void {
+  const navigation = useNavigation();
   const lotId = useCurrentLot().lot?.id;
   useEffect(() => {
     if (!lotId || !dashboardLoaded) return;
-    const timer = setTimeout(() => fetchMapAhead(lotId), BEFORE_THE_MAP_MS);
+    const drawAhead = () => {
+      if (navigation.isFocused() && navigation.getState()?.type === 'tab')
+        navigation.dispatch(CommonActions.preload('Map'));
+    };
+    const timer = setTimeout(() => void fetchMapAhead(lotId).then(drawAhead), BEFORE_THE_MAP_MS);
     return () => clearTimeout(timer);
-  }, [lotId, dashboardLoaded]);
+  }, [lotId, dashboardLoaded, navigation]);
 }

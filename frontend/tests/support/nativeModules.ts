@@ -35,7 +35,7 @@ jest.mock('expo-constants', () => ({
 }));
 
 // These draw, animate or measure, which nothing in Jest can.
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+jest.mock('@expo/vector-icons/Ionicons', () => Object.assign(() => null, { loadFont: async () => {} }));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('react-native-reanimated', () => ({}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));

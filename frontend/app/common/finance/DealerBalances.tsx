@@ -27,7 +27,8 @@ export function DealerBalances({ onOpen, children }: { onOpen: (balance: Balance
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState<Sort>('name');
   const q = useDebounced(search.trim()) || undefined;
-  const balances = useBalanceSearch({ q, sort });
+  // By name is the server's own order, and so the list that the dashboard has loaded.
+  const balances = useBalanceSearch({ q, sort: sort === 'name' ? undefined : sort });
 
   const creditOf = ({ credit }: Balance) => (toCents(credit) > 0 ? money(credit) : '');
   const sortBy = (by: Sort, order: 'ascending' | 'descending') => ({

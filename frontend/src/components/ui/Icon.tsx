@@ -5,6 +5,9 @@ import { inks, type Ink } from '@/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
+// Else each icon on the first screen is drawn empty, and again once the font is there. They ask anew if this fails.
+Ionicons.loadFont().catch(() => undefined);
+
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export const Icon = memo(function Icon({
   name,

@@ -64,7 +64,8 @@ function CardList<Item>({
       }
       ListFooterComponent={footer ? <Column style={[page.width, styles.item]}>{footer}</Column> : null}
       contentContainerStyle={useBottomRoom()}
-      onEndReached={source?.loadMore}
+      // A list that is still loading is at its end too.
+      onEndReached={items && source?.loadMore}
       onEndReachedThreshold={1}
       onViewableItemsChanged={onView}
       // At the top, what is above the list can fill the screen, with no row in view.

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/theme';
 import { IconButton } from './Button';
@@ -58,7 +58,7 @@ function Header({ title, subtitle, accessory, wide }: Omit<ScreenProps, 'childre
 export function FixedScreen({ source, children, ...header }: ScreenProps) {
   const focused = useIsFocused();
   return (
-    <View role="main" style={styles.screen}>
+    <View role="main" style={[styles.screen, !focused && styles.behind]}>
       <Header {...header} />
       {focused && <OfflineBanner source={source} />}
       {children}
@@ -91,6 +91,8 @@ export const page = StyleSheet.create({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  // A browser only stacks the other tabs behind this one, where the keyboard would still reach them.
+  behind: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
   header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.hairline },
   bar: { minHeight: 64, paddingVertical: spacing.small },
   titles: roomFor(120),
