@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@lotkeeper/core';
+import { countActions } from './support/actions';
 import { CAMERA_ALLOWED, cameraTest } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { button, choose, field, fill, look, openTab, pick, press, screen, shown } from './support/screen';
@@ -19,9 +20,7 @@ const parked = async ({ manager }) =>
 cameraTest('a transporter of 8 cars is checked in with at most 20 actions', async ({ site, open, holdUp }) => {
   await holdUp('code39', TRANSPORTER[0]);
   const page = await open(site.manager, '', CAMERA_ALLOWED);
-  await page.evaluate(() =>
-    document.addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
-  );
+  const actions = await countActions(page);
   await openTab(page, 'Scan');
   await pick(page, 'Dealer', 'Apex Motors');
   for (const [index, vin] of TRANSPORTER.entries()) {
@@ -35,7 +34,7 @@ cameraTest('a transporter of 8 cars is checked in with at most 20 actions', asyn
   }
   await expect(toast(page)).toHaveText('2024 Toyota Sienna is checked in to B4');
   expect(await parked(site)).toEqual(TRANSPORTER.map((vin, index) => `${LABELS[index]} Apex Motors ${vin}`));
-  expect((await page.evaluate(() => window.taps)) + TRANSPORTER.length).toBe(19);
+  expect((await actions()) + TRANSPORTER.length).toBe(19);
 
   // The last label is still in view, and opens its stay only when Scan is opened anew.
   await expect(shown(page, 'vin-camera').locator('video')).toHaveJSProperty('videoWidth', 1920);

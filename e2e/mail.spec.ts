@@ -9,6 +9,8 @@ import { expectAlert, expectTitle, row, words } from './support/steps';
 testWithSmtp(
   'staff learn that a notice failed, retry it, and find it in the history',
   async ({ server, site, smtp, open }) => {
+    // The dealer's invitation must have gone before their mailbox closes.
+    await expect.poll(() => site.manager.all('/mails?status=waiting')).toEqual([]);
     smtp.onRecipient = async (to) => to === site.dealer.email && Promise.reject(smtpError(550, 'Mailbox is closed'));
     await site.manager.post('/dealers', { name: 'Corner Cars' });
     await site.admin.patch('/organisation', { timeZone: 'UTC' });
