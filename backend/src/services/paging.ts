@@ -1,5 +1,4 @@
 import type { List } from '@lotkeeper/core';
-import { sql } from 'kysely';
 import { invalid } from './refusals';
 
 export interface PageQuery {
@@ -16,9 +15,6 @@ export function readCursor(cursor: string | undefined, count: number): number[] 
   if (parts.length === count && parts.every((part) => /^-?\d{1,15}$/.test(part))) return parts.map(Number);
   throw invalid({ cursor: 'Send the nextCursor of the page before, or none' });
 }
-
-/** The limit to give `pageOf` its rows with. As a parameter, it would have the database plan the query at every call. */
-export const rowsForPage = (limit: number) => sql.lit(limit + 1);
 
 /** Takes up to one row more than the limit: that one only says that another page follows. */
 export function pageOf<Row, Item>(

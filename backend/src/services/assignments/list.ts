@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type * as z from 'zod';
 import { selectAssignments, type AssignmentRow, type RankedPage } from '../../db/assignment-rows';
 import { dealerScope, reading, type Call, type Reader } from '../context';
-import { pageOf, readCursor, rowsForPage, toCursor } from '../paging';
+import { pageOf, readCursor, toCursor } from '../paging';
 import { toAssignment } from './present';
 import { firstRanked, NO_STEP_MS, ORDERS, type Rank } from './ranking';
 import { runningAlone, runningAssignments } from '../running';
@@ -40,7 +40,9 @@ function endedMatches(work: Reader, query: Query, after: Rank | undefined): Prom
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     ended = ended.where(sql<boolean>`(${column}, a.seq) ${beyond} (${at(after.value)}, ${after.seq})`);
   }
-  return ended.orderBy(column, direction).orderBy('a.seq', direction).limit(rowsForPage(query.limit)).execute();
+  // As a parameter, the limit would have the database plan these joins anew at every call.
+  const limit = sql.lit(query.limit + 1);
+  return ended.orderBy(column, direction).orderBy('a.seq', direction).limit(limit).execute();
 }
 
 async function candidates(call: Call, query: Query, after: Rank | undefined) {

@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import { wholeEntries } from '../../db/entry-rows';
 import { dayEndMs, instantOn } from '../calendar';
 import { dealerScope, type Reader } from '../context';
-import { pageOf, readCursor, rowsForPage, toCursor } from '../paging';
+import { pageOf, readCursor, toCursor } from '../paging';
 import { entriesWithin, presentEntries, type Scope } from './entries';
 
 type Query = z.output<typeof ledgerQuery>;
@@ -38,7 +38,10 @@ export async function listEntries(reader: Reader, { limit, cursor, sort, ...filt
     );
   }
 
-  const rows = await entries.orderBy('e.seq', 'desc').limit(rowsForPage(limit)).execute();
+  const rows = await entries
+    .orderBy('e.seq', 'desc')
+    .limit(limit + 1)
+    .execute();
   const { items, nextCursor } = pageOf(
     rows,
     limit,
