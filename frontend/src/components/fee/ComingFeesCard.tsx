@@ -44,7 +44,7 @@ export function ComingFeesCard() {
           onPress={() => navigation.navigate('Space', { id: assignment.spaceId })}
         />
       ))}
-      {due.length > MOST_ROWS && <Text ink="secondary">{due.length - MOST_ROWS} more are in the list below.</Text>}
+      {due.length > MOST_ROWS && <Text ink="secondary">And {due.length - MOST_ROWS} more in the list below.</Text>}
     </Card>
   );
 }
