@@ -1,5 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import type { ReadingDb } from '../../db/database';
+import { isAnyOf } from '../../db/many-rows';
+import { idsOf } from '../assignments/store';
 import type { Reader } from '../context';
 
 // Look-ups by key, not joins. Just after an import the planner still takes these tables for empty, and would join
@@ -9,12 +11,15 @@ import type { Reader } from '../context';
 export const asImported = <Value>(column: string) =>
   sql<Value | null>`(select ${sql.raw(column)} from imported_stays i where i.assignment_id = coalesce(a.original_id, a.id))`;
 
-/** The stays, as `a`, whose row `i` in `imported_stays` meets the condition. It reads none of the site's other stays. */
-export const wasImported = (condition: Expression<boolean>) => sql<boolean>`a.id in (
-  select i.assignment_id from imported_stays i where ${condition}
-  union all
-  select id from assignments where original_id is not null
-    and (select ${condition} from imported_stays i where i.assignment_id = original_id))`;
+/** A filter for the stays, as `a`, whose row `i` in `imported_stays` meets the condition. It reads no other stays. */
+export async function wasImported(db: ReadingDb, condition: Expression<boolean>) {
+  const { rows } = await sql<{ id: string }>`
+    select i.assignment_id as id from imported_stays i where ${condition}
+    union all
+    select id from assignments where original_id is not null
+      and (select ${condition} from imported_stays i where i.assignment_id = original_id)`.execute(db);
+  return isAnyOf('a.id', idsOf(rows));
+}
 
 /** The organisation's stays that are not void, with the names that tell a person which one it is. */
 export const selectNamedStays = ({ db, actor }: Reader) =>

@@ -55,7 +55,7 @@ async function staysWithin(work: Reader, { sinceMs, lotId, arrivalDates, vins }:
     ? sql<boolean>`(a.lot_id = ${lotId} or a.started_at >= ${since} or a.vehicle_id in (${withVin}))`
     : sql<boolean>`true`;
   const recent = sql<boolean>`((a.ended_at is null or a.ended_at >= ${since}) and ${near})`;
-  const importedThen = wasImported(sql`i.arrival_date = any (${arrivalDates}::date[])`);
+  const importedThen = await wasImported(work.db, sql`i.arrival_date = any (${arrivalDates}::date[])`);
   return [
     ...(await stays.where(recent).execute()),
     ...(await stays

@@ -2,6 +2,7 @@ import { toDecimal, type Undo, type undoInput } from '@lotkeeper/core';
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import { isAnyOf } from '../../db/many-rows';
+import { idsOf } from '../assignments/store';
 import { voidAssignments } from '../assignments/void';
 import type { Reader, Transaction } from '../context';
 import { allDealers } from '../dealers/dealers';
@@ -34,9 +35,8 @@ export async function undoImport(work: Transaction, id: string, input: z.output<
     .executeTakeFirst();
   found(undone, 'The import');
 
-  const stays = await selectNamedStays(work)
-    .where(wasImported(sql`i.import_id = ${id}`))
-    .execute();
+  const ofImport = await wasImported(db, sql`i.import_id = ${id}`);
+  const stays = await selectNamedStays(work).where(ofImport).execute();
   const openings = input.openingBalances
     ? await selectStandingOpenings(db).select(['e.id', 'e.dealerId']).where('o.importId', '=', id).execute()
     : [];
@@ -44,7 +44,6 @@ export async function undoImport(work: Transaction, id: string, input: z.output<
   const keptStays = stays.flatMap(({ dealerId, endedAt, ...stay }) =>
     endedAt ? [{ ...stay, endedAt: endedAt.toISOString() }] : [],
   );
-  const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
 
   const dealerIds = new Set([...running, ...openings].map(({ dealerId }) => dealerId));
   const before = await balancesOf(work, [...dealerIds]);
