@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { sql, type Expression } from 'kysely';
 import { byId } from './by-id';
 import type { ReadingDb } from './database';
@@ -48,18 +49,16 @@ const VERSIONS_KEPT = 8;
  */
 export class SnapshotCopy<Row extends { seq: number }> {
   private newestFirst: Version<Row>[] = [];
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Mutex();
 
   /** Call it only as staff, who see every row, and only in a read, whose snapshot holds still. */
   async rowsIn(snapshot: ReadingDb, orgId: string, selection: Selection<Row>): Promise<readonly Row[]> {
     const latest = await latestRevision(snapshot, orgId);
     if (!latest) return [];
 
-    // In turns, so that each builds on the one before. Else every caller of a new server would read all the rows.
     const lineage = `${latest.lineage} ${selection.name}`;
-    const rows = this.turn.then(() => this.rowsAt({ ...latest, lineage }, selection));
-    this.turn = rows.catch(() => {});
-    return rows;
+    // In turns, so that each builds on the one before. Else every caller of a new server would read all the rows.
+    return this.turns.runExclusive(() => this.rowsAt({ ...latest, lineage }, selection));
   }
 
   private async rowsAt(latest: Revision, selection: Selection<Row>) {

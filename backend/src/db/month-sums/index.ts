@@ -1,3 +1,4 @@
+import type { Period } from '@lotkeeper/core';
 import { Mutex } from 'async-mutex';
 import type { ReadingDb } from '../database';
 import { latestRevision } from '../snapshot-copy';
@@ -7,8 +8,8 @@ import { StayTally } from './stays';
 interface Asked {
   orgId: string;
   lotId: string | undefined;
-  /** The start of each month, and the end of the last. */
-  boundsMs: number[];
+  /** In order, each beginning where the one before ends. */
+  months: readonly Period[];
   nowMs: number;
 }
 
@@ -18,15 +19,15 @@ export class MonthSumsCopy {
   private kept?: { name: string; stays: StayTally; moneyByLot: Map<string | undefined, MoneyTally> };
 
   /** Call it only as staff, and only in a read. The sums are at least as new as the snapshot. */
-  async sumsIn(snapshot: ReadingDb, { orgId, lotId, boundsMs, nowMs }: Asked) {
+  async sumsIn(snapshot: ReadingDb, { orgId, lotId, months, nowMs }: Asked) {
     const latest = await latestRevision(snapshot, orgId);
-    const name = `${latest?.lineage} ${boundsMs.join()}`;
+    const name = `${latest?.lineage} ${JSON.stringify(months)}`;
     return this.turns.runExclusive(async () => {
       if (!latest || this.kept?.name !== name || nowMs < this.kept.stays.holdsFromMs) {
-        this.kept = { name, stays: new StayTally(boundsMs), moneyByLot: new Map() };
+        this.kept = { name, stays: new StayTally(months), moneyByLot: new Map() };
       }
       const { stays, moneyByLot } = this.kept;
-      const money = moneyByLot.get(lotId) ?? new MoneyTally(boundsMs, lotId);
+      const money = moneyByLot.get(lotId) ?? new MoneyTally(months, lotId);
       moneyByLot.set(lotId, money);
       if (latest) await stays.catchUp(snapshot, orgId, latest.revision);
       await money.catchUp(snapshot, orgId);

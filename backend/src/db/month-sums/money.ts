@@ -1,3 +1,4 @@
+import type { Period } from '@lotkeeper/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { ReadingDb } from '../database';
 
@@ -27,7 +28,7 @@ export class MoneyTally {
   private seen: Seen | undefined;
 
   constructor(
-    private readonly boundsMs: number[],
+    private readonly months: readonly Period[],
     private readonly lotId: string | undefined,
   ) {}
 
@@ -40,7 +41,8 @@ export class MoneyTally {
       .executeTakeFirstOrThrow();
     if (this.seen && this.seen.entry >= latest.entry && this.seen.allocation >= latest.allocation) return;
 
-    const bounds = this.boundsMs.map((ms) => new Date(ms));
+    const edgesMs = new Set(this.months.flatMap(({ startMs, endMs }) => [startMs, endMs]));
+    const bounds = [...edgesMs].map((ms) => new Date(ms));
     const { rows } = await sql<MoneySums & { month: number }>`
       select width_bucket(dated_at, ${bounds}::timestamptz[]) - 1 as month,
         coalesce(sum(cents) filter (where waived), 0)::bigint as waived_cents,

@@ -1,4 +1,4 @@
-import { DAY_MS, staysInPeriod } from '@lotkeeper/core';
+import { DAY_MS, staysInPeriod, type Period } from '@lotkeeper/core';
 import type { InferResult } from 'kysely';
 import { epochMs } from '../assignment-rows';
 import type { ReadingDb } from '../database';
@@ -13,10 +13,10 @@ const selectReported = (db: ReadingDb, orgId: string) =>
     .where('orgId', '=', orgId);
 
 type Stay = InferResult<ReturnType<typeof selectReported>>[number];
-type Sums = ReturnType<typeof staysInPeriod>;
+export type MonthOfStays = ReturnType<typeof staysInPeriod>;
 
 /** By lot, and then by month. */
-export type StaySums = Map<string, Sums[]>;
+export type StaySums = Map<string, MonthOfStays[]>;
 
 const FIGURES = ['earnedCents', 'arrivals', 'departures', 'parkedMs'] as const;
 
@@ -29,13 +29,12 @@ export class StayTally {
   /** A clock that is put back before this would find the sums too high. */
   holdsFromMs = -Infinity;
 
-  /** The start of each month, and the end of the last. */
-  constructor(private readonly boundsMs: number[]) {}
+  constructor(private readonly months: readonly Period[]) {}
 
   async catchUp(snapshot: ReadingDb, orgId: string, latestRevision: number): Promise<void> {
-    const { seenRevision, boundsMs } = this;
+    const { seenRevision, months } = this;
     if (seenRevision !== undefined && seenRevision >= latestRevision) return;
-    const since = new Date(Math.min(...boundsMs));
+    const since = new Date(Math.min(...months.map(({ startMs }) => startMs)));
     const changed = await selectReported(snapshot, orgId)
       .where((is) =>
         seenRevision === undefined
@@ -68,11 +67,10 @@ export class StayTally {
   }
 
   private add(sums: StaySums, stays: Stay[], nowMs: number, sign = 1): StaySums {
-    const [, ...endsMs] = this.boundsMs;
     for (const lotId of new Set(stays.map((stay) => stay.lotId))) {
       const inLot = stays.filter((stay) => stay.lotId === lotId);
-      const months = endsMs.map((endMs, index) => {
-        const month = staysInPeriod(inLot, this.boundsMs[index] ?? endMs, endMs, nowMs);
+      const months = this.months.map(({ startMs, endMs }, index) => {
+        const month = staysInPeriod(inLot, startMs, endMs, nowMs);
         for (const figure of FIGURES) month[figure] = (sums.get(lotId)?.[index]?.[figure] ?? 0) + sign * month[figure];
         return month;
       });

@@ -1,5 +1,6 @@
 import { addMonths, toDecimal, type MonthsReport } from '@lotkeeper/core';
 import { sql } from 'kysely';
+import type { MonthOfStays } from '../../db/month-sums/stays';
 import { monthAt, monthEndMs, monthStartMs } from '../calendar';
 import type { Reader, Snapshot } from '../context';
 import { findLot } from '../lots/lots';
@@ -25,14 +26,12 @@ export async function reportMonths(work: Snapshot, lotId?: string): Promise<Mont
     const month = addMonths(first, index);
     return { month, startMs: monthStartMs(month, actor.timeZone), endMs: monthEndMs(month, actor.timeZone) };
   });
-  const boundsMs = [monthStartMs(first, actor.timeZone), ...months.map(({ endMs }) => endMs)];
-  const { stays, money } = await work.copies.monthSums.sumsIn(db, { orgId: actor.orgId, lotId, boundsMs, nowMs });
+  const { stays, money } = await work.copies.monthSums.sumsIn(db, { orgId: actor.orgId, lotId, months, nowMs });
   const lots = await spacesByLot(work, lotId);
 
   const items = months.map(({ month, startMs, endMs }, index) => {
     const inLots = lots.map((lot) => ({ ...lot, ...stays.get(lot.id)?.[index] }));
-    const sumOf = (figure: 'earnedCents' | 'arrivals' | 'departures' | 'parkedMs') =>
-      inLots.reduce((sum, lot) => sum + (lot[figure] ?? 0), 0);
+    const sumOf = (figure: keyof MonthOfStays) => inLots.reduce((sum, lot) => sum + (lot[figure] ?? 0), 0);
     const inUse = inLots.filter((lot) => !lot.archived || lot.parkedMs);
     const roomMs = inUse.reduce((sum, lot) => sum + lot.spaces, 0) * (Math.min(endMs, nowMs) - startMs);
     return {

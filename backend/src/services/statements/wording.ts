@@ -1,10 +1,10 @@
 import { dateInWords, entryTitle, toDecimal, type AccountPlan, type StayLine } from '@lotkeeper/core';
 import { sql } from 'kysely';
+import type { BilledStay } from '../../db/billed-stays';
 import type { StoredLine } from '../../db/tables/statements';
 import { correctionReasons } from '../assignments/events';
 import { dateAt } from '../calendar';
 import type { Reader } from '../context';
-import type { BilledStay } from '../../db/billed-stays';
 import type { DatedEntry } from './activity';
 
 export type Plan = AccountPlan<BilledStay, DatedEntry>;
