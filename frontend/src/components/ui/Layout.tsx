@@ -30,6 +30,9 @@ export function roomFor(width: number): ViewStyle {
   return { flexGrow: 1, flexShrink: 1, ...basis };
 }
 
+/** CSS that a phone does not have, to spread into a style. */
+export const inBrowser = (style: object) => Platform.select({ web: style as ViewStyle });
+
 export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },

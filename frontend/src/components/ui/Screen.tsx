@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/theme';
 import { IconButton } from './Button';
 import { ScrollAboveKeyboard } from './Keyboard';
-import { Column, layout, roomFor, Row } from './Layout';
+import { Column, inBrowser, layout, roomFor, Row } from './Layout';
 import { OfflineBanner, type BannerSource } from './OfflineBanner';
 import { Text } from './Text';
 
@@ -92,7 +92,7 @@ export const page = StyleSheet.create({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   // A browser only stacks the other tabs behind this one, where the keyboard would still reach them.
-  behind: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
+  behind: { ...inBrowser({ visibility: 'hidden' }) },
   header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.hairline },
   bar: { minHeight: 64, paddingVertical: spacing.small },
   titles: roomFor(120),

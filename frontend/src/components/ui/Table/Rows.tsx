@@ -1,8 +1,8 @@
 import type { ReactNode, RefObject } from 'react';
-import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { Icon } from '../Icon';
-import { layout } from '../Layout';
+import { inBrowser, layout } from '../Layout';
 import { Text, type StyledTextProps } from '../Text';
 import { Touchable } from '../Touchable';
 import { isWords, type TableColumn, type TableProps } from './columns';
@@ -95,8 +95,6 @@ export function TotalsRow<Item>({ columns }: Pick<TableProps<Item>, 'columns'>) 
     </View>
   );
 }
-
-const inBrowser = (style: object) => Platform.select({ web: style as ViewStyle });
 
 const styles = StyleSheet.create({
   head: {
