@@ -44,12 +44,14 @@ it('adds a dealer, gives it an address and terms, and lists it', async () => {
 it('sends only what was changed of the organisation, with what was seen', async () => {
   await signInAs(await demoMember('admin'));
   const { details } = (await asAdmin('GET', '/me')).organisation;
+  // The other platform's run may have been on the same server.
+  const address = `1 Dock Road, ${randomUUID()}`;
   openLink('lotkeeper://organisation');
-  await fill({ 'Address and how to pay': '1 Dock Road' });
+  await fill({ 'Address and how to pay': address });
   await press('Save');
   await screen.findByText('The organisation is saved');
   expect(network.calls.filter(({ route }) => route === 'PATCH /organisation').map(({ body }) => body)).toEqual([
-    { details: '1 Dock Road', expected: { details } },
+    { details: address, expected: { details } },
   ]);
 });
 
