@@ -1,5 +1,6 @@
 import { closeScreens, expectScreen, signInAs, startApp } from './support/app';
 import { expect, it } from '@jest/globals';
+import { screenAddress } from '../../scripts/lib/screen-address';
 import { adminScreens } from '../app/admin/screens';
 import { commonScreens } from '../app/common/screens';
 import { managerScreens } from '../app/manager/screens';
@@ -17,7 +18,6 @@ const SCREENS = {
   manager: ['Map', 'Scan', 'Requests', 'Vehicles', ...Object.keys({ ...commonScreens, ...managerScreens })],
   admin: Object.keys(adminScreens),
 };
-const OF_AN_ENDED_STAY = ['Assignment', 'Reopen'];
 
 it('has a screen for every address', () => {
   expect(new Set(['Dashboard', ...Object.values(SCREENS).flat()])).toEqual(new Set(Object.keys(PATHS)));
@@ -30,6 +30,7 @@ async function linksToDemoScreens() {
   const ids = {
     spaces: running.spaceId,
     assignments: running.id,
+    ended: ended.id,
     vehicles: running.vehicle.id,
     lots: running.lotId,
     dealers: running.dealerId,
@@ -37,10 +38,7 @@ async function linksToDemoScreens() {
     statements: (await call('GET', '/statements')).items[0].id,
     'correct-many': 'terms',
   };
-  return (name) => {
-    const idOf = (resource) => (OF_AN_ENDED_STAY.includes(name) ? ended.id : ids[resource]);
-    return `lotkeeper://${PATHS[name].replace(/(\w+)\/:\w+/, (_, resource) => `${resource}/${idOf(resource)}`)}`;
-  };
+  return (name) => `lotkeeper://${screenAddress(name, PATHS[name], ids)}`;
 }
 
 it.each(Object.keys(SCREENS))('opens and loads every screen of %s@example.com', async (member) => {
